@@ -1,0 +1,118 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+
+export const MAX_TITLE_LENGTH = 40;
+
+export interface Goal {
+  id: string;
+  /** Empty once the goal is deleted. */
+  title: string;
+  createdAt: string;
+  archived: boolean;
+  deleted: boolean;
+}
+
+export interface GoalList {
+  goals: readonly Goal[];
+  selectedGoalId: string | null;
+}
+
+export const EMPTY_GOAL_LIST: GoalList = { goals: [], selectedGoalId: null };
+
+export type TitleResult =
+  { status: 'valid'; title: string } | { status: 'empty' } | { status: 'tooLong'; length: number };
+
+/** Matches text made only of white space, zero-width characters and direction marks. */
+const INVISIBLE_TEXT_PATTERN = /^[\s\u200B-\u200F\u2060]*$/;
+
+function normalizeTitle(input: string): string {
+  return input.normalize('NFC').replace(/\s+/g, ' ').trim();
+}
+
+/** Returns the length of the normalized title in grapheme clusters. */
+export function getTitleLength(input: string): number {
+  return countGraphemes(normalizeTitle(input));
+}
+
+export function parseTitle(input: string): TitleResult {
+  if (INVISIBLE_TEXT_PATTERN.test(input)) return { status: 'empty' };
+  const length = getTitleLength(input);
+  if (length > MAX_TITLE_LENGTH) return { status: 'tooLong', length };
+  return { status: 'valid', title: normalizeTitle(input) };
+}
+
+export function listOpenGoals(goals: readonly Goal[]): Goal[] {
+  return goals.filter((goal) => !goal.deleted && !goal.archived);
+}
+
+export function listArchivedGoals(goals: readonly Goal[]): Goal[] {
+  return goals.filter((goal) => !goal.deleted && goal.archived);
+}
+
+/** Returns the goal last selected if it is still open, else the first open one. */
+export function findActiveGoal({ goals, selectedGoalId }: GoalList): Goal | null {
+  const openGoals = listOpenGoals(goals);
+  return openGoals.find((goal) => goal.id === selectedGoalId) ?? openGoals[0] ?? null;
+}
+
+/** Returns null for a deleted or unknown goal. */
+export function findGoalTitle(goals: readonly Goal[], goalId: string): string | null {
+  return goals.find((goal) => goal.id === goalId && !goal.deleted)?.title ?? null;
+}
+
+export function selectGoal(goalList: GoalList, goalId: string): GoalList {
+  return goalList.selectedGoalId === goalId ? goalList : { ...goalList, selectedGoalId: goalId };
+}
+
+function updateGoal(goalList: GoalList, goalId: string, changes: Partial<Goal>): GoalList {
+  return {
+    ...goalList,
+    goals: goalList.goals.map((goal) =>
+      goal.id === goalId && !goal.deleted ? { ...goal, ...changes } : goal,
+    ),
+  };
+}
+
+export function renameGoal(goalList: GoalList, goalId: string, title: string): GoalList {
+  return updateGoal(goalList, goalId, { title });
+}
+
+export function setGoalArchived(goalList: GoalList, goalId: string, archived: boolean): GoalList {
+  return updateGoal(goalList, goalId, { archived });
+}
+
+/** Keeps the record, without its title, because sessions refer to it. */
+export function deleteGoal(goalList: GoalList, goalId: string): GoalList {
+  return updateGoal(goalList, goalId, { title: '', deleted: true });
+}
+
+/** Adds and selects a goal. An existing goal with that title is restored and selected instead. */
+export function addGoal(goalList: GoalList, { id, title }: Pick<Goal, 'id' | 'title'>, now: Date): GoalList {
+  const existingGoal = goalList.goals.find((goal) => goal.title.toLowerCase() === title.toLowerCase());
+  if (existingGoal !== undefined) {
+    return selectGoal(setGoalArchived(goalList, existingGoal.id, false), existingGoal.id);
+  }
+  const goal: Goal = { id, title, createdAt: now.toISOString(), archived: false, deleted: false };
+  return { goals: [...goalList.goals, goal], selectedGoalId: id };
+}
+
+export interface GoalTotal {
+  /** Null for the sum of all deleted goals. */
+  goal: Goal | null;
+  minutes: number;
+}
+
+/** Returns the goals that have focused time, largest total first. */
+export function listGoalTotals(
+  goals: readonly Goal[],
+  minutesByGoalId: Readonly<Record<string, number>>,
+): GoalTotal[] {
+  const goalsById = new Map(goals.filter((goal) => !goal.deleted).map((goal) => [goal.id, goal]));
+  const minutesByGoal = new Map<Goal | null, number>();
+  for (const [goalId, minutes] of Object.entries(minutesByGoalId)) {
+    const goal = goalsById.get(goalId) ?? null;
+    minutesByGoal.set(goal, (minutesByGoal.get(goal) ?? 0) + minutes);
+  }
+  return Array.from(minutesByGoal, ([goal, minutes]) => ({ goal, minutes })).sort(
+    (first, second) => second.minutes - first.minutes,
+  );
+}

@@ -1,0 +1,72 @@
+import {
+  addDays,
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  getMonth,
+  getWeekStart,
+  listDates,
+  type LocalDate,
+  type LocalMonth,
+  type Weekday,
+} from './localDate';
+
+export type GridLevel = 0 | 1 | 2 | 3 | 4;
+
+export const GRID_LEVELS: readonly GridLevel[] = [0, 1, 2, 3, 4];
+export const RECENT_WEEK_COUNT = 12;
+
+export function getGridLevel(minutes: number): GridLevel {
+  if (minutes >= 120) return 4;
+  if (minutes >= 60) return 3;
+  if (minutes >= 25) return 2;
+  return minutes > 0 ? 1 : 0;
+}
+
+/** Returns the dates of one grid column. The current week stops at `today`. */
+export function listWeekDates(weekStart: LocalDate, today: LocalDate): LocalDate[] {
+  return listDates(weekStart, DAYS_PER_WEEK).filter((date) => date <= today);
+}
+
+/** Returns the first date of each of the last `weekCount` weeks, oldest first. */
+export function listRecentWeekStarts(
+  today: LocalDate,
+  firstWeekday: Weekday,
+  weekCount: number,
+): LocalDate[] {
+  const currentWeekStart = getWeekStart(today, firstWeekday);
+  return Array.from({ length: weekCount }, (_, weekIndex) =>
+    addDays(currentWeekStart, (weekIndex + 1 - weekCount) * DAYS_PER_WEEK),
+  );
+}
+
+/** The grid columns whose week starts in `month`. */
+export interface GridMonth {
+  month: LocalMonth;
+  weekStarts: LocalDate[];
+  /** The number of columns between this month's last one and the end of the grid. */
+  laterWeekCount: number;
+}
+
+/** Returns the first date of the Stats grid: a year before `today`, or the first focused date if earlier. */
+export function getGridStartDate(today: LocalDate, firstFocusedDate: LocalDate | null): LocalDate {
+  const yearAgo = addDays(today, -365);
+  return firstFocusedDate !== null && firstFocusedDate < yearAgo ? firstFocusedDate : yearAgo;
+}
+
+/** Returns the columns from `startDate` through `today` by month, newest month first. */
+export function listGridMonths(startDate: LocalDate, today: LocalDate, firstWeekday: Weekday): GridMonth[] {
+  const weekCount =
+    Math.floor(countDaysBetween(getWeekStart(startDate, firstWeekday), today) / DAYS_PER_WEEK) + 1;
+  const gridMonths: GridMonth[] = [];
+  listRecentWeekStarts(today, firstWeekday, weekCount)
+    .reverse()
+    .forEach((weekStart, laterWeekCount) => {
+      const oldestMonth = gridMonths.at(-1);
+      if (oldestMonth?.month === getMonth(weekStart)) {
+        oldestMonth.weekStarts.unshift(weekStart);
+      } else {
+        gridMonths.push({ month: getMonth(weekStart), weekStarts: [weekStart], laterWeekCount });
+      }
+    });
+  return gridMonths;
+}

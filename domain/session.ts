@@ -1,0 +1,108 @@
+import { type LocalDate, MS_PER_MINUTE } from './localDate';
+import { getLocalDate } from './timeZone';
+
+export const PRESET_DURATIONS_MIN = [15, 25, 45, 60] as const;
+export const MIN_DURATION_MIN = 5;
+export const MAX_DURATION_MIN = 180;
+export const DURATION_STEP_MIN = 5;
+export const DEFAULT_DURATION_MIN = 25;
+
+interface SessionFields {
+  id: string;
+  goalId: string;
+  plannedMin: number;
+  startedAt: string;
+  /** The planned end. Each pause moves it later. */
+  endAt: string;
+  pausedTotalMs: number;
+  creditedMin: number;
+}
+
+export interface RunningSession extends SessionFields {
+  status: 'running';
+  pausedAt: null;
+  localDate: null;
+}
+
+export interface PausedSession extends SessionFields {
+  status: 'paused';
+  pausedAt: string;
+  localDate: null;
+}
+
+export interface FinishedSession extends SessionFields {
+  status: 'completed' | 'abandoned';
+  pausedAt: null;
+  localDate: LocalDate;
+}
+
+export type ActiveSession = RunningSession | PausedSession;
+
+export function isValidDuration(plannedMin: number): boolean {
+  return (
+    plannedMin >= MIN_DURATION_MIN && plannedMin <= MAX_DURATION_MIN && plannedMin % DURATION_STEP_MIN === 0
+  );
+}
+
+export function createSession(
+  { id, goalId, plannedMin }: Pick<SessionFields, 'id' | 'goalId' | 'plannedMin'>,
+  now: Date,
+): RunningSession {
+  if (!isValidDuration(plannedMin)) {
+    throw new RangeError(
+      `plannedMin must be a multiple of ${DURATION_STEP_MIN} from ${MIN_DURATION_MIN} to ${MAX_DURATION_MIN}; received ${plannedMin}`,
+    );
+  }
+  return {
+    id,
+    goalId,
+    plannedMin,
+    startedAt: now.toISOString(),
+    endAt: new Date(now.getTime() + plannedMin * MS_PER_MINUTE).toISOString(),
+    pausedTotalMs: 0,
+    pausedAt: null,
+    status: 'running',
+    creditedMin: 0,
+    localDate: null,
+  };
+}
+
+/** Returns the remaining time, clamped to `0..plannedMin` whatever the device clock does. */
+export function getRemainingMs(session: ActiveSession, now: Date): number {
+  const referenceMs = session.status === 'paused' ? Date.parse(session.pausedAt) : now.getTime();
+  const remainingMs = Date.parse(session.endAt) - referenceMs;
+  return Math.min(Math.max(remainingMs, 0), session.plannedMin * MS_PER_MINUTE);
+}
+
+export function hasReachedEnd(session: ActiveSession, now: Date): boolean {
+  return session.status === 'running' && getRemainingMs(session, now) === 0;
+}
+
+export function pauseSession(session: RunningSession, now: Date): PausedSession {
+  return { ...session, status: 'paused', pausedAt: now.toISOString() };
+}
+
+export function resumeSession(session: PausedSession, now: Date): RunningSession {
+  const pausedMs = Math.max(now.getTime() - Date.parse(session.pausedAt), 0);
+  return {
+    ...session,
+    status: 'running',
+    pausedAt: null,
+    pausedTotalMs: session.pausedTotalMs + pausedMs,
+    endAt: new Date(now.getTime() + getRemainingMs(session, now)).toISOString(),
+  };
+}
+
+/** Credits the session to the date of its `endAt`, however late the app notices the end. */
+export function completeSession(session: RunningSession, timeZone: string): FinishedSession {
+  return {
+    ...session,
+    status: 'completed',
+    creditedMin: session.plannedMin,
+    localDate: getLocalDate(new Date(session.endAt), timeZone),
+  };
+}
+
+export function abandonSession(session: ActiveSession, today: LocalDate): FinishedSession {
+  return { ...session, status: 'abandoned', pausedAt: null, creditedMin: 0, localDate: today };
+}

@@ -1,0 +1,73 @@
+import { type LocalDate, type LocalMonth, MS_PER_MINUTE } from '@/domain/localDate';
+import type { RegionalSettings } from '@/domain/regionalSettings';
+import { parseTimeOfDay, type TimeOfDay } from '@/domain/settings';
+import { getLocalTime } from '@/domain/timeZone';
+
+import { i18n } from './i18n';
+
+export type CountUnit = 'days' | 'minutes' | 'shortMinutes' | 'sessions' | 'focusedDays';
+
+const DATE_STYLES = {
+  weekday: { weekday: 'short' },
+  month: { month: 'short' },
+  short: { weekday: 'short', month: 'short', day: 'numeric' },
+  shortWithYear: { month: 'short', day: 'numeric', year: 'numeric' },
+  full: { weekday: 'long', month: 'long', day: 'numeric', year: 'numeric' },
+} as const satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DateStyle = keyof typeof DATE_STYLES;
+
+export interface Formatters {
+  formatNumber(value: number): string;
+  /** Returns the number with its unit, such as "1 day" or "1,485 minutes". */
+  formatCount(count: number, unit: CountUnit): string;
+  /** Returns hours and minutes, such as "2 h 5 min". */
+  formatDuration(totalMinutes: number): string;
+  formatDate(date: LocalDate | LocalMonth, style: DateStyle): string;
+  formatTimeOfDay(time: TimeOfDay): string;
+  formatTime(instant: Date, timeZone: string): string;
+}
+
+/**
+ * Intl formatters are slow to construct on Hermes, so keep the result. They all use UTC and receive wall
+ * clock values, because Hermes keeps the old device time zone until the process restarts.
+ */
+export function createFormatters({ languageTag, uses24hourClock }: RegionalSettings): Formatters {
+  const numberFormat = new Intl.NumberFormat(languageTag);
+  const timeFormat = new Intl.DateTimeFormat(languageTag, {
+    timeZone: 'UTC',
+    hour: uses24hourClock ? '2-digit' : 'numeric',
+    minute: '2-digit',
+    hourCycle: uses24hourClock ? 'h23' : 'h12',
+  });
+  const dateFormats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
+
+  function formatCount(count: number, unit: CountUnit): string {
+    return i18n.t(`units.${unit}`, { count, number: numberFormat.format(count) });
+  }
+
+  return {
+    formatNumber: (value) => numberFormat.format(value),
+    formatCount,
+    formatDuration(totalMinutes) {
+      const hours = numberFormat.format(Math.floor(totalMinutes / 60));
+      const minutes = totalMinutes % 60;
+      if (totalMinutes < 60) return formatCount(minutes, 'shortMinutes');
+      return minutes === 0
+        ? i18n.t('units.hours', { hours })
+        : i18n.t('units.hoursAndMinutes', { hours, minutes: numberFormat.format(minutes) });
+    },
+    formatDate(date, style) {
+      // The grid's months are Gregorian, whatever the locale's default calendar is.
+      dateFormats[style] ??= new Intl.DateTimeFormat(languageTag, {
+        ...DATE_STYLES[style],
+        timeZone: 'UTC',
+        calendar: 'gregory',
+      });
+      return dateFormats[style].format(Date.parse(date));
+    },
+    formatTimeOfDay: (time) => timeFormat.format(parseTimeOfDay(time) * MS_PER_MINUTE),
+    formatTime: (instant, timeZone) =>
+      timeFormat.format(getLocalTime(instant, timeZone).minuteOfDay * MS_PER_MINUTE),
+  };
+}

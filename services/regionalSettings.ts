@@ -1,0 +1,13 @@
+import { getCalendars, getLocales } from 'expo-localization';
+
+import type { RegionalSettings } from '@/domain/regionalSettings';
+
+export function readRegionalSettings(): RegionalSettings {
+  const [{ firstWeekday, uses24hourClock }] = getCalendars();
+  return {
+    languageTag: getLocales()[0].languageTag,
+    // expo-localization numbers the weekdays from 1 (Sunday).
+    firstWeekday: (firstWeekday ?? 1) - 1,
+    uses24hourClock: uses24hourClock ?? false,
+  };
+}

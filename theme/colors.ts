@@ -1,0 +1,105 @@
+import type { CharacterId } from '@/domain/characters';
+import type { GridLevel } from '@/domain/grid';
+
+export type Gradient = readonly [string, string];
+
+export interface Palette {
+  background: string;
+  card: string;
+  mutedSurface: string;
+  border: string;
+  /** The outline of a control that has no other edge. At least 3:1 against `card`. */
+  controlBorder: string;
+  text: string;
+  secondaryText: string;
+  mutedText: string;
+  primary: string;
+  primarySurface: string;
+  onPrimary: string;
+  primaryGradient: Gradient;
+  accent: string;
+  /** Never behind white text. */
+  accentGradient: Gradient;
+  onAccent: string;
+  warning: string;
+  warningSurface: string;
+  error: string;
+  errorSurface: string;
+  scrim: string;
+  gridLevels: Record<GridLevel, string>;
+  characterSurfaces: Record<CharacterId, string>;
+}
+
+const ACCENT_COLORS = {
+  accent: '#E8894A',
+  accentGradient: ['#F2B23D', '#E8894A'],
+  onAccent: '#4A2506',
+} as const;
+
+export const LIGHT_PALETTE: Palette = {
+  ...ACCENT_COLORS,
+  background: '#F6F7F8',
+  card: '#FFFFFF',
+  mutedSurface: '#ECEEF0',
+  border: '#E0E3E6',
+  controlBorder: '#8B939A',
+  text: '#16191C',
+  secondaryText: '#4C5359',
+  mutedText: '#636B72',
+  primary: '#0E747E',
+  primarySurface: '#E3F3F4',
+  onPrimary: '#FFFFFF',
+  primaryGradient: ['#0B6470', '#0F7B85'],
+  warning: '#8A4B08',
+  warningSurface: '#FBEFD6',
+  error: '#B3263E',
+  errorSurface: '#FBE2E7',
+  scrim: '#0E111380',
+  gridLevels: { 0: '#E6E9EB', 1: '#A5DEE1', 2: '#54BDC4', 3: '#16909B', 4: '#0A5560' },
+  characterSurfaces: {
+    default: '#D5F0F1',
+    tsundere: '#FDE1EA',
+    sergeant: '#E6EFD2',
+    boss: '#DFE9F7',
+    sister: '#EDE3FB',
+    ceo: '#FDEFD0',
+  },
+};
+
+export const DARK_PALETTE: Palette = {
+  ...ACCENT_COLORS,
+  background: '#0E1113',
+  card: '#171C1F',
+  mutedSurface: '#22282D',
+  border: '#2A3034',
+  controlBorder: '#6B747B',
+  text: '#F1F3F4',
+  secondaryText: '#C3C8CC',
+  mutedText: '#98A0A6',
+  primary: '#4CC7D1',
+  primarySurface: '#0E2D32',
+  onPrimary: '#06262A',
+  primaryGradient: ['#34B4BF', '#6AD6DE'],
+  warning: '#F2B23D',
+  warningSurface: '#382B12',
+  error: '#F58A9B',
+  errorSurface: '#3A1822',
+  scrim: '#000000B3',
+  gridLevels: { 0: '#242B30', 1: '#124B52', 2: '#157C86', 3: '#2FB0BB', 4: '#8BE8EE' },
+  characterSurfaces: {
+    default: '#12383D',
+    tsundere: '#43202E',
+    sergeant: '#2B351A',
+    boss: '#1D2C44',
+    sister: '#31234A',
+    ceo: '#40300F',
+  },
+};
+
+/** The deep teal of the app icon, the Celebration and the share card. The same in both themes. */
+export const BRAND_COLORS = {
+  teal: '#0B6470',
+  deepTeal: '#06363C',
+  highlight: '#FFD98A',
+  confetti: ['#F2B23D', '#F25C8F', '#8BE8EE', '#FFFFFF'],
+} as const;

@@ -1,0 +1,26 @@
+import type { TextStyle } from 'react-native';
+
+/** Each weight is a static font file with its own family name, so styles set no `fontWeight`. */
+export const FONT_FAMILIES = {
+  headingMedium: 'Fredoka_500Medium',
+  headingSemiBold: 'Fredoka_600SemiBold',
+  bodyRegular: 'Poppins_400Regular',
+  bodyMedium: 'Poppins_500Medium',
+  bodySemiBold: 'Poppins_600SemiBold',
+} as const;
+
+export const TEXT_STYLES = {
+  countdown: { fontFamily: FONT_FAMILIES.headingMedium, fontSize: 76, lineHeight: 88 },
+  display: { fontFamily: FONT_FAMILIES.headingSemiBold, fontSize: 44, lineHeight: 50 },
+  title: { fontFamily: FONT_FAMILIES.headingSemiBold, fontSize: 28, lineHeight: 34 },
+  heading: { fontFamily: FONT_FAMILIES.headingSemiBold, fontSize: 22, lineHeight: 28 },
+  subheading: { fontFamily: FONT_FAMILIES.headingMedium, fontSize: 18, lineHeight: 23 },
+  button: { fontFamily: FONT_FAMILIES.headingSemiBold, fontSize: 18, lineHeight: 24 },
+  body: { fontFamily: FONT_FAMILIES.bodyRegular, fontSize: 15, lineHeight: 22 },
+  bodyStrong: { fontFamily: FONT_FAMILIES.bodyMedium, fontSize: 15, lineHeight: 22 },
+  label: { fontFamily: FONT_FAMILIES.bodySemiBold, fontSize: 14, lineHeight: 20 },
+  detail: { fontFamily: FONT_FAMILIES.bodyRegular, fontSize: 13, lineHeight: 19 },
+  caption: { fontFamily: FONT_FAMILIES.bodyMedium, fontSize: 12, lineHeight: 17 },
+} as const satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof TEXT_STYLES;
