@@ -86,13 +86,29 @@ export function deleteGoal(goalList: GoalList, goalId: string): GoalList {
 }
 
 /** Adds and selects a goal. An existing goal with that title is restored and selected instead. */
-export function addGoal(goalList: GoalList, { id, title }: Pick<Goal, 'id' | 'title'>, now: Date): GoalList {
+export function addGoal(
+  goalList: GoalList,
+  { id, title }: Pick<Goal, 'id' | 'title'>,
+  now: Date,
+): GoalList & { selectedGoalId: string } {
   const existingGoal = goalList.goals.find((goal) => goal.title.toLowerCase() === title.toLowerCase());
   if (existingGoal !== undefined) {
-    return selectGoal(setGoalArchived(goalList, existingGoal.id, false), existingGoal.id);
+    return { ...setGoalArchived(goalList, existingGoal.id, false), selectedGoalId: existingGoal.id };
   }
   const goal: Goal = { id, title, createdAt: now.toISOString(), archived: false, deleted: false };
   return { goals: [...goalList.goals, goal], selectedGoalId: id };
+}
+
+/** Returns the goals whose title contains `query`, ignoring case, accents and extra spaces. */
+export function searchGoals(goals: readonly Goal[], query: string): Goal[] {
+  const foldText = (text: string): string =>
+    normalizeTitle(text)
+      .normalize('NFD')
+      .replace(/[\u0300-\u036F]/g, '')
+      .replace(/[‘’]/g, "'")
+      .toLowerCase();
+  const foldedQuery = foldText(query);
+  return goals.filter((goal) => foldText(goal.title).includes(foldedQuery));
 }
 
 export interface GoalTotal {

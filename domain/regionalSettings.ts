@@ -4,5 +4,6 @@ import type { Weekday } from './localDate';
 export interface RegionalSettings {
   languageTag: string;
   firstWeekday: Weekday;
-  uses24hourClock: boolean;
+  /** Null leaves the choice to the locale. */
+  uses24hourClock: boolean | null;
 }

@@ -106,3 +106,11 @@ export function completeSession(session: RunningSession, timeZone: string): Fini
 export function abandonSession(session: ActiveSession, today: LocalDate): FinishedSession {
   return { ...session, status: 'abandoned', pausedAt: null, creditedMin: 0, localDate: today };
 }
+
+/** Returns one session per id. A session in `newSessions` replaces the one with its id. */
+export function mergeSessions(
+  sessions: readonly FinishedSession[],
+  newSessions: readonly FinishedSession[],
+): FinishedSession[] {
+  return [...new Map([...sessions, ...newSessions].map((session) => [session.id, session])).values()];
+}

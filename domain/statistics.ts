@@ -19,14 +19,14 @@ export const EMPTY_STATISTICS: Statistics = { dayStats: {}, minutesByGoalId: {} 
 
 /** Returns `statistics` with the completed ones of `sessions` added. */
 export function creditSessions(statistics: Statistics, sessions: readonly FinishedSession[]): Statistics {
+  const completedSessions = sessions.filter((session) => session.status === 'completed');
+  if (completedSessions.length === 0) return statistics;
   const dayStats = { ...statistics.dayStats };
   const minutesByGoalId = { ...statistics.minutesByGoalId };
-  for (const { status, localDate, goalId, creditedMin } of sessions) {
-    if (status === 'completed') {
-      const dayStat = dayStats[localDate] ?? { minutes: 0, sessions: 0 };
-      dayStats[localDate] = { minutes: dayStat.minutes + creditedMin, sessions: dayStat.sessions + 1 };
-      minutesByGoalId[goalId] = (minutesByGoalId[goalId] ?? 0) + creditedMin;
-    }
+  for (const { localDate, goalId, creditedMin } of completedSessions) {
+    const dayStat = dayStats[localDate] ?? { minutes: 0, sessions: 0 };
+    dayStats[localDate] = { minutes: dayStat.minutes + creditedMin, sessions: dayStat.sessions + 1 };
+    minutesByGoalId[goalId] = (minutesByGoalId[goalId] ?? 0) + creditedMin;
   }
   return { dayStats, minutesByGoalId };
 }

@@ -38,7 +38,7 @@ export function createFormatters({ languageTag, uses24hourClock }: RegionalSetti
     timeZone: 'UTC',
     hour: uses24hourClock ? '2-digit' : 'numeric',
     minute: '2-digit',
-    hourCycle: uses24hourClock ? 'h23' : 'h12',
+    ...(uses24hourClock !== null && { hourCycle: uses24hourClock ? 'h23' : 'h12' }),
   });
   const dateFormats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
 

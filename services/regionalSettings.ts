@@ -8,6 +8,6 @@ export function readRegionalSettings(): RegionalSettings {
     languageTag: getLocales()[0].languageTag,
     // expo-localization numbers the weekdays from 1 (Sunday).
     firstWeekday: (firstWeekday ?? 1) - 1,
-    uses24hourClock: uses24hourClock ?? false,
+    uses24hourClock,
   };
 }

@@ -1,0 +1,60 @@
+import { selectLine } from './characterLines';
+import type { CharacterScript } from './characters';
+import { assignLines, listSentNudges } from './nudgeLines';
+import { planNudgeSlots } from './nudgeSlots';
+import type { ActiveSession } from './session';
+import type { ScheduledNudge, UserData } from './userData';
+
+export interface PlannedNotification {
+  id: string;
+  kind: 'nudge' | 'completion';
+  fireAt: string;
+  body: string;
+}
+
+export interface NotificationPlan {
+  /** The completion alert, if any, then the nudges in order. */
+  notifications: PlannedNotification[];
+  /** The line history followed by the planned nudges. */
+  scheduledNudges: ScheduledNudge[];
+}
+
+interface PlanContext {
+  script: CharacterScript;
+  now: Date;
+  timeZone: string;
+  hasPermission: boolean;
+}
+
+export function getCompletionAlertId(session: Pick<ActiveSession, 'id'>): string {
+  return `completion-${session.id}`;
+}
+
+/** The alert stays in the plan after `endAt`, so a late delivery is not cancelled. */
+function planCompletionAlerts(session: ActiveSession | null, script: CharacterScript): PlannedNotification[] {
+  if (session?.status !== 'running') return [];
+  const body = selectLine(script.completionAlerts, { seed: session.id, lineIndex: 0, goalTitle: null });
+  return [{ id: getCompletionAlertId(session), kind: 'completion', fireAt: session.endAt, body }];
+}
+
+/** Returns every notification that the device should hold at `now`. */
+export function planNotifications(
+  userData: UserData,
+  { script, now, timeZone, hasPermission }: PlanContext,
+): NotificationPlan {
+  const sentNudges = listSentNudges(userData.scheduledNudges, now);
+  if (!hasPermission || !userData.settings.onboarded) {
+    return { notifications: [], scheduledNudges: sentNudges };
+  }
+
+  const notifications = planCompletionAlerts(userData.focus.activeSession, script);
+  const scheduledNudges = [...sentNudges];
+  const slots = planNudgeSlots(userData, now, timeZone);
+  for (const { slot, line } of assignLines(slots, sentNudges, userData.settings, script)) {
+    const fireAt = slot.fireAt.toISOString();
+    const id = `nudge-${fireAt}`;
+    notifications.push({ id, kind: 'nudge', fireAt, body: line.text });
+    scheduledNudges.push({ notificationId: id, fireAt, lineId: line.id, date: slot.date });
+  }
+  return { notifications, scheduledNudges };
+}

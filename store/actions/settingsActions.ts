@@ -1,0 +1,37 @@
+import { randomUUID } from 'expo-crypto';
+
+import { findWindowError, type Settings } from '@/domain/settings';
+
+import type { StoreContext } from '../storeState';
+import type { GoalActions } from './goalActions';
+
+export type Preferences = Omit<Settings, 'onboarded' | 'nudgeSeed'>;
+
+export interface SettingsActions {
+  /** Throws for a window that `findWindowError` refuses. */
+  updateSettings(changes: Partial<Preferences>): void;
+  completeOnboarding(goalTitle: string, preferences: Partial<Preferences>): void;
+}
+
+export function createSettingsActions(
+  { getState, setState }: StoreContext,
+  { addGoal }: GoalActions,
+): SettingsActions {
+  function updateSettings(changes: Partial<Settings>): void {
+    const settings = { ...getState().settings, ...changes };
+    if (findWindowError(settings) !== null) {
+      throw new RangeError(
+        `The window must last 2 hours or more; received ${settings.windowStart}–${settings.windowEnd}`,
+      );
+    }
+    setState({ settings });
+  }
+
+  return {
+    updateSettings,
+    completeOnboarding(goalTitle, preferences) {
+      addGoal(goalTitle);
+      updateSettings({ ...preferences, onboarded: true, nudgeSeed: randomUUID() });
+    },
+  };
+}

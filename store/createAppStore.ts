@@ -1,0 +1,105 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { INITIAL_USER_DATA } from '@/domain/userData';
+import { createFormatters } from '@/locales/formatters';
+import { readRegionalSettings } from '@/services/regionalSettings';
+import type { Services } from '@/services/services';
+
+import { createDataActions, type DataActions } from './actions/dataActions';
+import { createGoalActions, type GoalActions } from './actions/goalActions';
+import { createNotificationActions, type NotificationActions } from './actions/notificationActions';
+import { advanceTime, createSessionActions, type SessionActions } from './actions/sessionActions';
+import { createSettingsActions, type SettingsActions } from './actions/settingsActions';
+import { readTimeState, refreshPermission, refreshRegionalSettings } from './deviceState';
+import { createWriter } from './persistence/writer';
+import { INITIAL_UI_STATE, type StoreContext, type StoreState } from './storeState';
+import { createSynchronization } from './synchronization/synchronization';
+import { startTicker } from './ticker';
+
+export type Actions = DataActions & GoalActions & NotificationActions & SessionActions & SettingsActions;
+
+export interface AppStore {
+  services: Services;
+  state: StoreApi<StoreState>;
+  actions: Actions;
+  /** Loads the data and follows the device. Returns the function that stops all timers and listeners. */
+  connect(): () => void;
+}
+
+function createInitialState({ clock }: Services): StoreState {
+  const regionalSettings = readRegionalSettings();
+  return {
+    ...INITIAL_USER_DATA,
+    ...INITIAL_UI_STATE,
+    ...readTimeState(clock),
+    loadStatus: 'loading',
+    isForeground: false,
+    regionalSettings,
+    formatters: createFormatters(regionalSettings),
+    permission: null,
+  };
+}
+
+export function createAppStore(services: Services): AppStore {
+  const state = createStore<StoreState>(() => createInitialState(services));
+  const context: StoreContext = {
+    services,
+    getState: state.getState,
+    setState: state.setState,
+    subscribe(selectValues, listener) {
+      state.subscribe((current, previous) => {
+        if (!shallow(selectValues(current), selectValues(previous))) listener();
+      });
+    },
+  };
+  const writer = createWriter(context);
+  const synchronize = createSynchronization(context);
+  startTicker(context);
+
+  const goalActions = createGoalActions(context);
+  const sessionActions = createSessionActions(context);
+  const actions: Actions = {
+    ...goalActions,
+    ...sessionActions,
+    ...createSettingsActions(context, goalActions),
+    ...createNotificationActions(context, sessionActions),
+    ...createDataActions(context, writer),
+  };
+
+  /** A response that arrives before the data is loaded is delivered on subscription. */
+  let unsubscribeFromResponses: (() => void) | null = null;
+  function updateResponseSubscription(): void {
+    unsubscribeFromResponses?.();
+    unsubscribeFromResponses =
+      state.getState().loadStatus === 'ready'
+        ? services.notifier.subscribeToResponses(actions.handleNotificationResponse)
+        : null;
+  }
+  context.subscribe((current) => [current.loadStatus], updateResponseSubscription);
+
+  async function handleLifecycleChange(): Promise<void> {
+    const isForeground = services.lifecycle.isForeground();
+    state.setState({ isForeground });
+    if (state.getState().loadStatus !== 'ready') return;
+    void writer.flush();
+    if (!isForeground) return;
+    advanceTime(context);
+    refreshRegionalSettings(context);
+    await refreshPermission(context);
+    await synchronize();
+  }
+
+  function connect(): () => void {
+    const unsubscribeFromLifecycle = services.lifecycle.subscribe(handleLifecycleChange);
+    state.setState({ isForeground: services.lifecycle.isForeground() });
+    void actions.loadData();
+    return () => {
+      unsubscribeFromLifecycle();
+      state.setState({ loadStatus: 'loading', isForeground: false });
+      void writer.stop();
+    };
+  }
+
+  return { services, state, actions, connect };
+}

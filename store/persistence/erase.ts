@@ -1,0 +1,28 @@
+import { logError } from '@/services/logError';
+import type { Services } from '@/services/services';
+import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
+
+import { KEY_PREFIX } from './recordDefinitions';
+
+/** Present from the confirmation of Erase until the last record is gone, so a launch can finish the job. */
+const ERASE_MARKER_KEY = `${KEY_PREFIX}erasing`;
+
+export function writeEraseMarker(storage: KeyValueStorage): Promise<void> {
+  return storage.setItem(ERASE_MARKER_KEY, 'true');
+}
+
+export async function isErasePending(storage: KeyValueStorage): Promise<boolean> {
+  return (await storage.getItem(ERASE_MARKER_KEY)) !== null;
+}
+
+/** The synchronization that follows the load clears the widgets and the lock-screen timer. */
+export async function finishPendingErase({ storage, notifier, cardExporter }: Services): Promise<void> {
+  if (!(await isErasePending(storage))) return;
+  const keys = await storage.getAllKeys();
+  await storage.multiRemove(keys.filter((key) => key.startsWith(KEY_PREFIX) && key !== ERASE_MARKER_KEY));
+  await notifier.cancelAll().catch((error: unknown) => logError('Cancelling all notifications', error));
+  await cardExporter
+    .deleteTemporaryImages()
+    .catch((error: unknown) => logError('Deleting card images', error));
+  await storage.multiRemove([ERASE_MARKER_KEY]);
+}

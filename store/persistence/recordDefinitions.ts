@@ -1,0 +1,124 @@
+import * as z from 'zod/mini';
+
+import { CHARACTER_IDS } from '@/domain/characters';
+import type { GoalList } from '@/domain/goals';
+import type { LocalMonth } from '@/domain/localDate';
+import { TOP_RANK_INDEX } from '@/domain/rank';
+import { type FinishedSession, isValidDuration } from '@/domain/session';
+import { findWindowError, FREQUENCIES, type Settings, TIME_OF_DAY_PATTERN } from '@/domain/settings';
+import type { Statistics } from '@/domain/statistics';
+import { type FocusState, INITIAL_USER_DATA, type UserData } from '@/domain/userData';
+
+export const KEY_PREFIX = 'ahem:';
+export const SESSIONS_KEY_PREFIX = `${KEY_PREFIX}sessions:`;
+
+/** One storage key and the shape of its value. docs/storage.md describes the format. */
+export interface RecordDefinition<Data> {
+  key: string;
+  schema: z.ZodMiniType<Data>;
+  /** The value of a missing key, and the source of replacements for invalid fields. */
+  defaultData: Data;
+}
+
+const count = z.int().check(z.minimum(0));
+const instant = z.iso.datetime();
+const localDate = z.iso.date();
+const timeOfDay = z.string().check(z.regex(TIME_OF_DAY_PATTERN));
+const duration = z.number().check(z.refine(isValidDuration));
+const rankIndex = count.check(z.maximum(TOP_RANK_INDEX));
+
+const sessionFields = {
+  id: z.string(),
+  goalId: z.string(),
+  plannedMin: duration,
+  startedAt: instant,
+  endAt: instant,
+  pausedTotalMs: count,
+  creditedMin: count,
+};
+
+const activeSession = z.union([
+  z.object({ ...sessionFields, status: z.literal('running'), pausedAt: z.null(), localDate: z.null() }),
+  z.object({ ...sessionFields, status: z.literal('paused'), pausedAt: instant, localDate: z.null() }),
+]);
+
+const finishedSession = z.object({
+  ...sessionFields,
+  status: z.enum(['completed', 'abandoned']),
+  pausedAt: z.null(),
+  localDate,
+});
+
+export const SETTINGS_RECORD: RecordDefinition<Settings> = {
+  key: `${KEY_PREFIX}settings`,
+  defaultData: INITIAL_USER_DATA.settings,
+  schema: z
+    .object({
+      characterId: z.enum(CHARACTER_IDS),
+      frequency: z.literal(FREQUENCIES),
+      windowStart: timeOfDay,
+      windowEnd: timeOfDay,
+      sound: z.boolean(),
+      onboarded: z.boolean(),
+      nudgeSeed: z.string(),
+    })
+    .check(z.refine((settings) => findWindowError(settings) === null)),
+};
+
+export const GOALS_RECORD: RecordDefinition<GoalList> = {
+  key: `${KEY_PREFIX}goals`,
+  defaultData: INITIAL_USER_DATA.goalList,
+  schema: z.object({
+    goals: z.array(
+      z.object({
+        id: z.string(),
+        title: z.string(),
+        createdAt: instant,
+        archived: z.boolean(),
+        deleted: z.boolean(),
+      }),
+    ),
+    selectedGoalId: z.nullable(z.string()),
+  }),
+};
+
+export const FOCUS_RECORD: RecordDefinition<FocusState> = {
+  key: `${KEY_PREFIX}focus`,
+  defaultData: INITIAL_USER_DATA.focus,
+  schema: z.object({
+    activeSession: z.nullable(activeSession),
+    journal: z.array(finishedSession),
+    pendingCompletion: z.nullable(finishedSession),
+    lastPlannedMin: duration,
+    lastCompletedAt: z.nullable(instant),
+    bestStreak: count,
+    rankIndex,
+    celebratedRankIndex: rankIndex,
+    handledResponseId: z.nullable(z.string()),
+  }),
+};
+
+export const STATISTICS_RECORD: RecordDefinition<Statistics> = {
+  key: `${KEY_PREFIX}statistics`,
+  defaultData: INITIAL_USER_DATA.statistics,
+  schema: z.object({
+    dayStats: z.record(localDate, z.object({ minutes: count, sessions: count })),
+    minutesByGoalId: z.record(z.string(), count),
+  }),
+};
+
+export const NUDGES_RECORD: RecordDefinition<Pick<UserData, 'scheduledNudges'>> = {
+  key: `${KEY_PREFIX}nudges`,
+  defaultData: { scheduledNudges: INITIAL_USER_DATA.scheduledNudges },
+  schema: z.object({
+    scheduledNudges: z.array(
+      z.object({ notificationId: z.string(), fireAt: instant, lineId: z.string(), date: localDate }),
+    ),
+  }),
+};
+
+const monthSchema = z.object({ sessions: z.array(finishedSession) });
+
+export function getMonthRecord(month: LocalMonth): RecordDefinition<{ sessions: FinishedSession[] }> {
+  return { key: `${SESSIONS_KEY_PREFIX}${month}`, defaultData: { sessions: [] }, schema: monthSchema };
+}

@@ -1,0 +1,53 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { LocalDate } from '@/domain/localDate';
+import type { RegionalSettings } from '@/domain/regionalSettings';
+import type { UserData } from '@/domain/userData';
+import type { Formatters } from '@/locales/formatters';
+import type { NotificationPermission } from '@/services/notifier/notifier';
+import type { Services } from '@/services/services';
+
+export type LoadFailure = 'readFailed' | 'unreadableData' | 'newerFormat';
+
+/** The clock as state: React Compiler would memoize a clock read during render. */
+export interface TimeState {
+  now: Date;
+  timeZone: string;
+  today: LocalDate;
+  minuteOfDay: number;
+}
+
+/** State that is never stored, and that each load resets. */
+interface UiState {
+  hasWriteError: boolean;
+  hasRecoveryNotice: boolean;
+  /** True until the setup sheet's close animation ends. */
+  isSetupSheetOpen: boolean;
+  /** The title typed in the setup sheet. It outlives the sheet, so a swipe loses no text. */
+  goalTitleDraft: string;
+  /** The date of a session that Home has not animated yet. */
+  newlyCreditedDate: LocalDate | null;
+}
+
+export const INITIAL_UI_STATE: UiState = {
+  hasWriteError: false,
+  hasRecoveryNotice: false,
+  isSetupSheetOpen: false,
+  goalTitleDraft: '',
+  newlyCreditedDate: null,
+};
+
+export interface StoreState extends UserData, TimeState, UiState {
+  loadStatus: 'loading' | 'ready' | LoadFailure;
+  isForeground: boolean;
+  regionalSettings: RegionalSettings;
+  formatters: Formatters;
+  /** Null until the first read succeeds. */
+  permission: NotificationPermission | null;
+}
+
+export interface StoreContext extends Pick<StoreApi<StoreState>, 'getState' | 'setState'> {
+  services: Services;
+  /** Calls `listener` whenever one of the selected values changes. */
+  subscribe(selectValues: (state: StoreState) => unknown[], listener: () => void): void;
+}

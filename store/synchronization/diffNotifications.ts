@@ -1,0 +1,24 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
+import type { NotificationRequest } from '@/services/notifier/notifier';
+
+interface NotificationDiff {
+  toSchedule: NotificationRequest[];
+  toCancel: NotificationRequest[];
+}
+
+/** A pending request whose id is not in `trustedIds` is scheduled again even if it is unchanged. */
+export function diffNotifications(
+  plannedRequests: readonly NotificationRequest[],
+  pendingRequests: readonly NotificationRequest[],
+  trustedIds: ReadonlySet<string>,
+): NotificationDiff {
+  const pendingById = new Map(pendingRequests.map((request) => [request.id, request]));
+  const plannedIds = new Set(plannedRequests.map((request) => request.id));
+  return {
+    toSchedule: plannedRequests.filter(
+      (request) => !trustedIds.has(request.id) || !shallow(request, pendingById.get(request.id)),
+    ),
+    toCancel: pendingRequests.filter((request) => !plannedIds.has(request.id)),
+  };
+}
