@@ -1,0 +1,89 @@
+import type { Goal } from '@/domain/goals';
+import { computeHash } from '@/domain/hash';
+import type { LocalDate } from '@/domain/localDate';
+import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
+
+import { createGoals, generateHistory } from './generateHistory';
+import { type Scenario, storeScenario } from './storeScenario';
+
+export interface ScenarioOptions {
+  today: LocalDate;
+  timeZone: string;
+  seed: string;
+}
+
+const FIRST_GOAL_TITLE = 'Study for exam';
+
+function createTypicalGoals(): Goal[] {
+  return createGoals([FIRST_GOAL_TITLE, 'Tax return', 'Practice guitar', 'Learn Spanish', '']).map(
+    (goal) => ({
+      ...goal,
+      archived: goal.title === 'Learn Spanish',
+      deleted: goal.title === '',
+    }),
+  );
+}
+
+function createDailyHistory(
+  options: ScenarioOptions,
+  dayCount: number,
+  goals: Goal[],
+  sessionCount: number,
+): Scenario {
+  return {
+    goals,
+    sessions: generateHistory({ ...options, dayCount, goals, getSessionCount: () => sessionCount }),
+  };
+}
+
+/** About three months with gaps. The last focused date is `idleDayCount` dates before yesterday. */
+function createIrregularHistory(options: ScenarioOptions, idleDayCount: number): Scenario {
+  const goals = createTypicalGoals();
+  function getSessionCount(daysAgo: number): number {
+    const hash = computeHash(options.seed, daysAgo);
+    const daysBeforeIdle = daysAgo - idleDayCount;
+    if (daysBeforeIdle <= 0 || daysBeforeIdle === 6) return 0;
+    return daysBeforeIdle < 6 || hash % 100 < 46 ? 1 + (hash % 3) : 0;
+  }
+  return { goals, sessions: generateHistory({ ...options, dayCount: 96, goals, getSessionCount }) };
+}
+
+const SCENARIO_BUILDERS = {
+  'first-launch': () => null,
+  onboarded: () => ({ goals: createGoals([FIRST_GOAL_TITLE]), sessions: [] }),
+  'no-goals': () => ({ goals: [], sessions: [] }),
+  'before-new-rank': (options) => createDailyHistory(options, 2, createGoals([FIRST_GOAL_TITLE]), 1),
+  'typical-history': (options) => createIrregularHistory(options, 0),
+  'broken-streak': (options) => createIrregularHistory(options, 9),
+  'longest-text': (options) => ({
+    ...createDailyHistory(
+      options,
+      2,
+      createGoals(['W'.repeat(40), 'Finish the second chapter of the thesis!']),
+      8,
+    ),
+    settings: { characterId: 'sister' },
+  }),
+  'many-goals': (options) => {
+    const titles = Array.from({ length: 500 }, (_, goalIndex) => `Read chapter ${goalIndex + 1}`);
+    return createDailyHistory(options, 90, createGoals(titles), 8);
+  },
+  'one-week': (options) => createDailyHistory(options, 7, createTypicalGoals(), 8),
+  'one-year': (options) => createDailyHistory(options, 365, createTypicalGoals(), 8),
+  'ten-years': (options) => createDailyHistory(options, 3650, createTypicalGoals(), 8),
+} satisfies Record<string, (options: ScenarioOptions) => Scenario | null>;
+
+export type ScenarioName = keyof typeof SCENARIO_BUILDERS;
+
+export const SCENARIO_NAMES = Object.keys(SCENARIO_BUILDERS) as ScenarioName[];
+
+/** Replaces everything in `storage` with the named scenario. */
+export async function loadScenario(
+  storage: KeyValueStorage,
+  name: ScenarioName,
+  options: ScenarioOptions,
+): Promise<void> {
+  const scenario = SCENARIO_BUILDERS[name](options);
+  await storage.multiRemove(await storage.getAllKeys());
+  if (scenario !== null) await storeScenario(storage, scenario);
+}

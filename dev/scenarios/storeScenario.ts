@@ -1,0 +1,56 @@
+import type { Goal } from '@/domain/goals';
+import { getMonth } from '@/domain/localDate';
+import { raiseProgress } from '@/domain/progress';
+import type { FinishedSession } from '@/domain/session';
+import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
+import { buildStatistics } from '@/domain/statistics';
+import { INITIAL_USER_DATA } from '@/domain/userData';
+import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
+import {
+  FOCUS_RECORD,
+  getMonthRecord,
+  GOALS_RECORD,
+  SETTINGS_RECORD,
+  STATISTICS_RECORD,
+} from '@/store/persistence/recordDefinitions';
+import { writeRecord } from '@/store/persistence/records';
+
+/** The history of an onboarded user who has dismissed every Celebration. */
+export interface Scenario {
+  goals: Goal[];
+  /** Oldest first. */
+  sessions: FinishedSession[];
+  settings?: Partial<Settings>;
+}
+
+export async function storeScenario(
+  storage: KeyValueStorage,
+  { goals, sessions, settings }: Scenario,
+): Promise<void> {
+  const statistics = buildStatistics(sessions);
+  const focus = raiseProgress(INITIAL_USER_DATA.focus, statistics.dayStats);
+  const sessionsByMonth = new Map<string, FinishedSession[]>();
+  for (const session of sessions) {
+    const month = getMonth(session.localDate);
+    sessionsByMonth.set(month, [...(sessionsByMonth.get(month) ?? []), session]);
+  }
+
+  await Promise.all([
+    writeRecord(storage, SETTINGS_RECORD, {
+      ...DEFAULT_SETTINGS,
+      onboarded: true,
+      nudgeSeed: 'scenario',
+      ...settings,
+    }),
+    writeRecord(storage, GOALS_RECORD, { goals, selectedGoalId: null }),
+    writeRecord(storage, STATISTICS_RECORD, statistics),
+    writeRecord(storage, FOCUS_RECORD, {
+      ...focus,
+      celebratedRankIndex: focus.rankIndex,
+      lastCompletedAt: sessions.at(-1)?.endAt ?? null,
+    }),
+    ...Array.from(sessionsByMonth, ([month, monthSessions]) =>
+      writeRecord(storage, getMonthRecord(month), { sessions: monthSessions }),
+    ),
+  ]);
+}
