@@ -1,1 +1,27 @@
-export const notificationText = {} as const;
+export const notificationText = {
+  quickStartAction: 'Start 5 min',
+  // Android lists these in the app's notification settings.
+  channels: {
+    nudge: {
+      name: 'Nudges',
+      silentName: 'Nudges (sound off)',
+      description: 'Your character reminding you to start, until you have focused that day.',
+    },
+    completion: {
+      name: 'Session finished',
+      silentName: 'Session finished (sound off)',
+      description: 'The alert at the end of a focus session.',
+    },
+    timer: {
+      name: 'Current session',
+      description: 'Shows on the lock screen when your focus session ends.',
+    },
+  },
+  // The running text stays true after the end time, in case the user has blocked the alert that replaces it.
+  timer: {
+    runningTitle: 'Focus until {{endTime}}',
+    runningBody: '{{duration}} session. Tap to open Ahem.',
+    pausedTitle: 'Session paused',
+    pausedBody: '{{duration}} left. Tap to get back to it.',
+  },
+} as const;

@@ -1,0 +1,32 @@
+import type { NotificationRequest } from '../notifier';
+import { resetDevice } from './expoNotificationsMock';
+
+export const NUDGE: NotificationRequest = {
+  id: 'nudge-2027-02-10T16:00:00.000Z',
+  kind: 'nudge',
+  fireAt: '2027-02-10T16:00:00.000Z',
+  title: 'Cold Boss',
+  body: 'I was told there would be progress.',
+  sound: true,
+};
+
+export const COMPLETION_ALERT: NotificationRequest = {
+  id: 'completion-session-1',
+  kind: 'completion',
+  fireAt: '2027-02-10T15:25:00.000Z',
+  title: 'Cold Boss',
+  body: 'Adequate.',
+  sound: true,
+};
+
+/** Starts each test at 10:00 in New York, in the foreground, with permission and no notifications. */
+export function registerDeviceHooks() {
+  beforeEach(() => {
+    jest.useFakeTimers({ now: new Date('2027-02-10T15:00:00.000Z') });
+    resetDevice();
+  });
+  afterEach(() => {
+    jest.useRealTimers();
+    jest.restoreAllMocks();
+  });
+}

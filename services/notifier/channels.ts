@@ -1,0 +1,57 @@
+import * as Notifications from 'expo-notifications';
+
+import { i18n } from '@/locales/i18n';
+
+import type { NotificationKind } from './notifier';
+
+/** The `sounds` option of the expo-notifications config plugin bundles these files. */
+export const SOUND_FILES: Record<NotificationKind, string> = {
+  nudge: 'nudge.wav',
+  completion: 'completion.wav',
+};
+
+/** Alternating pauses and vibrations, in milliseconds. */
+export const VIBRATION_PATTERNS: Record<NotificationKind, number[]> = {
+  nudge: [0, 120, 80, 180],
+  completion: [0, 400, 200, 400],
+};
+
+export const TIMER_CHANNEL_ID = 'timer';
+
+/** The sound of an Android channel is immutable, so each kind has one channel with sound and one without. */
+export function getChannelId(kind: NotificationKind, sound: boolean): string {
+  return sound ? kind : `${kind}-silent`;
+}
+
+async function createAlertChannel(kind: NotificationKind, sound: boolean): Promise<void> {
+  await Notifications.setNotificationChannelAsync(getChannelId(kind, sound), {
+    name: i18n.t(`notifications.channels.${kind}.${sound ? 'name' : 'silentName'}`),
+    description: i18n.t(`notifications.channels.${kind}.description`),
+    importance: Notifications.AndroidImportance.HIGH,
+    // An omitted `sound` selects the system default; only null is silent.
+    sound: sound ? SOUND_FILES[kind] : null,
+    enableVibrate: true,
+    vibrationPattern: VIBRATION_PATTERNS[kind],
+  });
+}
+
+export async function createAlertChannels(): Promise<void> {
+  await Promise.all([
+    createAlertChannel('nudge', true),
+    createAlertChannel('nudge', false),
+    createAlertChannel('completion', true),
+    createAlertChannel('completion', false),
+  ]);
+}
+
+export async function createTimerChannel(): Promise<void> {
+  await Notifications.setNotificationChannelAsync(TIMER_CHANNEL_ID, {
+    name: i18n.t('notifications.channels.timer.name'),
+    description: i18n.t('notifications.channels.timer.description'),
+    // A lock screen may hide the notifications of a channel below DEFAULT.
+    importance: Notifications.AndroidImportance.DEFAULT,
+    sound: null,
+    enableVibrate: false,
+    showBadge: false,
+  });
+}

@@ -1,0 +1,62 @@
+import * as Notifications from 'expo-notifications';
+import * as z from 'zod/mini';
+
+import { i18n } from '@/locales/i18n';
+
+import { SOUND_FILES, VIBRATION_PATTERNS } from './channels';
+import type { NotificationKind, NotificationRequest } from './notifier';
+
+const NUDGE_CATEGORY_ID = 'nudge';
+export const QUICK_START_ACTION_ID = 'quickStart';
+
+const kindSchema = z.enum(['nudge', 'completion']);
+
+const requestSchema = z.object({
+  id: z.string(),
+  kind: kindSchema,
+  fireAt: z.string(),
+  title: z.string(),
+  body: z.string(),
+  sound: z.boolean(),
+});
+
+const KIND_CONTENT: Record<NotificationKind, Notifications.NotificationContentInput> = {
+  nudge: { categoryIdentifier: NUDGE_CATEGORY_ID },
+  completion: { interruptionLevel: 'timeSensitive' },
+};
+
+export async function registerNudgeActions(): Promise<void> {
+  await Notifications.setNotificationCategoryAsync(NUDGE_CATEGORY_ID, [
+    {
+      identifier: QUICK_START_ACTION_ID,
+      buttonTitle: i18n.t('notifications.quickStartAction'),
+      options: { opensAppToForeground: true },
+    },
+  ]);
+}
+
+export function buildContent(
+  request: Omit<NotificationRequest, 'fireAt'>,
+): Notifications.NotificationContentInput {
+  return {
+    ...KIND_CONTENT[request.kind],
+    title: request.title,
+    body: request.body,
+    // An omitted `sound` selects the system default; only false is silent.
+    sound: request.sound ? SOUND_FILES[request.kind] : false,
+    // With neither a sound nor a pattern in the content, Android mutes the channel's vibration and banner.
+    vibrate: VIBRATION_PATTERNS[request.kind],
+    // iOS lists a pending trigger without its date, so `data` holds the whole request.
+    data: { ...request },
+  };
+}
+
+/** Returns the request that `buildContent` received, or undefined if it had no `fireAt`. */
+export function readRequest({ content }: Notifications.NotificationRequest): NotificationRequest | undefined {
+  return requestSchema.safeParse(content.data).data;
+}
+
+/** Returns undefined for a notification that `buildContent` did not build, such as the ongoing timer. */
+export function readKind({ request }: Notifications.Notification): NotificationKind | undefined {
+  return kindSchema.safeParse(request.content.data?.kind).data;
+}

@@ -1,0 +1,19 @@
+import * as Notifications from 'expo-notifications';
+
+import type { NotificationKind } from './notifier';
+
+/**
+ * Removes the delivered notifications whose `data.kind` equals `kind`; pending ones stay scheduled. The
+ * identifier cannot select them, because the ongoing timer and the completion alert share one.
+ */
+export async function dismissDelivered(
+  kind: NotificationKind | 'timer',
+  { exceptIdentifier }: { exceptIdentifier?: string } = {},
+): Promise<void> {
+  const notifications = await Notifications.getPresentedNotificationsAsync();
+  await Promise.all(
+    notifications
+      .filter(({ request }) => request.content.data?.kind === kind && request.identifier !== exceptIdentifier)
+      .map(({ request }) => Notifications.dismissNotificationAsync(request.identifier)),
+  );
+}
