@@ -1,0 +1,72 @@
+import * as Notifications from 'expo-notifications';
+
+import { MS_PER_MINUTE, MS_PER_SECOND } from '@/domain/localDate';
+import { getCompletionAlertId } from '@/domain/notificationPlan';
+import { getRemainingMs } from '@/domain/session';
+import { createFormatters } from '@/locales/formatters';
+import { i18n } from '@/locales/i18n';
+
+import { createTimerChannel, TIMER_CHANNEL_ID } from '../notifier/channels';
+import { dismissDelivered } from '../notifier/delivered';
+import { getPermission } from '../notifier/permission';
+import { readRegionalSettings } from '../regionalSettings';
+import type { LockScreenTimer, LockScreenTimerState } from './lockScreenTimer';
+
+const TIMER_KIND = 'timer';
+
+/** Posting is asynchronous. Any closer to `endAt`, the timer could arrive after the alert and replace it. */
+const MIN_REMAINING_MS = 5 * MS_PER_SECOND;
+
+function buildText({ session, now, timeZone }: LockScreenTimerState): { title: string; body: string } {
+  const { formatDuration, formatTime } = createFormatters(readRegionalSettings());
+  if (session.status === 'paused') {
+    const remainingMin = Math.ceil(getRemainingMs(session, now) / MS_PER_MINUTE);
+    return {
+      title: i18n.t('notifications.timer.pausedTitle'),
+      body: i18n.t('notifications.timer.pausedBody', { duration: formatDuration(remainingMin) }),
+    };
+  }
+  const endTime = formatTime(new Date(session.endAt), timeZone);
+  return {
+    title: i18n.t('notifications.timer.runningTitle', { endTime }),
+    body: i18n.t('notifications.timer.runningBody', { duration: formatDuration(session.plannedMin) }),
+  };
+}
+
+/** An ongoing notification has no timeout, so a running timer needs a pending alert that will replace it. */
+async function canShowTimer({ session, now }: LockScreenTimerState): Promise<boolean> {
+  if ((await getPermission()) !== 'granted') return false;
+  if (session.status === 'paused') return true;
+  if (getRemainingMs(session, now) < MIN_REMAINING_MS) return false;
+  const scheduledRequests = await Notifications.getAllScheduledNotificationsAsync();
+  return scheduledRequests.some(({ identifier }) => identifier === getCompletionAlertId(session));
+}
+
+/**
+ * The Android lock-screen timer. It is posted under the identifier of the session's completion alert, so
+ * the alert replaces it at `endAt` without the app. Schedule that alert before calling `show`.
+ */
+export function createOngoingNotificationTimer(): LockScreenTimer {
+  return {
+    async show(state) {
+      if (!(await canShowTimer(state))) return dismissDelivered(TIMER_KIND);
+
+      const identifier = getCompletionAlertId(state.session);
+      await dismissDelivered(TIMER_KIND, { exceptIdentifier: identifier });
+      await createTimerChannel();
+      await Notifications.scheduleNotificationAsync({
+        identifier,
+        content: {
+          ...buildText(state),
+          sound: false,
+          sticky: true,
+          autoDismiss: false,
+          data: { kind: TIMER_KIND },
+        },
+        // An immediate trigger bypasses the library's schedule, so the pending alert keeps its alarm.
+        trigger: { channelId: TIMER_CHANNEL_ID },
+      });
+    },
+    hide: () => dismissDelivered(TIMER_KIND),
+  };
+}
