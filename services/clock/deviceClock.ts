@@ -1,0 +1,35 @@
+import { getCalendars } from 'expo-localization';
+
+import { isSupportedTimeZone } from '@/domain/timeZone';
+
+import type { Clock } from './clock';
+
+/** Returns the device's current UTC offset, such as `+05:30`. */
+function getUtcOffset(): string {
+  const offsetMin = -new Date().getTimezoneOffset();
+  const hours = String(Math.floor(Math.abs(offsetMin) / 60)).padStart(2, '0');
+  const minutes = String(Math.abs(offsetMin) % 60).padStart(2, '0');
+  return `${offsetMin < 0 ? '-' : '+'}${hours}:${minutes}`;
+}
+
+function isUsableTimeZone(timeZone: string): boolean {
+  // Hermes on iOS accepts some names (Asia/Kolkata) only after a formatter has read the device's own zone.
+  new Intl.DateTimeFormat();
+  return isSupportedTimeZone(timeZone);
+}
+
+export function createDeviceClock(): Clock {
+  // Formatters are slow to construct on Hermes, so each zone is checked once.
+  const isUsableByTimeZone = new Map<string, boolean>();
+
+  return {
+    getNow: () => new Date(),
+    getTimeZone() {
+      // `Date` keeps the old zone until the process restarts, so each call reads it from the system.
+      const [{ timeZone }] = getCalendars();
+      if (!timeZone) return getUtcOffset();
+      if (!isUsableByTimeZone.has(timeZone)) isUsableByTimeZone.set(timeZone, isUsableTimeZone(timeZone));
+      return isUsableByTimeZone.get(timeZone) ? timeZone : getUtcOffset();
+    },
+  };
+}
