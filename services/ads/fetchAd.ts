@@ -1,0 +1,63 @@
+import * as z from 'zod/mini';
+
+const DEFAULT_TIMEOUT_MS = 5000;
+const MAX_ALT_TEXT_LENGTH = 200;
+
+export interface Ad {
+  imageUrl: string;
+  targetUrl: string;
+  altText: string;
+}
+
+export type AdFailureReason = 'noAddress' | 'timeout' | 'network' | 'errorStatus' | 'invalidReply';
+
+export type AdResult = { status: 'loaded'; ad: Ad } | { status: 'failed'; reason: AdFailureReason };
+
+// `normalize` returns the URL as it was parsed, so the app opens exactly what was validated.
+const httpsUrlSchema = z.url({ protocol: /^https$/, normalize: true });
+
+const adSchema = z.object({
+  imageUrl: httpsUrlSchema,
+  targetUrl: httpsUrlSchema,
+  altText: z.string().check(z.trim(), z.minLength(1), z.maxLength(MAX_ALT_TEXT_LENGTH)),
+});
+
+function parseReply(replyText: string): AdResult {
+  try {
+    return { status: 'loaded', ad: adSchema.parse(JSON.parse(replyText)) };
+  } catch {
+    return { status: 'failed', reason: 'invalidReply' };
+  }
+}
+
+async function requestAd(adUrl: string, signal: AbortSignal): Promise<AdResult> {
+  try {
+    // Without `omit`, the platform stores the server's cookies and sends them with the next request.
+    const response = await fetch(adUrl, {
+      credentials: 'omit',
+      headers: { Accept: 'application/json' },
+      signal,
+    });
+    return response.ok ? parseReply(await response.text()) : { status: 'failed', reason: 'errorStatus' };
+  } catch {
+    return { status: 'failed', reason: 'network' };
+  }
+}
+
+/** Loads one banner from `adUrl` within `timeoutMs`. Never rejects. docs/ads.md describes the reply. */
+export async function fetchAd(adUrl: string | undefined, timeoutMs = DEFAULT_TIMEOUT_MS): Promise<AdResult> {
+  if (!adUrl) return { status: 'failed', reason: 'noAddress' };
+
+  const controller = new AbortController();
+  return new Promise((resolve) => {
+    // The timer resolves by itself: on Android, `response.text()` never settles after an abort.
+    const timeoutId = setTimeout(() => {
+      resolve({ status: 'failed', reason: 'timeout' });
+      controller.abort();
+    }, timeoutMs);
+    void requestAd(adUrl, controller.signal).then((result) => {
+      clearTimeout(timeoutId);
+      resolve(result);
+    });
+  });
+}
