@@ -1,0 +1,63 @@
+import { readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+
+import { runExpoCli } from './runExpoCli';
+
+const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
+const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'output/bundles');
+const PLATFORMS = ['ios', 'android'] as const;
+const BYTES_PER_MEGABYTE = 1_000_000;
+const MAX_BYTECODE_BYTES = 5 * BYTES_PER_MEGABYTE;
+
+/** A source map lists each source by its path from the project root, with a leading slash. */
+const ENTRY_SOURCE = '/index.tsx';
+const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|test)\//;
+
+type Platform = (typeof PLATFORMS)[number];
+
+interface ExportMetadata {
+  fileMetadata: Record<Platform, { bundle: string }>;
+}
+
+function readJson<Content>(filePath: string): Content {
+  return JSON.parse(readFileSync(filePath, 'utf8'));
+}
+
+function formatMegabytes(byteCount: number): string {
+  return `${(byteCount / BYTES_PER_MEGABYTE).toFixed(2)} MB`;
+}
+
+/** Prints the size of the exported bundle of `platform` and returns one message for each violation. */
+function checkBundle(platform: Platform): string[] {
+  const { fileMetadata } = readJson<ExportMetadata>(path.join(OUTPUT_DIRECTORY, 'metadata.json'));
+  const bundlePath = path.join(OUTPUT_DIRECTORY, fileMetadata[platform].bundle);
+  const byteCount = statSync(bundlePath).size;
+  const { sources } = readJson<{ sources: string[] }>(`${bundlePath}.map`);
+  console.log(`${platform}: ${formatMegabytes(byteCount)} of Hermes bytecode from ${sources.length} sources`);
+
+  const violations = sources
+    .filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source))
+    .map((source) => `The ${platform} bundle must contain nothing from dev/ or test/; found ${source}`);
+  if (!sources.includes(ENTRY_SOURCE)) {
+    violations.push(`The ${platform} source map must list ${ENTRY_SOURCE}; its path format may have changed`);
+  }
+  if (byteCount > MAX_BYTECODE_BYTES) {
+    violations.push(
+      `The ${platform} bytecode must be at most ${MAX_BYTECODE_BYTES} bytes; received ${byteCount}`,
+    );
+  }
+  return violations;
+}
+
+runExpoCli(PROJECT_DIRECTORY, [
+  'export',
+  ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
+  '--source-maps',
+  '--output-dir',
+  OUTPUT_DIRECTORY,
+]);
+
+for (const violation of PLATFORMS.flatMap(checkBundle)) {
+  console.error(violation);
+  process.exitCode = 1;
+}
