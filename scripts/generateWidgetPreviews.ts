@@ -1,0 +1,81 @@
+// Draws the images that Android's widget picker shows in place of the real widgets.
+import { mkdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { Resvg } from '@resvg/resvg-js';
+
+import type { GridLevel } from '@/domain/grid';
+import { widgetText } from '@/locales/widgetText';
+import { buildCharacterSvg } from '@/theme/characterArt';
+import { LIGHT_PALETTE } from '@/theme/colors';
+import { RADIUS } from '@/theme/layout';
+import { buildCheckSvg, buildFlameSvg } from '@/widgets/android/iconSvg';
+import { ANDROID_WIDGET_PLUGIN_OPTIONS } from '@/widgets/pluginConfig';
+
+const OUTPUT_DIRECTORY = 'assets/widgets';
+const PIXELS_PER_DP = 3;
+const HEIGHT = 160;
+const CELL_SIZE = 23;
+const CELL_PITCH = 27;
+
+const SAMPLE_WEEKS: GridLevel[][] = [
+  [0, 2, 0, 1, 3, 0, 2],
+  [4, 0, 0, 2, 0, 1, 3],
+  [0, 2, 4, 0, 0, 2, 0],
+  [2, 1, 0, 2, 4, 0, 0],
+  [0, 4, 3, 2, 1, 4, 3],
+];
+
+function drawSvg(svg: string, x: number, y: number, size: number): string {
+  return `<svg x="${x}" y="${y}" width="${size}" height="${size}">${svg}</svg>`;
+}
+
+function drawStreak(streak: number): string {
+  return (
+    drawSvg(buildFlameSvg(LIGHT_PALETTE.accent), 14, 20, 24) +
+    `<text x="42" y="42" font-family="Fredoka" font-weight="600" font-size="28" fill="${LIGHT_PALETTE.text}">${streak}</text>`
+  );
+}
+
+function drawStatus(text: string, x: number, color: string): string {
+  return `<text x="${x}" y="65" font-family="Poppins" font-weight="500" font-size="13" fill="${color}">${text}</text>`;
+}
+
+function drawGrid(x: number, y: number): string {
+  const drawCell = (weekIndex: number, dayIndex: number, paint: string): string =>
+    `<rect x="${x + dayIndex * CELL_PITCH}" y="${y + weekIndex * CELL_PITCH}" width="${CELL_SIZE}" height="${CELL_SIZE}" rx="6" ${paint}/>`;
+  const cells = SAMPLE_WEEKS.flatMap((levels, weekIndex) =>
+    levels.map((level, dayIndex) =>
+      drawCell(weekIndex, dayIndex, `fill="${LIGHT_PALETTE.gridLevels[level]}"`),
+    ),
+  );
+  return cells.join('') + drawCell(4, 6, `fill="none" stroke="${LIGHT_PALETTE.accent}" stroke-width="2"`);
+}
+
+function writePreview(fileName: string, width: number, backgroundColor: string, layers: string[]): void {
+  const background = `<rect width="${width}" height="${HEIGHT}" rx="${RADIUS.lg}" fill="${backgroundColor}"/>`;
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${HEIGHT}">${background}${layers.join('')}</svg>`;
+  const renderer = new Resvg(svg, {
+    fitTo: { mode: 'zoom', value: PIXELS_PER_DP },
+    font: { loadSystemFonts: false, fontFiles: ANDROID_WIDGET_PLUGIN_OPTIONS.fonts },
+  });
+  const outputPath = path.join(OUTPUT_DIRECTORY, fileName);
+  writeFileSync(outputPath, renderer.render().asPng());
+  console.log(outputPath);
+}
+
+mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+
+writePreview('small-preview.png', HEIGHT, LIGHT_PALETTE.characterSurfaces.default, [
+  drawStreak(5),
+  drawStatus(widgetText.status.pending, 14, LIGHT_PALETTE.secondaryText),
+  drawSvg(buildCharacterSvg('default', 'nagging'), 70, 71, 83),
+]);
+
+writePreview('medium-preview.png', 338, LIGHT_PALETTE.card, [
+  drawStreak(6),
+  drawSvg(buildCheckSvg(LIGHT_PALETTE.primaryGradient[0]), 14, 53, 14),
+  drawStatus(widgetText.status.done, 32, LIGHT_PALETTE.primaryGradient[0]),
+  drawSvg(buildCharacterSvg('default', 'proud'), 8, 71, 83),
+  drawGrid(139, 14.5),
+]);

@@ -1,0 +1,93 @@
+import { formatCountdown } from '@/domain/countdown';
+import { MS_PER_MINUTE } from '@/domain/localDate';
+import { type ActiveSession, getRemainingMs } from '@/domain/session';
+import type { Formatters } from '@/locales/formatters';
+import { i18n } from '@/locales/i18n';
+import { BRAND_COLORS, DARK_PALETTE } from '@/theme/colors';
+
+import type { WidgetMood } from '../widgetContent';
+
+export interface SessionActivityState {
+  title: string;
+  detail: string;
+  symbolName: 'timer' | 'pause.fill' | 'checkmark.circle.fill';
+  characterImageUri: string;
+  color: string;
+  /** `countdown` is an interval that the system counts down by itself. */
+  time:
+    | { kind: 'countdown'; startMs: number; endMs: number }
+    | { kind: 'fixed'; text: string; elapsedFraction: number };
+}
+
+/** ActivityKit limits the serialized props to 4 KB. */
+export interface SessionActivityProps {
+  activeState: SessionActivityState;
+  /** Replaces `activeState` once the activity's stale date has passed. */
+  finishedState: SessionActivityState;
+  /** True if the countdown can show an hour digit, which needs a wider frame. */
+  showsHours: boolean;
+  colors: { background: string; title: string; detail: string };
+}
+
+interface SessionActivityInput {
+  session: ActiveSession;
+  now: Date;
+  timeZone: string;
+  formatters: Formatters;
+  characterImageUris: Record<WidgetMood, string>;
+}
+
+function buildActiveState(input: SessionActivityInput): SessionActivityState {
+  const { session, now, timeZone, formatters, characterImageUris } = input;
+  const plannedMs = session.plannedMin * MS_PER_MINUTE;
+  if (session.status === 'paused') {
+    const remainingMs = getRemainingMs(session, now);
+    return {
+      title: i18n.t('widgets.liveActivity.paused.title'),
+      detail: i18n.t('widgets.liveActivity.paused.detail'),
+      symbolName: 'pause.fill',
+      characterImageUri: characterImageUris.nagging,
+      color: BRAND_COLORS.highlight,
+      time: {
+        kind: 'fixed',
+        text: formatCountdown(remainingMs),
+        elapsedFraction: 1 - remainingMs / plannedMs,
+      },
+    };
+  }
+  const endAt = new Date(session.endAt);
+  return {
+    title: i18n.t('widgets.liveActivity.running.title'),
+    detail: i18n.t('widgets.liveActivity.running.detail', {
+      endTime: formatters.formatTime(endAt, timeZone),
+    }),
+    symbolName: 'timer',
+    characterImageUri: characterImageUris.nagging,
+    color: DARK_PALETTE.primary,
+    time: { kind: 'countdown', startMs: endAt.getTime() - plannedMs, endMs: endAt.getTime() },
+  };
+}
+
+export function buildSessionActivityProps(input: SessionActivityInput): SessionActivityProps {
+  const { session, formatters, characterImageUris } = input;
+  return {
+    activeState: buildActiveState(input),
+    finishedState: {
+      title: i18n.t('widgets.liveActivity.finished.title'),
+      detail: i18n.t('widgets.liveActivity.finished.detail', {
+        minutes: formatters.formatCount(session.plannedMin, 'minutes'),
+      }),
+      symbolName: 'checkmark.circle.fill',
+      characterImageUri: characterImageUris.proud,
+      color: DARK_PALETTE.primary,
+      time: { kind: 'fixed', text: i18n.t('widgets.liveActivity.finished.value'), elapsedFraction: 1 },
+    },
+    showsHours: session.plannedMin >= 60,
+    // Dark in both themes, like the Dynamic Island.
+    colors: {
+      background: BRAND_COLORS.deepTeal,
+      title: DARK_PALETTE.text,
+      detail: DARK_PALETTE.secondaryText,
+    },
+  };
+}
