@@ -1,0 +1,39 @@
+import { createLiveActivity } from 'expo-widgets';
+
+import { hasReachedEnd } from '@/domain/session';
+import { createFormatters } from '@/locales/formatters';
+import { SessionActivity } from '@/widgets/ios/SessionActivity';
+import { buildSessionActivityProps } from '@/widgets/ios/sessionActivityProps';
+import { LIVE_ACTIVITY_NAME } from '@/widgets/widgetIdentifiers';
+
+import { readRegionalSettings } from '../regionalSettings';
+import { exportCharacterImages } from '../widgetBridge/characterImages';
+import type { LockScreenTimer } from './lockScreenTimer';
+
+/** Keeps no state: ActivityKit lists the activity of an earlier launch too. */
+export function createLiveActivityTimer(): LockScreenTimer {
+  const activityFactory = createLiveActivity(LIVE_ACTIVITY_NAME, SessionActivity);
+  return {
+    async show({ session, characterId, now, timeZone }) {
+      const props = buildSessionActivityProps({
+        session,
+        now,
+        timeZone,
+        formatters: createFormatters(readRegionalSettings()),
+        characterImageUris: await exportCharacterImages(characterId),
+      });
+      // At the stale date the system renders the layout again, without the app, and it shows the finished state.
+      const staleDate = session.status === 'running' ? new Date(session.endAt) : undefined;
+      const [activity] = activityFactory.getInstances();
+      if (activity !== undefined) {
+        await activity.update(props, staleDate);
+      } else if (!hasReachedEnd(session, now)) {
+        // With no URL a tap opens the app, which shows the timer while a session is active.
+        activityFactory.start(props, undefined, staleDate);
+      }
+    },
+    async hide() {
+      await Promise.all(activityFactory.getInstances().map((activity) => activity.end('immediate')));
+    },
+  };
+}
