@@ -21,8 +21,9 @@ export const EMPTY_GOAL_LIST: GoalList = { goals: [], selectedGoalId: null };
 export type TitleResult =
   { status: 'valid'; title: string } | { status: 'empty' } | { status: 'tooLong'; length: number };
 
-/** Matches text made only of white space, zero-width characters and direction marks. */
-const INVISIBLE_TEXT_PATTERN = /^[\s\u200B-\u200F\u2060]*$/;
+/** Matches text made only of white space, zero-width characters, direction marks and fillers. */
+const INVISIBLE_TEXT_PATTERN =
+  /^[\s\u00AD\u061C\u115F\u1160\u200B-\u200F\u202A-\u202E\u2060-\u206F\u3164\uFE00-\uFE0F]*$/;
 
 function normalizeTitle(input: string): string {
   return input.normalize('NFC').replace(/\s+/g, ' ').trim();

@@ -1,0 +1,55 @@
+import { CHARACTER_SCRIPTS } from '@/locales/characters';
+import { buildRunningSession, buildUserData, NEW_YORK, parseLocalTime } from '@/test/support/builders';
+
+import { planNotifications } from '../notificationPlan';
+import { pauseSession } from '../session';
+import type { UserData } from '../userData';
+
+const script = CHARACTER_SCRIPTS.default;
+const context = { script, now: parseLocalTime('2027-02-10 10:00'), timeZone: NEW_YORK, hasPermission: true };
+const runningSession = buildRunningSession('2027-02-10 10:00');
+
+function planAlerts(activeSession: UserData['focus']['activeSession'], now = context.now) {
+  const { notifications } = planNotifications(buildUserData({ focus: { activeSession } }), {
+    ...context,
+    now,
+  });
+  return notifications.filter((notification) => notification.kind === 'completion');
+}
+
+it('plans one alert at the end of a running session', () => {
+  expect(planAlerts(runningSession)).toEqual([expect.objectContaining({ fireAt: runningSession.endAt })]);
+});
+
+it('keeps the alert after endAt, so that a late delivery is not cancelled', () => {
+  expect(planAlerts(runningSession, parseLocalTime('2027-02-10 10:30'))).toHaveLength(1);
+});
+
+it('plans no alert for a paused session', () => {
+  expect(planAlerts(pauseSession(runningSession, context.now))).toEqual([]);
+});
+
+it('ends with a line that says that nudges stop', () => {
+  expect(script.finalNudges).toContain(
+    planNotifications(buildUserData(), context).notifications.at(-1)?.body,
+  );
+});
+
+it('plans nothing before onboarding', () => {
+  const userData = buildUserData({ settings: { onboarded: false } });
+
+  expect(planNotifications(userData, context).notifications).toEqual([]);
+});
+
+it('keeps only the line history without permission', () => {
+  const { scheduledNudges } = planNotifications(buildUserData(), context);
+  const userData = { ...buildUserData({ focus: { activeSession: runningSession } }), scheduledNudges };
+
+  const plan = planNotifications(userData, {
+    ...context,
+    now: parseLocalTime('2027-02-10 23:00'),
+    hasPermission: false,
+  });
+
+  expect(plan).toEqual({ notifications: [], scheduledNudges: scheduledNudges.slice(0, 4) });
+});

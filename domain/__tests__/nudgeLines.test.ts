@@ -1,0 +1,137 @@
+import * as fc from 'fast-check';
+
+import { CHARACTER_SCRIPTS } from '@/locales/characters';
+import { buildUserData, NEW_YORK, parseLocalTime } from '@/test/support/builders';
+import { PROPERTY_SEED, settingsArbitrary } from '@/test/support/nudgeArbitraries';
+
+import { CHARACTER_IDS } from '../characters';
+import { countDaysBetween, MS_PER_DAY } from '../localDate';
+import { planNotifications } from '../notificationPlan';
+import { assignLines, getTone, listNudgeLines, listSentNudges } from '../nudgeLines';
+import { planNudgeSlots } from '../nudgeSlots';
+import { parseTimeOfDay, type Settings } from '../settings';
+import type { ScheduledNudge } from '../userData';
+
+const START_TIME = parseLocalTime('2027-02-10 08:00');
+
+/** Returns the nudges that a user receives who opens the app after each interval and never focuses. */
+function simulateDelivery(settings: Partial<Settings>, intervalsInDays: number[]): ScheduledNudge[] {
+  const userData = buildUserData({ settings });
+  const script = CHARACTER_SCRIPTS[userData.settings.characterId];
+  let now = START_TIME;
+  return intervalsInDays.flatMap((intervalDays) => {
+    const plan = planNotifications(userData, { script, now, timeZone: NEW_YORK, hasPermission: true });
+    userData.scheduledNudges = plan.scheduledNudges;
+    const plannedNudges = plan.scheduledNudges.slice(-plan.notifications.length);
+    now = new Date(now.getTime() + intervalDays * MS_PER_DAY);
+    return plannedNudges.filter((nudge) => new Date(nudge.fireAt) <= now);
+  });
+}
+
+/** Returns the distance from each repeated line to its previous use. */
+function listRepeatDistances(
+  nudges: ScheduledNudge[],
+  getDistance: (firstIndex: number, secondIndex: number) => number,
+) {
+  const lineIds = nudges.map((nudge) => nudge.lineId);
+  return lineIds.flatMap((lineId, index) => {
+    const previousIndex = lineIds.slice(0, index).lastIndexOf(lineId);
+    return previousIndex === -1 ? [] : [getDistance(previousIndex, index)];
+  });
+}
+
+it.each([
+  ['03:59', 'evening'],
+  ['04:00', 'morning'],
+  ['11:59', 'morning'],
+  ['12:00', 'any'],
+  ['17:59', 'any'],
+  ['18:00', 'evening'],
+])('gives %s the tone %s', (time, expectedTone) => {
+  expect(getTone(parseTimeOfDay(time))).toBe(expectedTone);
+});
+
+it('gives every line of every character a unique id', () => {
+  const lines = CHARACTER_IDS.flatMap((characterId) =>
+    listNudgeLines(characterId, CHARACTER_SCRIPTS[characterId]),
+  );
+
+  expect(new Set(lines.map((line) => line.id)).size).toBe(lines.length);
+});
+
+describe('listSentNudges', () => {
+  const buildNudge = (lineId: string, date: string) => ({
+    notificationId: date,
+    fireAt: `${date}T15:00:00.000Z`,
+    lineId,
+    date,
+  });
+
+  it('counts a nudge as sent once its fireAt has passed', () => {
+    const nudges = [buildNudge('first', '2027-02-09'), buildNudge('second', '2027-02-10')];
+
+    expect(listSentNudges(nudges, START_TIME)).toEqual([nudges[0]]);
+  });
+
+  it('keeps only the latest record of a line', () => {
+    const nudges = [
+      buildNudge('first', '2027-02-01'),
+      buildNudge('second', '2027-02-02'),
+      buildNudge('first', '2027-02-03'),
+    ];
+
+    expect(listSentNudges(nudges, START_TIME)).toEqual(nudges.slice(1));
+  });
+});
+
+describe('assignLines', () => {
+  const userData = buildUserData();
+  const slots = planNudgeSlots(userData, START_TIME, NEW_YORK);
+  const tones = assignLines(slots, [], userData.settings, CHARACTER_SCRIPTS.default).map(
+    ({ line }) => line.tone,
+  );
+
+  it('prefers unused lines of the matching tone', () => {
+    expect(tones.slice(0, 4)).toEqual(['morning', 'any', 'any', 'evening']);
+  });
+
+  it('gives a final line to the last slot and to no other', () => {
+    expect(tones.indexOf('final')).toBe(slots.length - 1);
+  });
+});
+
+it('repeats no line within 20 nudges, for any window, frequency and launch pattern', () => {
+  const intervalsArbitrary = fc.array(
+    fc.integer({ min: 1, max: 16 }).map((halfDays) => halfDays / 2),
+    { minLength: 20, maxLength: 20 },
+  );
+  fc.assert(
+    fc.property(settingsArbitrary, intervalsArbitrary, (settings, intervalsInDays) => {
+      const nudges = simulateDelivery(settings, intervalsInDays);
+
+      const distances = listRepeatDistances(nudges, (firstIndex, secondIndex) => secondIndex - firstIndex);
+
+      expect(Math.min(...distances)).toBeGreaterThan(20);
+    }),
+    { seed: PROPERTY_SEED, numRuns: 40 },
+  );
+});
+
+describe.each(CHARACTER_IDS)('at 4 a day in the default window, %s', (characterId) => {
+  it.each([1, 7])(
+    'repeats no line in any 14 days of half a year, with a launch every %i days',
+    (intervalDays) => {
+      const nudges = simulateDelivery(
+        { characterId, nudgeSeed: characterId },
+        Array(182 / intervalDays).fill(intervalDays),
+      );
+
+      const distances = listRepeatDistances(nudges, (firstIndex, secondIndex) =>
+        countDaysBetween(nudges[firstIndex]!.date, nudges[secondIndex]!.date),
+      );
+
+      expect(nudges).toHaveLength(182 * 4);
+      expect(Math.min(...distances)).toBeGreaterThanOrEqual(14);
+    },
+  );
+});
