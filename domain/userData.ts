@@ -17,8 +17,8 @@ export interface FocusState {
   rankIndex: number;
   /** The highest rank whose Celebration was dismissed. */
   celebratedRankIndex: number;
-  /** Android can deliver a notification response again after process death. */
-  handledResponseId: string | null;
+  /** Oldest first. After process death, Android can deliver an earlier notification response again. */
+  handledResponseIds: readonly string[];
 }
 
 export interface ScheduledNudge {
@@ -49,7 +49,7 @@ export const INITIAL_USER_DATA: UserData = {
     bestStreak: 0,
     rankIndex: 0,
     celebratedRankIndex: 0,
-    handledResponseId: null,
+    handledResponseIds: [],
   },
   statistics: EMPTY_STATISTICS,
   scheduledNudges: [],

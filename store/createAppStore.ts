@@ -67,12 +67,14 @@ export function createAppStore(services: Services): AppStore {
     ...createDataActions(context, writer),
   };
 
+  let isConnected = false;
+
   /** A response that arrives before the data is loaded is delivered on subscription. */
   let unsubscribeFromResponses: (() => void) | null = null;
   function updateResponseSubscription(): void {
     unsubscribeFromResponses?.();
     unsubscribeFromResponses =
-      state.getState().loadStatus === 'ready'
+      isConnected && state.getState().loadStatus === 'ready'
         ? services.notifier.subscribeToResponses(actions.handleNotificationResponse)
         : null;
   }
@@ -91,10 +93,13 @@ export function createAppStore(services: Services): AppStore {
   }
 
   function connect(): () => void {
+    isConnected = true;
+    updateResponseSubscription();
     const unsubscribeFromLifecycle = services.lifecycle.subscribe(handleLifecycleChange);
     state.setState({ isForeground: services.lifecycle.isForeground() });
     void actions.loadData();
     return () => {
+      isConnected = false;
       unsubscribeFromLifecycle();
       state.setState({ loadStatus: 'loading', isForeground: false });
       void writer.stop();

@@ -17,7 +17,7 @@ export interface DataActions {
   loadReadableData(): Promise<void>;
   retryWrites(): Promise<void>;
   dismissRecoveryNotice(): void;
-  /** On `failed`, nothing was erased. */
+  /** On `failed`, nothing was erased. A later failure shows as `readFailed`, and the next load finishes. */
   eraseAllData(): Promise<'erased' | 'failed'>;
 }
 
@@ -30,8 +30,10 @@ export function createDataActions(context: StoreContext, writer: Writer): DataAc
   const { services, getState, setState } = context;
   const { storage, clock, lifecycle } = services;
   let isDataLossAccepted = false;
+  let isEraseRequested = false;
 
   async function readIntoState(): Promise<void> {
+    await writer.stop();
     await finishPendingErase(services);
     const [{ userData, storedData, damagedValues }] = await Promise.all([
       readUserData(storage),
@@ -55,6 +57,9 @@ export function createDataActions(context: StoreContext, writer: Writer): DataAc
   }
 
   const loadData = createSerialTask(async () => {
+    // Erase takes effect here, so that a load that was already in progress cannot undo it.
+    if (isEraseRequested) setState({ loadStatus: 'loading' });
+    isEraseRequested = false;
     // A second tap on Retry must not replace the loaded state.
     if (getState().loadStatus === 'ready') return;
     try {
@@ -80,8 +85,7 @@ export function createDataActions(context: StoreContext, writer: Writer): DataAc
         logError('Writing the erase marker', error);
         return 'failed';
       }
-      setState({ loadStatus: 'loading' });
-      await writer.stop();
+      isEraseRequested = true;
       await loadData();
       return 'erased';
     },

@@ -13,6 +13,8 @@ import { refreshPermission } from '../deviceState';
 import type { StoreContext } from '../storeState';
 import { advanceTime, type SessionActions, updateFocus } from './sessionActions';
 
+const MAX_HANDLED_RESPONSE_IDS = 50;
+
 export interface NotificationActions {
   requestPermission(): Promise<void>;
   /** Shows the system prompt if the app can still ask, else opens the system settings. */
@@ -74,8 +76,10 @@ export function createNotificationActions(
     },
     handleNotificationResponse({ id, kind, action }) {
       const { settings, focus } = getState();
-      if (kind !== 'nudge' || !settings.onboarded || id === focus.handledResponseId) return;
-      updateFocus(context, { handledResponseId: id });
+      if (kind !== 'nudge' || !settings.onboarded || focus.handledResponseIds.includes(id)) return;
+      updateFocus(context, {
+        handledResponseIds: [...focus.handledResponseIds, id].slice(-MAX_HANDLED_RESPONSE_IDS),
+      });
       if (advanceTime(context) !== null) return;
       if (action === 'quickStart') {
         startFromNudge();

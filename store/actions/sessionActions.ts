@@ -100,7 +100,11 @@ export function createSessionActions(context: StoreContext): SessionActions {
       setState({ newlyCreditedDate: pendingCompletion.localDate });
       updateFocus(context, { pendingCompletion: null });
     },
-    dismissCelebration: (rankIndex) => updateFocus(context, { celebratedRankIndex: rankIndex }),
+    dismissCelebration(rankIndex) {
+      if (rankIndex > getState().focus.celebratedRankIndex) {
+        updateFocus(context, { celebratedRankIndex: rankIndex });
+      }
+    },
     clearNewlyCreditedDate: () => setState({ newlyCreditedDate: null }),
     async listCompletedSessions(date) {
       // Taken before the read, because the writer may empty the journal while the read is in progress.

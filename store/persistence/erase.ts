@@ -18,11 +18,11 @@ export async function isErasePending(storage: KeyValueStorage): Promise<boolean>
 /** The synchronization that follows the load clears the widgets and the lock-screen timer. */
 export async function finishPendingErase({ storage, notifier, cardExporter }: Services): Promise<void> {
   if (!(await isErasePending(storage))) return;
-  const keys = await storage.getAllKeys();
-  await storage.multiRemove(keys.filter((key) => key.startsWith(KEY_PREFIX) && key !== ERASE_MARKER_KEY));
   await notifier.cancelAll().catch((error: unknown) => logError('Cancelling all notifications', error));
   await cardExporter
     .deleteTemporaryImages()
     .catch((error: unknown) => logError('Deleting card images', error));
+  const keys = await storage.getAllKeys();
+  await storage.multiRemove(keys.filter((key) => key.startsWith(KEY_PREFIX) && key !== ERASE_MARKER_KEY));
   await storage.multiRemove([ERASE_MARKER_KEY]);
 }

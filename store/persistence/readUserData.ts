@@ -1,7 +1,7 @@
 import { raiseProgress } from '@/domain/progress';
-import { mergeSessions } from '@/domain/session';
-import { buildStatistics, EMPTY_STATISTICS } from '@/domain/statistics';
-import type { UserData } from '@/domain/userData';
+import { type FinishedSession, mergeSessions } from '@/domain/session';
+import { buildStatistics, creditSessions, type DayStats, EMPTY_STATISTICS } from '@/domain/statistics';
+import type { FocusState, UserData } from '@/domain/userData';
 import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
 
 import {
@@ -9,6 +9,7 @@ import {
   getMonthRecord,
   GOALS_RECORD,
   NUDGES_RECORD,
+  type RecordDefinition,
   SESSIONS_KEY_PREFIX,
   SETTINGS_RECORD,
   STATISTICS_RECORD,
@@ -22,31 +23,29 @@ export interface UserDataReadResult {
   damagedValues: DamagedValue[];
 }
 
-function listDamagedValues(results: readonly ReadResult<unknown>[]): DamagedValue[] {
-  return results.flatMap((result) => result.damagedValue ?? []);
+/** Returns false for a missing or damaged record. */
+function isIntact<Data>(
+  { data, damagedValue }: ReadResult<Data>,
+  { defaultData }: RecordDefinition<Data>,
+): boolean {
+  return damagedValue === null && data !== defaultData;
 }
 
-async function rebuildFromSessions(
+async function readAllMonths(
   storage: KeyValueStorage,
-  storedData: UserData,
-): Promise<UserDataReadResult> {
+): Promise<ReadResult<{ sessions: FinishedSession[] }>[]> {
   const monthKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(SESSIONS_KEY_PREFIX));
-  const months = await Promise.all(
+  return Promise.all(
     monthKeys.map((key) => readRecord(storage, getMonthRecord(key.slice(SESSIONS_KEY_PREFIX.length)))),
   );
-  const sessions = months.flatMap((month) => month.data.sessions);
-  const statistics = buildStatistics(mergeSessions(sessions, storedData.focus.journal));
+}
 
-  let focus = raiseProgress(storedData.focus, statistics.dayStats);
-  if (focus.rankIndex > storedData.focus.rankIndex) {
-    // The stored rank was lost. The user earned it earlier, so it gets no second Celebration.
-    focus = { ...focus, celebratedRankIndex: focus.rankIndex };
-  }
-  return {
-    userData: { ...storedData, focus, statistics },
-    storedData: { ...storedData, statistics: EMPTY_STATISTICS },
-    damagedValues: listDamagedValues(months),
-  };
+/** Restores a lost rank and best streak. The user earned the rank earlier, so it gets no second Celebration. */
+function restoreProgress(storedFocus: FocusState, dayStats: DayStats): FocusState {
+  const focus = raiseProgress(storedFocus, dayStats);
+  return focus.celebratedRankIndex < focus.rankIndex
+    ? { ...focus, celebratedRankIndex: focus.rankIndex }
+    : focus;
 }
 
 /** Reads everything that launch needs, and writes nothing. Rejects when storage fails or the format is newer. */
@@ -58,24 +57,37 @@ export async function readUserData(storage: KeyValueStorage): Promise<UserDataRe
     readRecord(storage, STATISTICS_RECORD),
     readRecord(storage, NUDGES_RECORD),
   ]);
-  const [settings, goalList, focus, statistics, nudges] = results;
+  const [settings, goalList, focus, cache, nudges] = results;
+  const { journal } = focus.data;
+  const { creditedJournalIds = [], ...cachedStatistics } = cache.data;
+  const isCacheIntact = isIntact(cache, STATISTICS_RECORD);
+  const months = isCacheIntact ? [] : await readAllMonths(storage);
+  const statistics = isCacheIntact
+    ? creditSessions(
+        cachedStatistics,
+        journal.filter((session) => !creditedJournalIds.includes(session.id)),
+      )
+    : buildStatistics(
+        mergeSessions(
+          months.flatMap((month) => month.data.sessions),
+          journal,
+        ),
+      );
+
   const storedData: UserData = {
     settings: settings.data,
     goalList: goalList.data,
     focus: focus.data,
-    statistics: statistics.data,
+    statistics: isCacheIntact ? cachedStatistics : EMPTY_STATISTICS,
     scheduledNudges: nudges.data.scheduledNudges,
   };
-  const damagedValues = listDamagedValues(results);
-
-  // With sessions in the journal, a kill may have come before or after the write of the statistics.
-  const isCacheReliable =
-    focus.data.journal.length === 0 &&
-    focus.damagedValue === null &&
-    statistics.damagedValue === null &&
-    statistics.data !== EMPTY_STATISTICS;
-  if (isCacheReliable) return { userData: storedData, storedData, damagedValues };
-
-  const rebuiltResult = await rebuildFromSessions(storage, storedData);
-  return { ...rebuiltResult, damagedValues: [...damagedValues, ...rebuiltResult.damagedValues] };
+  return {
+    userData: {
+      ...storedData,
+      statistics,
+      focus: isIntact(focus, FOCUS_RECORD) ? focus.data : restoreProgress(focus.data, statistics.dayStats),
+    },
+    storedData,
+    damagedValues: [...results, ...months].flatMap((result) => result.damagedValue ?? []),
+  };
 }

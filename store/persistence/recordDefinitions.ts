@@ -5,7 +5,13 @@ import type { GoalList } from '@/domain/goals';
 import type { LocalMonth } from '@/domain/localDate';
 import { TOP_RANK_INDEX } from '@/domain/rank';
 import { type FinishedSession, isValidDuration } from '@/domain/session';
-import { findWindowError, FREQUENCIES, type Settings, TIME_OF_DAY_PATTERN } from '@/domain/settings';
+import {
+  findWindowError,
+  FREQUENCIES,
+  type NudgeWindow,
+  type Settings,
+  TIME_OF_DAY_PATTERN,
+} from '@/domain/settings';
 import type { Statistics } from '@/domain/statistics';
 import { type FocusState, INITIAL_USER_DATA, type UserData } from '@/domain/userData';
 
@@ -49,6 +55,10 @@ const finishedSession = z.object({
   localDate,
 });
 
+function isValidWindow(window: NudgeWindow): boolean {
+  return findWindowError(window) === null;
+}
+
 export const SETTINGS_RECORD: RecordDefinition<Settings> = {
   key: `${KEY_PREFIX}settings`,
   defaultData: INITIAL_USER_DATA.settings,
@@ -62,7 +72,11 @@ export const SETTINGS_RECORD: RecordDefinition<Settings> = {
       onboarded: z.boolean(),
       nudgeSeed: z.string(),
     })
-    .check(z.refine((settings) => findWindowError(settings) === null)),
+    // A repair resets the fields that the issues name, and a window is valid only as a pair.
+    .check(
+      z.refine(isValidWindow, { path: ['windowStart'] }),
+      z.refine(isValidWindow, { path: ['windowEnd'] }),
+    ),
 };
 
 export const GOALS_RECORD: RecordDefinition<GoalList> = {
@@ -94,16 +108,22 @@ export const FOCUS_RECORD: RecordDefinition<FocusState> = {
     bestStreak: count,
     rankIndex,
     celebratedRankIndex: rankIndex,
-    handledResponseId: z.nullable(z.string()),
+    handledResponseIds: z.array(z.string()),
   }),
 };
 
-export const STATISTICS_RECORD: RecordDefinition<Statistics> = {
+interface StoredStatistics extends Statistics {
+  /** The journal's sessions at the time of the write. A launch credits the others. */
+  creditedJournalIds?: readonly string[];
+}
+
+export const STATISTICS_RECORD: RecordDefinition<StoredStatistics> = {
   key: `${KEY_PREFIX}statistics`,
   defaultData: INITIAL_USER_DATA.statistics,
   schema: z.object({
     dayStats: z.record(localDate, z.object({ minutes: count, sessions: count })),
     minutesByGoalId: z.record(z.string(), count),
+    creditedJournalIds: z.optional(z.array(z.string())),
   }),
 };
 

@@ -74,9 +74,11 @@ export async function readRecord<Data extends object>(
 
   const result = schema.safeParse(fields);
   if (result.success) return { data: result.data, damagedValue: null };
-  const repairedResult = schema.safeParse(repairFields(fields, result.error.issues, defaultData));
-  if (!repairedResult.success) return unreadableResult;
-  return { data: repairedResult.data, damagedValue: { key, rawValue, isUnreadable: false } };
+  const repairedFields = repairFields(fields, result.error.issues, defaultData);
+  // A rule that spans several fields is checked only once each of them is valid.
+  const remainingIssues = schema.safeParse(repairedFields).error?.issues ?? [];
+  const data = schema.parse(repairFields(repairedFields, remainingIssues, defaultData));
+  return { data, damagedValue: { key, rawValue, isUnreadable: false } };
 }
 
 export function writeRecord<Data>(

@@ -20,7 +20,7 @@ export interface Writer {
   start(storedData: UserData): void;
   /** Writes what differs from storage. A failure sets `hasWriteError` and never rejects. */
   flush(): Promise<void>;
-  /** Resolves when no write is in progress. No write follows until the next `start`. */
+  /** Resolves after a last attempt to write what differs. No write follows until the next `start`. */
   stop(): Promise<void>;
 }
 
@@ -32,6 +32,7 @@ export function createWriter(context: StoreContext): Writer {
   const { services, getState, setState } = context;
   /** Null until a read has succeeded, so a failed read never leads to a write. */
   let storedData: UserData | null = null;
+  let isStopRequested = false;
   let retryTimeout: ReturnType<typeof setTimeout> | undefined;
 
   /** The order makes a kill between any two writes safe; see docs/storage.md. */
@@ -53,7 +54,10 @@ export function createWriter(context: StoreContext): Writer {
     await writePart('settings', settings, () => writeRecord(storage, SETTINGS_RECORD, settings));
     await writePart('focus', focus, () => writeRecord(storage, FOCUS_RECORD, focus));
     await archiveSessions(context, focus.journal);
-    await writePart('statistics', statistics, () => writeRecord(storage, STATISTICS_RECORD, statistics));
+    const creditedJournalIds = focus.journal.map((session) => session.id);
+    await writePart('statistics', statistics, () =>
+      writeRecord(storage, STATISTICS_RECORD, { ...statistics, creditedJournalIds }),
+    );
     if (focus.journal.length > 0) {
       setState((state) => ({
         focus: {
@@ -67,7 +71,7 @@ export function createWriter(context: StoreContext): Writer {
     );
   }
 
-  const flush = createSerialTask(async () => {
+  const flush = createSerialTask(async (isSuperseded) => {
     clearTimeout(retryTimeout);
     if (storedData === null) return;
     try {
@@ -76,8 +80,11 @@ export function createWriter(context: StoreContext): Writer {
     } catch (error) {
       logError('Writing user data', error);
       setState({ hasWriteError: true });
-      if (services.lifecycle.isForeground()) retryTimeout = setTimeout(flush, WRITE_RETRY_DELAY_MS);
+      if (!isStopRequested && services.lifecycle.isForeground()) {
+        retryTimeout = setTimeout(flush, WRITE_RETRY_DELAY_MS);
+      }
     }
+    if (isStopRequested && !isSuperseded()) storedData = null;
   });
 
   context.subscribe(selectUserData, flush);
@@ -85,11 +92,12 @@ export function createWriter(context: StoreContext): Writer {
   return {
     start(initialStoredData) {
       storedData = { ...initialStoredData };
+      isStopRequested = false;
       void flush();
     },
     flush,
     stop() {
-      storedData = null;
+      isStopRequested = true;
       return flush();
     },
   };

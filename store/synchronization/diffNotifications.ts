@@ -7,17 +7,17 @@ interface NotificationDiff {
   toCancel: NotificationRequest[];
 }
 
-/** A pending request whose id is not in `trustedIds` is scheduled again even if it is unchanged. */
+/** A pending request whose id is not in `trustedRequestsById` is scheduled again even if it is unchanged. */
 export function diffNotifications(
   plannedRequests: readonly NotificationRequest[],
   pendingRequests: readonly NotificationRequest[],
-  trustedIds: ReadonlySet<string>,
+  trustedRequestsById: ReadonlyMap<string, NotificationRequest>,
 ): NotificationDiff {
   const pendingById = new Map(pendingRequests.map((request) => [request.id, request]));
   const plannedIds = new Set(plannedRequests.map((request) => request.id));
   return {
     toSchedule: plannedRequests.filter(
-      (request) => !trustedIds.has(request.id) || !shallow(request, pendingById.get(request.id)),
+      (request) => !trustedRequestsById.has(request.id) || !shallow(request, pendingById.get(request.id)),
     ),
     toCancel: pendingRequests.filter((request) => !plannedIds.has(request.id)),
   };

@@ -55,29 +55,36 @@ export function createSynchronization({
   subscribe,
 }: StoreContext): () => Promise<void> {
   const { clock, notifier, lockScreenTimer, widgetBridge } = services;
-  /** After a force-stop Android lists alarms that it has cancelled, so only these ids count as pending. */
-  const idsScheduledSinceLaunch = new Set<string>();
+  /** After a force-stop Android lists alarms that it has cancelled, so only these count as pending. */
+  const requestsScheduledSinceLaunch = new Map<string, NotificationRequest>();
 
   function createScheduleStep(request: NotificationRequest): Step {
     return {
       name: `Scheduling notification ${request.id}`,
       async run() {
         await notifier.schedule(request);
-        idsScheduledSinceLaunch.add(request.id);
+        requestsScheduledSinceLaunch.set(request.id, request);
       },
     };
   }
 
   function createCancelStep({ id }: NotificationRequest): Step {
-    return { name: `Cancelling notification ${id}`, run: () => notifier.cancel(id) };
+    return {
+      name: `Cancelling notification ${id}`,
+      async run() {
+        await notifier.cancel(id);
+        requestsScheduledSinceLaunch.delete(id);
+      },
+    };
   }
 
   /** Returns the notification changes that cannot wait, and the others. */
   async function planNotificationSteps(state: StoreState, now: Date): Promise<[Step[], Step[]]> {
     const { settings, timeZone, today, permission } = state;
-    if (permission === null) return [[], []];
+    // An unknown permission must not cost the alert, and `schedule` does nothing without permission.
+    const hasPermission = permission === 'granted' || permission === null;
     const script = CHARACTER_SCRIPTS[settings.characterId];
-    const plan = planNotifications(state, { script, now, timeZone, hasPermission: permission === 'granted' });
+    const plan = planNotifications(state, { script, now, timeZone, hasPermission });
     const isHistoryUnchanged =
       plan.scheduledNudges.length === state.scheduledNudges.length &&
       plan.scheduledNudges.every((nudge, nudgeIndex) => shallow(nudge, state.scheduledNudges[nudgeIndex]));
@@ -91,9 +98,13 @@ export function createSynchronization({
     }));
     const pendingRequests = await notifier.listPending().catch((error: unknown) => {
       logError('Listing pending notifications', error);
-      return [];
+      return [...requestsScheduledSinceLaunch.values()];
     });
-    const { toSchedule, toCancel } = diffNotifications(requests, pendingRequests, idsScheduledSinceLaunch);
+    const { toSchedule, toCancel } = diffNotifications(
+      requests,
+      pendingRequests,
+      requestsScheduledSinceLaunch,
+    );
 
     const tomorrowStart = getStartOfDate(addDays(today, 1), timeZone).toISOString();
     const isAlert = (request: NotificationRequest): boolean => request.kind === 'completion';

@@ -1,0 +1,111 @@
+import * as fc from 'fast-check';
+
+import { planNotifications } from '@/domain/notificationPlan';
+import { buildStatistics } from '@/domain/statistics';
+import { CHARACTER_SCRIPTS } from '@/locales/characters';
+import { readUserData } from '@/store/persistence/readUserData';
+import { buildStreakSessions } from '@/test/support/builders';
+import { PROPERTY_SEED } from '@/test/support/nudgeArbitraries';
+import { configureDeviceTests, launchOnboardedDevice, type TestDevice } from '@/test/support/testDevice';
+
+import { commandArbitrary, dismissScreens, type Model } from './modelCommands';
+
+configureDeviceTests();
+
+const RANK_THRESHOLDS = [3, 7, 14, 30, 60, 100];
+
+function countEarnedRanks({ credits }: Model) {
+  const focusedDays = new Set(credits.map((credit) => credit.localDate)).size;
+  return RANK_THRESHOLDS.filter((threshold) => focusedDays >= threshold).length;
+}
+
+function formatCredits(credits: Model['credits']) {
+  return credits.map(({ localDate, creditedMin }) => `${localDate} ${creditedMin}`).sort();
+}
+
+function expectSessionsToMatch(model: Model, device: TestDevice) {
+  const sessions = device.listStoredSessions();
+  const completedSessions = sessions.filter((session) => session.status === 'completed');
+  expect(formatCredits(completedSessions)).toEqual(formatCredits(model.credits));
+  expect(sessions.length - completedSessions.length).toBe(model.abandonedCount);
+  expect(device.state.statistics).toEqual(buildStatistics(sessions));
+
+  const { activeSession } = device.state.focus;
+  expect(activeSession?.plannedMin).toBe(model.session?.plannedMin);
+  expect(activeSession?.status === 'running' ? Date.parse(activeSession.endAt) : undefined).toBe(
+    model.session?.endMs,
+  );
+}
+
+async function expectStorageToEqualState({ services, state }: TestDevice) {
+  const { settings, goalList, focus, statistics, scheduledNudges } = state;
+  const { userData, damagedValues } = await readUserData(services.storage);
+  expect(userData).toEqual({ settings, goalList, focus, statistics, scheduledNudges });
+  expect(damagedValues).toEqual([]);
+}
+
+async function expectPendingToEqualPlan({ services: { clock, notifier }, state }: TestDevice) {
+  const script = CHARACTER_SCRIPTS[state.settings.characterId];
+  const plan = planNotifications(state, {
+    script,
+    now: clock.getNow(),
+    timeZone: clock.timeZone,
+    hasPermission: true,
+  });
+  expect(await notifier.listPending()).toMatchObject(plan.notifications);
+}
+
+/**
+ * Before the next command, a step either lets all tasks finish (null) or runs that many microtasks, so that
+ * the next command meets a write or a synchronization in progress.
+ */
+const stepArbitrary = fc.tuple(commandArbitrary, fc.option(fc.nat(40), { freq: 2 }));
+
+it('keeps its invariants through random sequences of actions, kills, clock jumps and zone changes', async () => {
+  const totals = { creditCount: 0, abandonedCount: 0, celebrationCount: 0 };
+
+  await fc.assert(
+    fc.asyncProperty(
+      fc.constantFrom(0, 2, 5),
+      fc.array(stepArbitrary, { maxLength: 40, size: 'max' }),
+      async (initialDayCount, steps) => {
+        const sessions = buildStreakSessions('2027-03-11', initialDayCount);
+        const device = await launchOnboardedDevice({ localTime: '2027-03-12 10:00', sessions });
+        const model: Model = {
+          session: null,
+          credits: [...sessions],
+          abandonedCount: 0,
+          celebratedRankIndexes: [],
+        };
+        const initialRankIndex = countEarnedRanks(model);
+
+        for (const [command, microtaskCount] of [...steps, [{ run: dismissScreens }, null] as const]) {
+          const { bestStreak } = device.state.focus;
+          await command.run(model, device);
+          expect(device.state.focus.bestStreak).toBeGreaterThanOrEqual(bestStreak);
+          // The model's credits only grow, so this also shows that the rank never falls.
+          expect(device.state.focus.rankIndex).toBe(countEarnedRanks(model));
+
+          for (let index = 0; index < (microtaskCount ?? 0); index += 1) await Promise.resolve();
+          if (microtaskCount !== null) continue;
+          await device.flushTasks();
+          expectSessionsToMatch(model, device);
+          await expectStorageToEqualState(device);
+          await expectPendingToEqualPlan(device);
+        }
+
+        expect(model.celebratedRankIndexes).toEqual(
+          [1, 2, 3, 4, 5, 6].slice(initialRankIndex, countEarnedRanks(model)),
+        );
+        await device.kill();
+        totals.creditCount += model.credits.length - initialDayCount;
+        totals.abandonedCount += model.abandonedCount;
+        totals.celebrationCount += model.celebratedRankIndexes.length;
+      },
+    ),
+    { seed: PROPERTY_SEED, numRuns: 40 },
+  );
+
+  // Guards against generators that never reach the states under test.
+  expect(Math.min(...Object.values(totals))).toBeGreaterThanOrEqual(5);
+});
