@@ -30,6 +30,11 @@ export interface Palette {
   characterSurfaces: Record<CharacterId, string>;
 }
 
+/** The name of a palette entry that is a single color. */
+export type ColorName = {
+  [Name in keyof Palette]: Palette[Name] extends string ? Name : never;
+}[keyof Palette];
+
 const ACCENT_COLORS = {
   accent: '#E8894A',
   accentGradient: ['#F2B23D', '#E8894A'],
@@ -103,3 +108,12 @@ export const BRAND_COLORS = {
   highlight: '#FFD98A',
   confetti: ['#F2B23D', '#F25C8F', '#8BE8EE', '#FFFFFF'],
 } as const;
+
+/** For content on `BRAND_COLORS`. */
+export const BRAND_PALETTE: Palette = {
+  ...DARK_PALETTE,
+  secondaryText: '#DCECEE',
+  mutedText: '#C3C8CC',
+  warning: BRAND_COLORS.highlight,
+  gridLevels: { ...DARK_PALETTE.gridLevels, 0: '#FFFFFF14', 1: '#14606A', 2: '#198995' },
+};

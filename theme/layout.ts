@@ -7,3 +7,9 @@ export const ICON_SIZE = { sm: 16, md: 20, lg: 24 } as const;
 export const MIN_TOUCH_SIZE = 44;
 
 export const CONTENT_WIDTH_LIMIT = 616;
+
+export const SCREEN_PADDING = SPACING.xl;
+
+export const CARD_PADDING = SPACING.lg;
+
+export const BORDER_WIDTH = 1;

@@ -24,3 +24,18 @@ export const TEXT_STYLES = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+/** Large styles grow less with the system text size, as they do on iOS and on Android 14. */
+export const MAX_FONT_SCALES: Record<TextVariant, number> = {
+  countdown: 1,
+  display: 1.2,
+  title: 1.4,
+  heading: 1.6,
+  subheading: 1.7,
+  button: 1.7,
+  body: 2,
+  bodyStrong: 2,
+  label: 2,
+  detail: 2,
+  caption: 2,
+};

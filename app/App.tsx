@@ -1,0 +1,45 @@
+import { StatusBar } from 'expo-status-bar';
+import * as SystemUI from 'expo-system-ui';
+import { type ReactElement, useEffect, useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { StyleSheet, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { AppStoreContext } from '@/hooks/useAppStore';
+import { PaletteContext } from '@/hooks/usePalette';
+import { i18n } from '@/locales/i18n';
+import type { Services } from '@/services/services';
+import { createAppStore } from '@/store/createAppStore';
+import { DARK_PALETTE, LIGHT_PALETTE } from '@/theme/colors';
+
+import { AppContent } from './AppContent';
+
+export function App({ services }: { services: Services }): ReactElement {
+  const [store] = useState(() => createAppStore(services));
+  const palette = useColorScheme() === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;
+
+  useEffect(() => store.connect(), [store]);
+  useEffect(() => {
+    void SystemUI.setBackgroundColorAsync(palette.background);
+  }, [palette]);
+
+  return (
+    <GestureHandlerRootView style={[styles.root, { backgroundColor: palette.background }]}>
+      <SafeAreaProvider>
+        <I18nextProvider i18n={i18n}>
+          <PaletteContext value={palette}>
+            <AppStoreContext value={store}>
+              <StatusBar style="auto" />
+              <AppContent />
+            </AppStoreContext>
+          </PaletteContext>
+        </I18nextProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

@@ -1,0 +1,25 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+export type TabParams = {
+  Home: undefined;
+  Stats: undefined;
+  Goals: undefined;
+  Settings: undefined;
+};
+
+export type RootParams = {
+  Onboarding: undefined;
+  Timer: undefined;
+  Completion: undefined;
+  Celebration: undefined;
+  Tabs: NavigatorScreenParams<TabParams>;
+  Share: undefined;
+};
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its route types from here.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootParams {}
+  }
+}

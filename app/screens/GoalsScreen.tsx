@@ -1,0 +1,100 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { CharacterMessage } from '@/components/character/CharacterMessage';
+import { GoalOptions } from '@/components/goals/GoalOptions';
+import { GoalRow } from '@/components/goals/GoalRow';
+import { GoalSuggestions } from '@/components/goals/GoalSuggestions';
+import { GoalTitleDialog } from '@/components/goals/GoalTitleDialog';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { PlusIcon } from '@/components/ui/icons';
+import { Screen, SCREEN_CONTENT_STYLE } from '@/components/ui/Screen';
+import { SectionHeading, SectionNote } from '@/components/ui/Section';
+import { TitleBar } from '@/components/ui/TitleBar';
+import { type Goal, listArchivedGoals } from '@/domain/goals';
+import { useActions, useStoreState } from '@/hooks/useAppStore';
+import { useActiveGoal, useOpenGoals } from '@/hooks/useGoals';
+import { SPACING } from '@/theme/layout';
+
+export function GoalsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { addGoal, selectGoal } = useActions();
+  const openGoals = useOpenGoals();
+  const archivedGoals = listArchivedGoals(useStoreState((state) => state.goalList.goals));
+  const activeGoalId = useActiveGoal()?.id;
+  const [isAdding, setIsAdding] = useState(false);
+  const [editedGoal, setEditedGoal] = useState<Goal | null>(null);
+  const goals = [...openGoals, ...archivedGoals];
+
+  function handleRowPress(goal: Goal): void {
+    if (goal.archived) {
+      setEditedGoal(goal);
+    } else {
+      selectGoal(goal.id);
+    }
+  }
+
+  function renderGoal({ item: goal }: { item: Goal }): ReactElement {
+    return (
+      <View style={styles.item}>
+        {goal === archivedGoals[0] && <SectionHeading title={t('goals.archived')} />}
+        <GoalRow
+          goal={goal}
+          isActive={goal.id === activeGoalId}
+          onPress={handleRowPress}
+          onShowOptions={setEditedGoal}
+        />
+      </View>
+    );
+  }
+
+  const header = (
+    <TitleBar title={t('tabs.goals')}>
+      {goals.length > 0 && (
+        <Chip isProminent glyph={PlusIcon} label={t('goals.add')} onPress={() => setIsAdding(true)} />
+      )}
+    </TitleBar>
+  );
+
+  const emptyState = (
+    <View style={styles.emptyState}>
+      <CharacterMessage mood="nagging" title={t('goals.emptyTitle')} message={t('goals.emptyMessage')} />
+      <Button glyph={PlusIcon} label={t('goals.add')} onPress={() => setIsAdding(true)} />
+      <GoalSuggestions onSelect={addGoal} />
+    </View>
+  );
+
+  return (
+    <Screen header={header} isScrollable={false}>
+      <FlatList
+        data={goals}
+        keyExtractor={(goal) => goal.id}
+        renderItem={renderGoal}
+        ListHeaderComponent={
+          openGoals.length === 0 && goals.length > 0 ? <SectionNote text={t('goals.allArchived')} /> : null
+        }
+        ListEmptyComponent={emptyState}
+        windowSize={7}
+        contentContainerStyle={[SCREEN_CONTENT_STYLE, styles.list]}
+      />
+      {isAdding && (
+        <GoalTitleDialog
+          heading={t('goals.addTitle')}
+          confirmLabel={t('goals.addConfirm')}
+          onConfirm={addGoal}
+          onClose={() => setIsAdding(false)}
+        />
+      )}
+      {editedGoal !== null && <GoalOptions goal={editedGoal} onDone={() => setEditedGoal(null)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A gap between items would break the list's offset estimates, so each item has a padding.
+  list: { gap: 0 },
+  item: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+  emptyState: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md },
+});

@@ -1,0 +1,24 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ProblemScreen } from '@/components/character/ProblemScreen';
+import { EraseDialog } from '@/components/storage/EraseDialog';
+import { Button } from '@/components/ui/Button';
+import { useActions } from '@/hooks/useAppStore';
+import type { LoadFailure } from '@/store/storeState';
+
+export function LoadErrorScreen({ failure }: { failure: LoadFailure }): ReactElement {
+  const { t } = useTranslation();
+  const { loadData, loadReadableData } = useActions();
+  const [isConfirmingErase, setIsConfirmingErase] = useState(false);
+  const canContinue = failure === 'unreadableData';
+
+  return (
+    <ProblemScreen title={t(`storage.${failure}.title`)} message={t(`storage.${failure}.message`)}>
+      {canContinue && <Button label={t('storage.keepRest')} onPress={loadReadableData} />}
+      <Button kind={canContinue ? 'secondary' : 'primary'} label={t('common.retry')} onPress={loadData} />
+      <Button kind="plain" label={t('erase.title')} onPress={() => setIsConfirmingErase(true)} />
+      {isConfirmingErase && <EraseDialog onClose={() => setIsConfirmingErase(false)} />}
+    </ProblemScreen>
+  );
+}

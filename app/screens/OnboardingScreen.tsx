@@ -1,0 +1,55 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CharacterPicker } from '@/components/character/CharacterPicker';
+import { GoalStep } from '@/components/onboarding/GoalStep';
+import { PermissionStep } from '@/components/onboarding/PermissionStep';
+import { ScheduleStep } from '@/components/onboarding/ScheduleStep';
+import { StepFrame } from '@/components/onboarding/StepFrame';
+import { Button } from '@/components/ui/Button';
+import { useActions, useStoreState } from '@/hooks/useAppStore';
+import type { Preferences } from '@/store/actions/settingsActions';
+
+/** Stores nothing until the last step. */
+export function OnboardingScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { completeOnboarding } = useActions();
+  const [stepNumber, setStepNumber] = useState(1);
+  const [goalTitle, setGoalTitle] = useState('');
+  const [preferences, setPreferences] = useState<Preferences>(useStoreState((state) => state.settings));
+  const updatePreferences = (changes: Partial<Preferences>): void =>
+    setPreferences({ ...preferences, ...changes });
+  const navigation = {
+    stepNumber,
+    onBack: () => setStepNumber(stepNumber - 1),
+    onNext: () => setStepNumber(stepNumber + 1),
+  };
+
+  switch (stepNumber) {
+    case 1:
+      return <GoalStep {...navigation} title={goalTitle} onChange={setGoalTitle} />;
+    case 2:
+      return (
+        <StepFrame
+          {...navigation}
+          title={t('characterPicker.title')}
+          footer={<Button label={t('onboarding.next')} onPress={navigation.onNext} />}
+        >
+          <CharacterPicker
+            value={preferences.characterId}
+            onChange={(characterId) => updatePreferences({ characterId })}
+          />
+        </StepFrame>
+      );
+    case 3:
+      return <ScheduleStep {...navigation} preferences={preferences} onChange={updatePreferences} />;
+    default:
+      return (
+        <PermissionStep
+          {...navigation}
+          preferences={preferences}
+          onNext={() => completeOnboarding(goalTitle, preferences)}
+        />
+      );
+  }
+}

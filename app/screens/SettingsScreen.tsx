@@ -1,0 +1,53 @@
+import Constants from 'expo-constants';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { CharacterSection } from '@/components/settings/CharacterSection';
+import { NotificationSection } from '@/components/settings/NotificationSection';
+import { NudgeSection } from '@/components/settings/NudgeSection';
+import { WidgetSection } from '@/components/settings/WidgetSection';
+import { EraseDialog } from '@/components/storage/EraseDialog';
+import { AppText } from '@/components/ui/AppText';
+import { TrashIcon } from '@/components/ui/icons';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { Section, SectionNote } from '@/components/ui/Section';
+import { TitleBar } from '@/components/ui/TitleBar';
+import { SPACING } from '@/theme/layout';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [isConfirmingErase, setIsConfirmingErase] = useState(false);
+  const { name = '', version = '' } = Constants.expoConfig ?? {};
+
+  return (
+    <Screen header={<TitleBar title={t('tabs.settings')} />} contentStyle={styles.content}>
+      <CharacterSection />
+      <NudgeSection />
+      <NotificationSection />
+      <WidgetSection />
+      <Section title={t('settings.dataHeading')}>
+        <ListCard>
+          <ListRow
+            glyph={TrashIcon}
+            label={t('erase.title')}
+            isDestructive
+            onPress={() => setIsConfirmingErase(true)}
+          />
+        </ListCard>
+        <SectionNote text={t('settings.dataNote')} />
+      </Section>
+      <AppText variant="caption" color="mutedText" isCentered style={styles.version}>
+        {t('settings.version', { name, version })}
+      </AppText>
+      {isConfirmingErase && <EraseDialog onClose={() => setIsConfirmingErase(false)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 0 },
+  version: { paddingVertical: SPACING.md },
+});

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CharacterMessage } from '@/components/character/CharacterMessage';
+import { RankLadder } from '@/components/rank/RankLadder';
+import { GoalTotals } from '@/components/stats/GoalTotals';
+import { HistoryCard } from '@/components/stats/HistoryCard';
+import { TotalMetrics } from '@/components/stats/TotalMetrics';
+import { StartNowButton } from '@/components/timer/StartNowButton';
+import { Chip } from '@/components/ui/Chip';
+import { ExportIcon } from '@/components/ui/icons';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { TitleBar } from '@/components/ui/TitleBar';
+import { useFocusedDayCount } from '@/hooks/useProgress';
+
+export function StatsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasHistory = useFocusedDayCount() > 0;
+
+  const header = (
+    <TitleBar title={t('tabs.stats')}>
+      <Chip
+        isProminent
+        glyph={ExportIcon}
+        label={t('common.shareCard')}
+        onPress={() => navigation.navigate('Share')}
+      />
+    </TitleBar>
+  );
+
+  return (
+    <Screen header={header}>
+      {!hasHistory && (
+        <>
+          <CharacterMessage mood="nagging" title={t('stats.emptyTitle')} message={t('stats.emptyMessage')} />
+          <StartNowButton />
+        </>
+      )}
+      <TotalMetrics />
+      <HistoryCard />
+      <Section title={t('stats.ladder')}>
+        <RankLadder />
+      </Section>
+      {hasHistory && (
+        <Section title={t('stats.byGoal')}>
+          <GoalTotals />
+        </Section>
+      )}
+    </Screen>
+  );
+}

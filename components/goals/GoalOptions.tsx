@@ -1,0 +1,94 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { ArchiveIcon, ArrowCounterClockwiseIcon, PencilSimpleIcon, TrashIcon } from '@/components/ui/icons';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import type { Goal } from '@/domain/goals';
+import { useActions } from '@/hooks/useAppStore';
+
+import { GoalTitleDialog } from './GoalTitleDialog';
+
+type GoalOption = 'rename' | 'archive' | 'delete';
+
+interface GoalOptionsProps {
+  goal: Goal;
+  onDone(): void;
+}
+
+/** The sheet of one goal's options, followed by the chosen option's dialog. */
+export function GoalOptions({ goal, onDone }: GoalOptionsProps): ReactElement {
+  const { t } = useTranslation();
+  const { renameGoal, setGoalArchived, deleteGoal } = useActions();
+  const [chosenOption, setChosenOption] = useState<GoalOption | null>(null);
+  const [isSheetClosed, setIsSheetClosed] = useState(false);
+
+  function toggleArchived(): void {
+    setGoalArchived(goal.id, !goal.archived);
+    setChosenOption('archive');
+  }
+
+  function confirmDelete(): void {
+    deleteGoal(goal.id);
+    onDone();
+  }
+
+  if (isSheetClosed && chosenOption === 'rename') {
+    return (
+      <GoalTitleDialog
+        heading={t('goals.renameTitle')}
+        confirmLabel={t('goals.renameConfirm')}
+        initialTitle={goal.title}
+        onConfirm={(title) => renameGoal(goal.id, title)}
+        onClose={onDone}
+      />
+    );
+  }
+
+  if (isSheetClosed) {
+    return (
+      <Dialog
+        title={t('goals.deleteTitle', { title: goal.title })}
+        message={t('goals.deleteMessage')}
+        onCancel={onDone}
+        confirmButton={<Button kind="destructive" label={t('goals.delete')} onPress={confirmDelete} />}
+      />
+    );
+  }
+
+  const hasDialog = chosenOption === 'rename' || chosenOption === 'delete';
+  return (
+    <Sheet
+      label={goal.title}
+      isClosing={chosenOption !== null}
+      onClosed={hasDialog ? () => setIsSheetClosed(true) : onDone}
+    >
+      <AppText variant="heading" role="heading">
+        {goal.title}
+      </AppText>
+      <ListCard>
+        <ListRow
+          glyph={PencilSimpleIcon}
+          label={t('goals.rename')}
+          onPress={() => setChosenOption('rename')}
+        />
+        <ListRow
+          glyph={goal.archived ? ArrowCounterClockwiseIcon : ArchiveIcon}
+          label={goal.archived ? t('goals.restore') : t('goals.archive')}
+          hasCaret={false}
+          onPress={toggleArchived}
+        />
+        <ListRow
+          glyph={TrashIcon}
+          label={t('goals.delete')}
+          isDestructive
+          onPress={() => setChosenOption('delete')}
+        />
+      </ListCard>
+    </Sheet>
+  );
+}

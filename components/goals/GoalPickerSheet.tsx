@@ -1,0 +1,83 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/ui/AppText';
+import { Sheet } from '@/components/ui/Sheet';
+import { TextField } from '@/components/ui/TextField';
+import { type Goal, searchGoals } from '@/domain/goals';
+import { useActions } from '@/hooks/useAppStore';
+import { useActiveGoal, useOpenGoals } from '@/hooks/useGoals';
+import { SPACING } from '@/theme/layout';
+
+import { GoalRow } from './GoalRow';
+
+/** More goals than this get a search field and a virtualized list. */
+const MAX_SHORT_LIST_LENGTH = 8;
+
+interface GoalOptionsProps {
+  goals: Goal[];
+  renderGoal(goal: Goal): ReactElement;
+}
+
+function SearchableGoals({ goals, renderGoal }: GoalOptionsProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [query, setQuery] = useState('');
+  return (
+    <>
+      <TextField
+        label={t('goals.search')}
+        value={query}
+        onChangeText={setQuery}
+        autoCorrect={false}
+        returnKeyType="search"
+      />
+      <BottomSheetFlatList
+        data={searchGoals(goals, query)}
+        keyExtractor={(goal: Goal) => goal.id}
+        renderItem={({ item }: { item: Goal }) => renderGoal(item)}
+        ListEmptyComponent={<AppText color="secondaryText">{t('goals.noMatches')}</AppText>}
+        keyboardShouldPersistTaps="handled"
+        windowSize={5}
+        contentContainerStyle={[styles.list, { paddingBottom: insets.bottom + SPACING.md }]}
+      />
+    </>
+  );
+}
+
+/** Chooses the active goal. */
+export function GoalPickerSheet({ onClosed }: { onClosed(): void }): ReactElement {
+  const { t } = useTranslation();
+  const { selectGoal } = useActions();
+  const goals = useOpenGoals();
+  const activeGoalId = useActiveGoal()?.id;
+  const [isClosing, setIsClosing] = useState(false);
+  const isLongList = goals.length > MAX_SHORT_LIST_LENGTH;
+
+  function handleSelect(goal: Goal): void {
+    Keyboard.dismiss();
+    selectGoal(goal.id);
+    setIsClosing(true);
+  }
+
+  function renderGoal(goal: Goal): ReactElement {
+    return <GoalRow key={goal.id} goal={goal} isActive={goal.id === activeGoalId} onPress={handleSelect} />;
+  }
+
+  return (
+    <Sheet label={t('goals.pickerTitle')} isClosing={isClosing} onClosed={onClosed} hasList={isLongList}>
+      <AppText variant="heading" role="heading" style={styles.title}>
+        {t('goals.pickerTitle')}
+      </AppText>
+      {isLongList ? <SearchableGoals goals={goals} renderGoal={renderGoal} /> : goals.map(renderGoal)}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flexShrink: 0 },
+  list: { gap: SPACING.sm },
+});

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import { getTitleLength, MAX_TITLE_LENGTH } from '@/domain/goals';
+
+type GoalTitleFieldProps = Omit<TextFieldProps, 'label' | 'detail'> & { value: string };
+
+/** Sets no `maxLength`: that counts UTF-16 units, and would cut pasted text without a word. */
+export function GoalTitleField(props: GoalTitleFieldProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      label={t('goals.titleLabel')}
+      detail={t('goals.titleLength', { length: getTitleLength(props.value), maxLength: MAX_TITLE_LENGTH })}
+      placeholder={t('goals.titlePlaceholder')}
+      autoCapitalize="sentences"
+      returnKeyType="done"
+      {...props}
+    />
+  );
+}

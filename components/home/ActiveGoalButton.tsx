@@ -1,0 +1,44 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { GoalPickerSheet } from '@/components/goals/GoalPickerSheet';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { CaretDownIcon, TargetIcon } from '@/components/ui/icons';
+import { PressTarget } from '@/components/ui/PressTarget';
+import { ICON_SIZE, MIN_TOUCH_SIZE, SPACING } from '@/theme/layout';
+
+export function ActiveGoalButton({ title }: { title: string }): ReactElement {
+  const { t } = useTranslation();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  return (
+    <>
+      <PressTarget
+        label={t('home.activeGoal', { title })}
+        hint={t('home.activeGoalHint')}
+        onPress={() => setIsPickerOpen(true)}
+        layoutStyle={styles.touchArea}
+        style={styles.button}
+      >
+        <Icon glyph={TargetIcon} color="primary" />
+        <AppText variant="bodyStrong" color="secondaryText" numberOfLines={1}>
+          {title}
+        </AppText>
+        <Icon glyph={CaretDownIcon} color="mutedText" size={ICON_SIZE.sm} />
+      </PressTarget>
+      {isPickerOpen && <GoalPickerSheet onClosed={() => setIsPickerOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  touchArea: { marginVertical: -SPACING.xs },
+  button: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+  },
+});

@@ -1,0 +1,82 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { BellRingingIcon, CheckCircleIcon, LockSimpleIcon, MoonIcon } from '@/components/ui/icons';
+import { useActions, useFormatters } from '@/hooks/useAppStore';
+import type { Preferences } from '@/store/actions/settingsActions';
+import { SPACING } from '@/theme/layout';
+
+import { NudgePreview } from './NudgePreview';
+import { StepFrame, type StepNavigation } from './StepFrame';
+
+/** `onNext` follows whatever the user answers. */
+export function PermissionStep({
+  preferences,
+  onNext,
+  ...navigation
+}: StepNavigation & { preferences: Preferences }): ReactElement {
+  const { t } = useTranslation();
+  const { requestPermission } = useActions();
+  const { formatTimeOfDay } = useFormatters();
+  const [isRequesting, setIsRequesting] = useState(false);
+  const window = {
+    start: formatTimeOfDay(preferences.windowStart),
+    end: formatTimeOfDay(preferences.windowEnd),
+  };
+  const assurances = [
+    { glyph: CheckCircleIcon, text: t('onboarding.permission.stopsWhenDone') },
+    { glyph: MoonIcon, text: t('onboarding.permission.respectsWindow', window) },
+    { glyph: LockSimpleIcon, text: t('onboarding.permission.staysOnDevice') },
+  ];
+
+  async function allowNotifications(): Promise<void> {
+    setIsRequesting(true);
+    await requestPermission();
+    onNext();
+  }
+
+  const footer = (
+    <>
+      <Button
+        label={t('onboarding.permission.allow')}
+        glyph={BellRingingIcon}
+        isGlyphFilled
+        isDisabled={isRequesting}
+        onPress={allowNotifications}
+      />
+      <Button
+        kind="plain"
+        label={t('onboarding.permission.skip')}
+        isDisabled={isRequesting}
+        onPress={onNext}
+      />
+    </>
+  );
+
+  return (
+    <StepFrame
+      {...navigation}
+      title={t('onboarding.permission.title')}
+      description={t('onboarding.permission.description')}
+      footer={footer}
+    >
+      <NudgePreview characterId={preferences.characterId} />
+      {assurances.map(({ glyph, text }) => (
+        <View key={text} style={styles.assurance}>
+          <Icon glyph={glyph} color="primary" isFilled />
+          <AppText variant="detail" color="secondaryText">
+            {text}
+          </AppText>
+        </View>
+      ))}
+    </StepFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  assurance: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingHorizontal: SPACING.xs },
+});

@@ -1,0 +1,49 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CharacterCard } from '@/components/character/CharacterCard';
+import { CharacterPicker } from '@/components/character/CharacterPicker';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { CaretRightIcon } from '@/components/ui/icons';
+import { Section } from '@/components/ui/Section';
+import { Sheet } from '@/components/ui/Sheet';
+import type { CharacterId } from '@/domain/characters';
+import { useActions, useStoreState } from '@/hooks/useAppStore';
+import { ICON_SIZE } from '@/theme/layout';
+
+export function CharacterSection(): ReactElement {
+  const { t } = useTranslation();
+  const { updateSettings } = useActions();
+  const characterId = useStoreState((state) => state.settings.characterId);
+  const [sheetStatus, setSheetStatus] = useState<'closed' | 'open' | 'closing'>('closed');
+
+  function selectCharacter(selectedId: CharacterId): void {
+    updateSettings({ characterId: selectedId });
+    setSheetStatus('closing');
+  }
+
+  return (
+    <Section title={t('settings.characterHeading')}>
+      <CharacterCard
+        characterId={characterId}
+        label={t('settings.changeCharacter', { name: t(`characters.${characterId}`) })}
+        hint={t('settings.changeCharacterHint')}
+        onPress={() => setSheetStatus('open')}
+        accessory={<Icon glyph={CaretRightIcon} color="mutedText" size={ICON_SIZE.sm} />}
+      />
+      {sheetStatus !== 'closed' && (
+        <Sheet
+          label={t('characterPicker.title')}
+          isClosing={sheetStatus === 'closing'}
+          onClosed={() => setSheetStatus('closed')}
+        >
+          <AppText variant="heading" role="heading">
+            {t('characterPicker.title')}
+          </AppText>
+          <CharacterPicker value={characterId} onChange={selectCharacter} />
+        </Sheet>
+      )}
+    </Section>
+  );
+}

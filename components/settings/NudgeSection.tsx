@@ -1,0 +1,40 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Section, SectionNote } from '@/components/ui/Section';
+import { findWindowError, type NudgeWindow } from '@/domain/settings';
+import { useActions, useFormatters, useStoreState } from '@/hooks/useAppStore';
+import { useNextNudgeText } from '@/hooks/useNextNudgeText';
+
+import { FrequencyPicker } from './FrequencyPicker';
+import { WindowPicker } from './WindowPicker';
+
+export function NudgeSection(): ReactElement {
+  const { t } = useTranslation();
+  const { updateSettings } = useActions();
+  const { formatTimeOfDay } = useFormatters();
+  const settings = useStoreState((state) => state.settings);
+  const nextNudgeText = useNextNudgeText();
+  const [refusedWindow, setRefusedWindow] = useState<NudgeWindow | null>(null);
+
+  function changeWindow(window: NudgeWindow): void {
+    const isValid = findWindowError(window) === null;
+    setRefusedWindow(isValid ? null : window);
+    if (isValid) updateSettings(window);
+  }
+
+  return (
+    <Section title={t('settings.nudgesHeading')}>
+      <FrequencyPicker value={settings.frequency} onChange={(frequency) => updateSettings({ frequency })} />
+      <WindowPicker
+        value={refusedWindow ?? settings}
+        onChange={changeWindow}
+        errorDetail={t('schedule.windowKept', {
+          start: formatTimeOfDay(settings.windowStart),
+          end: formatTimeOfDay(settings.windowEnd),
+        })}
+      />
+      <SectionNote text={nextNudgeText} />
+    </Section>
+  );
+}

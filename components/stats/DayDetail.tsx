@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { CaretLeftIcon, CaretRightIcon } from '@/components/ui/icons';
+import { RoundButton } from '@/components/ui/RoundButton';
+import { addDays, getYear, type LocalDate } from '@/domain/localDate';
+import { useFormatters, useStoreState } from '@/hooks/useAppStore';
+import { useDaySummary } from '@/hooks/useDaySummary';
+import { usePalette } from '@/hooks/usePalette';
+import { BORDER_WIDTH, SPACING } from '@/theme/layout';
+
+import { DaySessions } from './DaySessions';
+
+interface DayDetailProps {
+  date: LocalDate;
+  startDate: LocalDate;
+  onSelectDate(date: LocalDate): void;
+}
+
+/** The selected day. Its buttons stand in for grid cells, which are smaller than a thumb. */
+export function DayDetail({ date, startDate, onSelectDate }: DayDetailProps): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { formatDate } = useFormatters();
+  const describeDay = useDaySummary();
+  const today = useStoreState((state) => state.today);
+  const dayStat = useStoreState((state) => state.statistics.dayStats[date]);
+
+  return (
+    <View style={[styles.detail, { borderColor: palette.border }]}>
+      <View style={styles.header}>
+        <View accessible aria-live="polite" style={styles.texts}>
+          <AppText variant="subheading" role="heading">
+            {formatDate(date, getYear(date) === getYear(today) ? 'short' : 'shortWithYear')}
+          </AppText>
+          <AppText variant="caption" color="mutedText">
+            {describeDay(dayStat)}
+          </AppText>
+        </View>
+        <View style={styles.buttons}>
+          <RoundButton
+            glyph={CaretLeftIcon}
+            label={t('stats.previousDay')}
+            isDisabled={date <= startDate}
+            onPress={() => onSelectDate(addDays(date, -1))}
+          />
+          <RoundButton
+            glyph={CaretRightIcon}
+            label={t('stats.nextDay')}
+            isDisabled={date >= today}
+            onPress={() => onSelectDate(addDays(date, 1))}
+          />
+        </View>
+      </View>
+      {dayStat !== undefined && <DaySessions date={date} sessionCount={dayStat.sessions} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  detail: { gap: SPACING.sm, paddingTop: SPACING.md, borderTopWidth: BORDER_WIDTH },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  texts: { flex: 1 },
+  buttons: { flexDirection: 'row', gap: SPACING.sm },
+});

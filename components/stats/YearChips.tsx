@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { CARD_PADDING, SPACING } from '@/theme/layout';
+
+interface YearChipsProps {
+  firstYear: number;
+  lastYear: number;
+  selectedYear: number;
+  onSelect(year: number): void;
+}
+
+export function YearChips({ firstYear, lastYear, selectedYear, onSelect }: YearChipsProps): ReactElement {
+  const years = Array.from({ length: lastYear - firstYear + 1 }, (_, yearIndex) => lastYear - yearIndex);
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.list}
+      contentContainerStyle={styles.content}
+    >
+      {years.map((year) => (
+        <Chip
+          key={year}
+          label={String(year)}
+          isChecked={year === selectedYear}
+          onPress={() => onSelect(year)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { marginHorizontal: -CARD_PADDING },
+  content: { gap: SPACING.sm, paddingHorizontal: CARD_PADDING },
+});

@@ -1,0 +1,71 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { formatCountdown } from '@/domain/countdown';
+import { MS_PER_MINUTE } from '@/domain/localDate';
+import { type ActiveSession, getRemainingMs } from '@/domain/session';
+import { useFormatters, useStoreState } from '@/hooks/useAppStore';
+import { TEXT_STYLES } from '@/theme/typography';
+
+import { CountdownRing } from './CountdownRing';
+
+/** Cell widths in em. The font's digits differ in width, so the text would shift on each tick. */
+const DIGIT_WIDTH_EM = 0.6;
+const COLON_WIDTH_EM = 0.26;
+const MAX_TEXT_WIDTH_RATIO = 0.7;
+
+function getCellWidthEm(symbol: string): number {
+  return symbol === ':' ? COLON_WIDTH_EM : DIGIT_WIDTH_EM;
+}
+
+interface CountdownProps {
+  session: ActiveSession;
+  size: number;
+  /** Shown under the digits. */
+  children: ReactNode;
+}
+
+/** The only component that a timer tick renders. */
+export function Countdown({ session, size, children }: CountdownProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatCount } = useFormatters();
+  const remainingMs = useStoreState((state) => getRemainingMs(session, state.now));
+  const symbols = [...formatCountdown(remainingMs)];
+  const textWidthEm = symbols.reduce((sum, symbol) => sum + getCellWidthEm(symbol), 0);
+  const fontSize = Math.min(TEXT_STYLES.countdown.fontSize, (size * MAX_TEXT_WIDTH_RATIO) / textWidthEm);
+  // Whole minutes, so that a focused screen reader does not speak each second.
+  const label = t('timer.remaining', {
+    minutes: formatCount(Math.ceil(remainingMs / MS_PER_MINUTE), 'minutes'),
+  });
+
+  return (
+    <View style={[styles.countdown, { width: size, height: size }]}>
+      <CountdownRing
+        size={size}
+        remainingFraction={remainingMs / (session.plannedMin * MS_PER_MINUTE)}
+        isPaused={session.status === 'paused'}
+      />
+      <View accessible role="timer" aria-label={label} testID="countdown" style={styles.digits}>
+        {symbols.map((symbol, symbolIndex) => (
+          <AppText
+            key={symbolIndex}
+            variant="countdown"
+            isCentered
+            allowFontScaling={false}
+            style={{ fontSize, lineHeight: fontSize * 1.2, width: fontSize * getCellWidthEm(symbol) }}
+          >
+            {symbol}
+          </AppText>
+        ))}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  countdown: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
+  digits: { flexDirection: 'row' },
+});

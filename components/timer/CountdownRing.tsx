@@ -1,0 +1,48 @@
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
+import Svg, { Circle } from 'react-native-svg';
+
+import { usePalette } from '@/hooks/usePalette';
+import { DURATION_MS } from '@/theme/motion';
+
+const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+
+const RADIUS = 47;
+const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+const CIRCLE_PROPS = { cx: 50, cy: 50, r: RADIUS, fill: 'none', strokeWidth: 6 } as const;
+
+interface CountdownRingProps {
+  size: number;
+  /** From 1 at the start to 0 at the end. */
+  remainingFraction: number;
+  isPaused: boolean;
+}
+
+export function CountdownRing({ size, remainingFraction, isPaused }: CountdownRingProps): ReactElement {
+  const palette = usePalette();
+  const shownFraction = useSharedValue(remainingFraction);
+  const arcProps = useAnimatedProps(() => ({ strokeDashoffset: CIRCUMFERENCE * (1 - shownFraction.get()) }));
+
+  useEffect(() => {
+    shownFraction.set(withTiming(remainingFraction, { duration: DURATION_MS.normal }));
+  }, [remainingFraction, shownFraction]);
+
+  return (
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 100 100" style={styles.ring}>
+      <Circle {...CIRCLE_PROPS} stroke={palette.primary} strokeOpacity={0.15} />
+      <AnimatedCircle
+        {...CIRCLE_PROPS}
+        stroke={isPaused ? palette.accent : palette.primary}
+        strokeLinecap="round"
+        strokeDasharray={CIRCUMFERENCE}
+        animatedProps={arcProps}
+      />
+    </Svg>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The arc starts at the top.
+  ring: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
+});

@@ -1,0 +1,106 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { MinusIcon, PlusIcon } from '@/components/ui/icons';
+import { PressTarget } from '@/components/ui/PressTarget';
+import { RoundButton } from '@/components/ui/RoundButton';
+import { DURATION_STEP_MIN, isValidDuration, PRESET_DURATIONS_MIN } from '@/domain/session';
+import { useFormatters, useServices } from '@/hooks/useAppStore';
+import { usePalette } from '@/hooks/usePalette';
+import { CARD_PADDING, RADIUS, SPACING } from '@/theme/layout';
+
+interface DurationPickerProps {
+  plannedMin: number;
+  onChange(plannedMin: number): void;
+}
+
+export function DurationPicker({ plannedMin, onChange }: DurationPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { feedback } = useServices();
+  const { formatCount, formatNumber } = useFormatters();
+  const shorterMin = plannedMin - DURATION_STEP_MIN;
+  const longerMin = plannedMin + DURATION_STEP_MIN;
+
+  function selectDuration(durationMin: number): void {
+    feedback.playHaptic('selection');
+    onChange(durationMin);
+  }
+
+  function renderPreset(presetMin: number): ReactElement {
+    const isSelected = presetMin === plannedMin;
+    const colors = isSelected
+      ? { backgroundColor: palette.primarySurface, borderColor: palette.primary }
+      : { backgroundColor: palette.mutedSurface, borderColor: palette.mutedSurface };
+    return (
+      <PressTarget
+        key={presetMin}
+        label={formatCount(presetMin, 'minutes')}
+        isSelected={isSelected}
+        onPress={() => selectDuration(presetMin)}
+        size="small"
+        layoutStyle={styles.presetArea}
+        style={[styles.preset, colors]}
+      >
+        <AppText variant="title" color={isSelected ? 'primary' : 'text'}>
+          {formatNumber(presetMin)}
+        </AppText>
+        <AppText variant="caption" color="secondaryText">
+          {t('setup.minuteUnit')}
+        </AppText>
+      </PressTarget>
+    );
+  }
+
+  return (
+    <>
+      <View style={styles.presets}>{PRESET_DURATIONS_MIN.map(renderPreset)}</View>
+      <Card style={styles.custom}>
+        <AppText variant="label">{t('setup.custom')}</AppText>
+        <View style={styles.stepper}>
+          <RoundButton
+            glyph={MinusIcon}
+            label={t('setup.decrease')}
+            isDisabled={!isValidDuration(shorterMin)}
+            onPress={() => selectDuration(shorterMin)}
+          />
+          <AppText variant="subheading" isCentered aria-live="polite" style={styles.value}>
+            {formatCount(plannedMin, 'shortMinutes')}
+          </AppText>
+          <RoundButton
+            glyph={PlusIcon}
+            label={t('setup.increase')}
+            isDisabled={!isValidDuration(longerMin)}
+            onPress={() => selectDuration(longerMin)}
+          />
+        </View>
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  presets: { flexDirection: 'row', gap: SPACING.sm },
+  presetArea: { flex: 1 },
+  preset: { alignItems: 'center', paddingVertical: SPACING.sm, borderWidth: 2, borderRadius: RADIUS.sm },
+  custom: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    padding: SPACING.sm,
+    paddingLeft: CARD_PADDING,
+    borderRadius: RADIUS.sm,
+  },
+  stepper: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACING.xs,
+  },
+  value: { minWidth: 76 },
+});

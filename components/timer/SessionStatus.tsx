@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { BellIcon, PauseIcon } from '@/components/ui/icons';
+import type { ActiveSession } from '@/domain/session';
+import { useFormatters, useStoreState } from '@/hooks/useAppStore';
+import { ICON_SIZE, SPACING } from '@/theme/layout';
+
+/** The end time of a running session, or "Paused". */
+export function SessionStatus({ session }: { session: ActiveSession }): ReactElement {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const timeZone = useStoreState((state) => state.timeZone);
+  const time = formatTime(new Date(session.endAt), timeZone);
+  const { glyph, color, text, label } =
+    session.status === 'paused'
+      ? ({ glyph: PauseIcon, color: 'warning', text: t('timer.paused'), label: t('timer.paused') } as const)
+      : ({
+          glyph: BellIcon,
+          color: 'secondaryText',
+          text: time,
+          label: t('timer.endsAt', { time }),
+        } as const);
+
+  return (
+    <View accessible role="group" aria-label={label} style={styles.status}>
+      <Icon glyph={glyph} color={color} size={ICON_SIZE.sm} isFilled />
+      <AppText variant="bodyStrong" color={color} maxFontSizeMultiplier={1.4}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+});

@@ -1,0 +1,119 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { GoalTitleField } from '@/components/goals/GoalTitleField';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { XIcon } from '@/components/ui/icons';
+import { RoundButton } from '@/components/ui/RoundButton';
+import { Sheet } from '@/components/ui/Sheet';
+import { MS_PER_MINUTE } from '@/domain/localDate';
+import { useActions, useStoreState } from '@/hooks/useAppStore';
+import { useActiveGoal } from '@/hooks/useGoals';
+import { useTitleValidation } from '@/hooks/useTitleValidation';
+import { MIN_TOUCH_SIZE, SPACING } from '@/theme/layout';
+
+import { DurationPicker } from './DurationPicker';
+import { GoalChips } from './GoalChips';
+
+function EndTimePreview({ plannedMin }: { plannedMin: number }): ReactElement {
+  const { t } = useTranslation();
+  const time = useStoreState(({ formatters, now, timeZone }) =>
+    formatters.formatTime(new Date(now.getTime() + plannedMin * MS_PER_MINUTE), timeZone),
+  );
+  return (
+    <AppText variant="caption" color="mutedText">
+      {t('setup.doneAt', { time })}
+    </AppText>
+  );
+}
+
+function SetupForm(): ReactElement {
+  const { t } = useTranslation();
+  const { addGoal, startTimer, setGoalTitleDraft } = useActions();
+  const activeGoal = useActiveGoal();
+  const titleDraft = useStoreState((state) => state.goalTitleDraft);
+  const [plannedMin, setPlannedMin] = useState(useStoreState((state) => state.focus.lastPlannedMin));
+  const [isAddingGoal, setIsAddingGoal] = useState(titleDraft !== '');
+  const { error, validateTitle } = useTitleValidation(titleDraft);
+  const selectedGoal = isAddingGoal ? null : activeGoal;
+
+  function closeTitleField(): void {
+    Keyboard.dismiss();
+    setGoalTitleDraft('');
+    setIsAddingGoal(false);
+  }
+
+  /** Returns the new goal's id, or null if the title is invalid. */
+  function addDraftedGoal(): string | null {
+    const title = validateTitle();
+    if (title === null) return null;
+    closeTitleField();
+    return addGoal(title);
+  }
+
+  function startSession(): void {
+    const goalId = selectedGoal?.id ?? addDraftedGoal();
+    if (goalId !== null) startTimer(goalId, plannedMin);
+  }
+
+  return (
+    <>
+      <View style={styles.header}>
+        <AppText variant="heading" role="heading">
+          {t('setup.title')}
+        </AppText>
+        <EndTimePreview plannedMin={plannedMin} />
+      </View>
+      <DurationPicker plannedMin={plannedMin} onChange={setPlannedMin} />
+      <View style={[styles.header, styles.goalHeader]}>
+        <AppText variant="subheading" role="heading">
+          {t('setup.goalHeading')}
+        </AppText>
+        {isAddingGoal && activeGoal !== null && (
+          <RoundButton kind="plain" glyph={XIcon} label={t('common.cancel')} onPress={closeTitleField} />
+        )}
+      </View>
+      {selectedGoal === null ? (
+        <GoalTitleField
+          autoFocus={isAddingGoal}
+          value={titleDraft}
+          onChangeText={setGoalTitleDraft}
+          error={error}
+          submitBehavior="submit"
+          onSubmitEditing={addDraftedGoal}
+        />
+      ) : (
+        <GoalChips activeGoal={selectedGoal} onAddGoal={() => setIsAddingGoal(true)} />
+      )}
+      <Button label={t('setup.start')} onPress={startSession} layoutStyle={styles.start} />
+    </>
+  );
+}
+
+/** The session starts at the tap on Start; the timer screen follows when the sheet has closed. */
+export function SetupSheet(): ReactElement | null {
+  const { t } = useTranslation();
+  const { handleSetupSheetClosed } = useActions();
+  const isOpen = useStoreState((state) => state.isSetupSheetOpen);
+  const hasStarted = useStoreState((state) => state.focus.activeSession !== null);
+  if (!isOpen) return null;
+  return (
+    <Sheet label={t('setup.title')} isClosing={hasStarted} onClosed={handleSetupSheetClosed}>
+      <SetupForm />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+  },
+  goalHeader: { minHeight: MIN_TOUCH_SIZE, marginTop: -SPACING.xs, marginBottom: -SPACING.md },
+  start: { marginTop: SPACING.sm },
+});

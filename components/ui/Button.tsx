@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { usePalette } from '@/hooks/usePalette';
+import type { ColorName } from '@/theme/colors';
+import { RADIUS, SPACING } from '@/theme/layout';
+
+import { AppText } from './AppText';
+import { GradientFill } from './GradientFill';
+import { type Glyph, Icon } from './Icon';
+import { PressTarget } from './PressTarget';
+
+const COLORS_BY_KIND = {
+  primary: { surface: 'primary', content: 'onPrimary' },
+  secondary: { surface: 'mutedSurface', content: 'text' },
+  destructive: { surface: 'errorSurface', content: 'error' },
+  inverse: { surface: 'text', content: 'background' },
+  plain: { surface: null, content: 'secondaryText' },
+} satisfies Record<string, { surface: ColorName | null; content: ColorName }>;
+
+interface ButtonProps {
+  label: string;
+  onPress(): void;
+  kind?: keyof typeof COLORS_BY_KIND;
+  glyph?: Glyph;
+  isGlyphFilled?: boolean;
+  isDisabled?: boolean;
+  isBusy?: boolean;
+  layoutStyle?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  kind = 'primary',
+  glyph,
+  isGlyphFilled,
+  isBusy,
+  ...props
+}: ButtonProps): ReactElement {
+  const palette = usePalette();
+  const { surface, content } = COLORS_BY_KIND[kind];
+  return (
+    <PressTarget
+      {...props}
+      label={label}
+      style={[styles.button, surface === null ? styles.plain : { backgroundColor: palette[surface] }]}
+    >
+      {kind === 'primary' && <GradientFill colors={palette.primaryGradient} />}
+      {isBusy && <ActivityIndicator aria-hidden color={palette[content]} />}
+      {!isBusy && glyph && <Icon glyph={glyph} color={content} isFilled={isGlyphFilled} />}
+      <AppText variant="button" color={content} isCentered>
+        {label}
+      </AppText>
+    </PressTarget>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.md,
+    overflow: 'hidden',
+  },
+  plain: { minHeight: 48 },
+});

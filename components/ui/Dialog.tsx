@@ -1,0 +1,91 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { usePalette } from '@/hooks/usePalette';
+import { RADIUS, SCREEN_PADDING, SPACING } from '@/theme/layout';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
+import { Card } from './Card';
+
+interface DialogProps {
+  title: string;
+  message?: string;
+  cancelLabel?: string;
+  /** Also called for Android's Back. A tap outside does nothing, so it cannot discard typed text. */
+  onCancel(): void;
+  confirmButton: ReactElement;
+  children?: ReactNode;
+}
+
+/** A modal that is open for as long as it is mounted. Its buttons stay above the keyboard. */
+export function Dialog({
+  title,
+  message,
+  cancelLabel,
+  onCancel,
+  confirmButton,
+  children,
+}: DialogProps): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onCancel}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { backgroundColor: palette.scrim }]}>
+        <View style={[styles.safeArea, { marginTop: insets.top, marginBottom: insets.bottom }]}>
+          <Card style={styles.dialog} onAccessibilityEscape={onCancel}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.content}
+            >
+              <View style={styles.texts}>
+                <AppText variant="heading" role="heading">
+                  {title}
+                </AppText>
+                {message !== undefined && <AppText color="secondaryText">{message}</AppText>}
+              </View>
+              {children}
+            </ScrollView>
+            <ButtonRow>
+              <Button kind="secondary" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
+              {confirmButton}
+            </ButtonRow>
+          </Card>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1 },
+  safeArea: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SCREEN_PADDING,
+    paddingVertical: SPACING.sm,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 400,
+    maxHeight: '100%',
+    gap: SPACING.xl,
+    padding: SPACING.xl,
+    borderRadius: RADIUS.xl,
+  },
+  content: { gap: SPACING.lg },
+  texts: { gap: SPACING.xs },
+});

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { usePalette } from '@/hooks/usePalette';
+import { MIN_TOUCH_SIZE, RADIUS } from '@/theme/layout';
+
+import { GlassFill } from './GlassFill';
+import { type Glyph, Icon } from './Icon';
+import { PressTarget } from './PressTarget';
+
+interface RoundButtonProps {
+  label: string;
+  glyph: Glyph;
+  onPress(): void;
+  /** `floating` sits on the screen's background; the others sit on a card. */
+  kind?: 'floating' | 'filled' | 'plain';
+  isDisabled?: boolean;
+}
+
+export function RoundButton({ glyph, kind = 'filled', ...props }: RoundButtonProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <PressTarget
+      {...props}
+      size="small"
+      layoutStyle={styles.touchArea}
+      style={[styles.surface, kind === 'filled' && { backgroundColor: palette.mutedSurface }]}
+    >
+      {kind === 'floating' && <GlassFill borderRadius={MIN_TOUCH_SIZE / 2} />}
+      <Icon glyph={glyph} color={kind === 'plain' ? 'secondaryText' : 'text'} />
+    </PressTarget>
+  );
+}
+
+const styles = StyleSheet.create({
+  touchArea: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
+  surface: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+});

@@ -1,0 +1,79 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type ReactElement, type ReactNode, use } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { usePalette } from '@/hooks/usePalette';
+import { CONTENT_WIDTH_LIMIT, SCREEN_PADDING, SPACING } from '@/theme/layout';
+
+interface ScreenProps {
+  /** Drawn behind everything, edge to edge. */
+  backdrop?: ReactNode;
+  /** Pinned above the content. */
+  header?: ReactNode;
+  /** Pinned below the content, and above the keyboard. */
+  footer?: ReactNode;
+  /** False when `children` is a list that scrolls by itself. */
+  isScrollable?: boolean;
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The frame of every screen: background, safe area, width limit, scrolling and keyboard avoidance. */
+export function Screen(props: ScreenProps): ReactElement {
+  const { backdrop, header, footer, isScrollable = true, contentStyle, children } = props;
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const padding = { paddingTop: insets.top, paddingBottom: hasTabBar ? 0 : insets.bottom };
+
+  return (
+    <View style={[styles.screen, padding, { backgroundColor: palette.background }]}>
+      {backdrop !== undefined && (
+        <View aria-hidden style={styles.backdrop}>
+          {backdrop}
+        </View>
+      )}
+      {/* Android draws edge to edge and does not resize the window, so both platforms need the padding. */}
+      <KeyboardAvoidingView behavior="padding" enabled={!hasTabBar} style={styles.fill}>
+        {header !== undefined && <View style={[styles.column, styles.header]}>{header}</View>}
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[SCREEN_CONTENT_STYLE, contentStyle]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+        {footer !== undefined && <View style={[styles.column, styles.footer]}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+  fill: { flex: 1 },
+  backdrop: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  column: {
+    width: '100%',
+    maxWidth: CONTENT_WIDTH_LIMIT,
+    alignSelf: 'center',
+    paddingHorizontal: SCREEN_PADDING,
+  },
+  header: { paddingTop: SPACING.sm },
+  content: { flexGrow: 1, gap: SPACING.md, paddingVertical: SPACING.md },
+  footer: { gap: SPACING.sm, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+});
+
+/** The content container style for a list that replaces the screen's scroll view. */
+export const SCREEN_CONTENT_STYLE: StyleProp<ViewStyle> = [styles.column, styles.content];

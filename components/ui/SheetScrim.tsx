@@ -1,0 +1,29 @@
+import { type BottomSheetBackdropProps, useBottomSheet } from '@gorhom/bottom-sheet';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { usePalette } from '@/hooks/usePalette';
+
+/** Unmounts with its sheet. The library's own backdrop can swallow the first tap after closing. */
+export function SheetScrim({ animatedIndex }: BottomSheetBackdropProps): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { close } = useBottomSheet();
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: Math.min(animatedIndex.get() + 1, 1) }));
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('common.close')}
+      onPress={() => close()}
+      style={StyleSheet.absoluteFill}
+    >
+      <Animated.View style={[styles.scrim, { backgroundColor: palette.scrim }, fadeStyle]} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, pointerEvents: 'none' },
+});

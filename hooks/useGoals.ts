@@ -1,0 +1,17 @@
+import { findActiveGoal, findGoalTitle, type Goal, listOpenGoals } from '@/domain/goals';
+
+import { useStoreState } from './useAppStore';
+
+export function useActiveGoal(): Goal | null {
+  return findActiveGoal(useStoreState((state) => state.goalList));
+}
+
+export function useOpenGoals(): Goal[] {
+  return listOpenGoals(useStoreState((state) => state.goalList.goals));
+}
+
+/** Returns null for a deleted goal. */
+export function useGoalTitle(goalId: string): string | null {
+  const goals = useStoreState((state) => state.goalList.goals);
+  return findGoalTitle(goals, goalId);
+}

@@ -1,0 +1,28 @@
+import { useWindowDimensions } from 'react-native';
+
+import { BORDER_WIDTH, CARD_PADDING, CONTENT_WIDTH_LIMIT, SCREEN_PADDING } from '@/theme/layout';
+
+interface LayoutMetrics {
+  /** The width inside a screen's padding. */
+  contentWidth: number;
+  /** The width inside a full-width card's padding. */
+  cardContentWidth: number;
+  windowHeight: number;
+  /** True on the smallest phones, where illustrations shrink. */
+  isCompact: boolean;
+  /** True when the system text size makes side-by-side text too narrow, so rows stack. */
+  isLargeText: boolean;
+}
+
+/** Sizes derived from the window, so that the first frame needs no measuring pass. */
+export function useLayoutMetrics(): LayoutMetrics {
+  const { width, height, fontScale } = useWindowDimensions();
+  const contentWidth = Math.min(width, CONTENT_WIDTH_LIMIT) - 2 * SCREEN_PADDING;
+  return {
+    contentWidth,
+    cardContentWidth: contentWidth - 2 * (CARD_PADDING + BORDER_WIDTH),
+    windowHeight: height,
+    isCompact: width < 360 || height < 700,
+    isLargeText: fontScale > 1.3,
+  };
+}

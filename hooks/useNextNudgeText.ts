@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { addDays } from '@/domain/localDate';
+
+import { useFormatters, useStoreState } from './useAppStore';
+
+/** Returns when the next nudge comes, or why there is none. */
+export function useNextNudgeText(): string {
+  const { t } = useTranslation();
+  const { formatDate, formatTime } = useFormatters();
+  const today = useStoreState((state) => state.today);
+  const timeZone = useStoreState((state) => state.timeZone);
+  const hasPermission = useStoreState((state) => state.permission === 'granted');
+  const isTodayDone = useStoreState((state) => state.today in state.statistics.dayStats);
+  const nextNudge = useStoreState(({ scheduledNudges, now }) =>
+    scheduledNudges.find((nudge) => Date.parse(nudge.fireAt) > now.getTime()),
+  );
+
+  if (!hasPermission) return t('settings.nextNudge.permissionOff');
+  if (nextNudge === undefined) return t('settings.nextNudge.nonePlanned');
+  const time = formatTime(new Date(nextNudge.fireAt), timeZone);
+  if (nextNudge.date === today) return t('settings.nextNudge.today', { time });
+  const text =
+    nextNudge.date === addDays(today, 1)
+      ? t('settings.nextNudge.tomorrow', { time })
+      : t('settings.nextNudge.later', { time, date: formatDate(nextNudge.date, 'short') });
+  return isTodayDone ? `${t('settings.nextNudge.todayDone')} ${text}` : text;
+}

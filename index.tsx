@@ -1,0 +1,36 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import * as SplashScreen from 'expo-splash-screen';
+import { Platform } from 'react-native';
+
+import { App } from '@/app/App';
+import { RemoteAdBanner } from '@/components/ad/RemoteAdBanner';
+import { AndroidTimePicker, IosTimePicker } from '@/components/settings/NativeTimePicker';
+import { deviceCardExporter } from '@/services/cardExporter/deviceCardExporter';
+import { createDeviceClock } from '@/services/clock/deviceClock';
+import { createDeviceFeedback } from '@/services/feedback/deviceFeedback';
+import { deviceLifecycle } from '@/services/lifecycle/deviceLifecycle';
+import { createOngoingNotificationTimer } from '@/services/lockScreenTimer/ongoingNotificationTimer';
+import { createExpoNotifier } from '@/services/notifier/expoNotifier';
+import type { Services } from '@/services/services';
+import { loadLiveActivityTimer, loadWidgetBridge } from '@/services/widgetBridge/platformModules';
+import { registerWidgetUpdates } from '@/store/widgetTaskHandler';
+
+const clock = createDeviceClock();
+
+const services: Services = {
+  clock,
+  lifecycle: deviceLifecycle,
+  storage: AsyncStorage,
+  notifier: createExpoNotifier(),
+  widgetBridge: loadWidgetBridge(clock),
+  lockScreenTimer: loadLiveActivityTimer() ?? createOngoingNotificationTimer(),
+  feedback: createDeviceFeedback(),
+  cardExporter: deviceCardExporter,
+  AdBanner: (props) => <RemoteAdBanner {...props} adUrl={process.env.EXPO_PUBLIC_AD_URL} />,
+  TimePicker: Platform.OS === 'android' ? AndroidTimePicker : IosTimePicker,
+};
+
+void SplashScreen.preventAutoHideAsync();
+registerWidgetUpdates(services);
+registerRootComponent(() => <App services={services} />);
