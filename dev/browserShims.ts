@@ -1,0 +1,13 @@
+import { Dimensions, Linking, TextInput } from 'react-native';
+
+/** Adds what react-native-web lacks and the phone has. */
+export function installBrowserShims(fontScale = 1): void {
+  // BottomSheetTextInput calls this on blur.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  Object.assign(Linking, {
+    openSettings: async () => console.info('A phone would open the system settings.'),
+  });
+  // Layouts that depend on the text size read this. The screenshot test enlarges the text itself.
+  const getDimensions = Dimensions.get;
+  Dimensions.get = (name) => ({ ...getDimensions(name), fontScale });
+}

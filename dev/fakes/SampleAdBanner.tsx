@@ -1,0 +1,40 @@
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { PlantIcon } from '@/components/ui/icons';
+import { usePalette } from '@/hooks/usePalette';
+import type { AdBannerProps } from '@/services/ads/adBanner';
+import { RADIUS, SPACING } from '@/theme/layout';
+
+import { failureStore } from './failures';
+
+/** A fixed banner with the size of a real one. */
+export function SampleAdBanner({ onStatusChange }: AdBannerProps): ReactElement | null {
+  const palette = usePalette();
+  const shouldFail = useStore(failureStore, (failures) => failures.ad === true);
+  useEffect(() => onStatusChange(shouldFail ? 'failed' : 'loaded'), [shouldFail, onStatusChange]);
+  if (shouldFail) return null;
+
+  return (
+    <View style={[styles.banner, { backgroundColor: palette.mutedSurface }]}>
+      <Icon glyph={PlantIcon} color="secondaryText" size={40} isFilled />
+      <AppText variant="subheading" color="secondaryText" allowFontScaling={false}>
+        Sample banner
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    aspectRatio: 320 / 100,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+    borderRadius: RADIUS.md,
+  },
+});

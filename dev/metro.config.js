@@ -1,0 +1,9 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// The app's source is one directory up.
+config.watchFolders = [path.resolve(__dirname, '..')];
+
+module.exports = config;
