@@ -7,6 +7,9 @@ export function installBrowserShims(fontScale = 1): void {
   Object.assign(Linking, {
     openSettings: async () => console.info('A phone would open the system settings.'),
   });
+  // The browser's Switch ignores `thumbColor` while it is on.
+  const thumbRule = 'div:has(+ input[role=switch]) { background-color: white !important }';
+  document.head.append(Object.assign(document.createElement('style'), { textContent: thumbRule }));
   // Layouts that depend on the text size read this. The screenshot test enlarges the text itself.
   const getDimensions = Dimensions.get;
   Dimensions.get = (name) => ({ ...getDimensions(name), fontScale });

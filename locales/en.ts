@@ -174,6 +174,7 @@ export const en = {
     emptyTitle: 'Add your first goal',
     emptyMessage: 'Name the thing you keep putting off. You know the one.',
     allArchived: 'Every goal is archived. Restore one, or add a new one.',
+    activeNote: 'New sessions go to the active goal. Tap another to switch.',
     add: 'Add goal',
     addTitle: 'New goal',
     addConfirm: 'Add',

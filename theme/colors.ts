@@ -105,6 +105,7 @@ export const DARK_PALETTE: Palette = {
 export const BRAND_COLORS = {
   teal: '#0B6470',
   deepTeal: '#06363C',
+  aqua: '#34C4D0',
   highlight: '#FFD98A',
   confetti: ['#F2B23D', '#F25C8F', '#8BE8EE', '#FFFFFF'],
 } as const;

@@ -16,12 +16,10 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useActions, useFormatters, useStoreState } from '@/hooks/useAppStore';
 import { useGoalTitle } from '@/hooks/useGoals';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
-import { usePalette } from '@/hooks/usePalette';
 import { SPACING } from '@/theme/layout';
 
 export function CompletionScreen({ session }: { session: FinishedSession }): ReactElement {
   const { t } = useTranslation();
-  const palette = usePalette();
   const { dismissCompletion } = useActions();
   const { formatCount, formatDate } = useFormatters();
   const { isCompact } = useLayoutMetrics();
@@ -33,7 +31,7 @@ export function CompletionScreen({ session }: { session: FinishedSession }): Rea
 
   return (
     <Screen
-      backdrop={<Glow color={palette.primary} />}
+      backdrop={<Glow />}
       footer={<Button label={t('completion.continue')} onPress={dismissCompletion} />}
       contentStyle={styles.content}
     >

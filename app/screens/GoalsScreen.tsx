@@ -27,6 +27,7 @@ export function GoalsScreen(): ReactElement {
   const [isAdding, setIsAdding] = useState(false);
   const [editedGoal, setEditedGoal] = useState<Goal | null>(null);
   const goals = [...openGoals, ...archivedGoals];
+  const note = openGoals.length > 0 ? t('goals.activeNote') : t('goals.allArchived');
 
   function handleRowPress(goal: Goal): void {
     if (goal.archived) {
@@ -72,9 +73,8 @@ export function GoalsScreen(): ReactElement {
         data={goals}
         keyExtractor={(goal) => goal.id}
         renderItem={renderGoal}
-        ListHeaderComponent={
-          openGoals.length === 0 && goals.length > 0 ? <SectionNote text={t('goals.allArchived')} /> : null
-        }
+        ListHeaderComponent={goals.length > 0 ? <SectionNote text={note} /> : null}
+        ListHeaderComponentStyle={styles.item}
         ListEmptyComponent={emptyState}
         windowSize={7}
         contentContainerStyle={[SCREEN_CONTENT_STYLE, styles.list]}
@@ -94,7 +94,7 @@ export function GoalsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   // A gap between items would break the list's offset estimates, so each item has a padding.
-  list: { gap: 0 },
+  list: { gap: 0, paddingTop: 0 },
   item: { gap: SPACING.sm, paddingBottom: SPACING.sm },
   emptyState: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md },
 });

@@ -44,7 +44,7 @@ export function TimerScreen({ session }: { session: ActiveSession }): ReactEleme
 
   return (
     <Screen
-      backdrop={<Glow color={isPaused ? palette.accent : palette.primary} />}
+      backdrop={<Glow color={isPaused ? palette.accentGradient[0] : undefined} />}
       footer={footer}
       contentStyle={styles.content}
     >

@@ -25,7 +25,7 @@ export function SpeechPanel({ characterId, mood, line, heroSize }: SpeechPanelPr
   const palette = usePalette();
   const { isCompact, isLargeText } = useLayoutMetrics();
   const isStacked = isLargeText || heroSize !== undefined;
-  const figureSize = heroSize ?? (isCompact || isLargeText ? 72 : 100);
+  const figureSize = heroSize ?? (isCompact || isLargeText ? 72 : 88);
 
   return (
     <View
@@ -56,8 +56,14 @@ export function SpeechPanel({ characterId, mood, line, heroSize }: SpeechPanelPr
 
 const styles = StyleSheet.create({
   panel: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.md, borderRadius: RADIUS.lg },
-  row: { flexDirection: 'row', paddingLeft: SPACING.sm },
-  bubble: { gap: 2, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, borderRadius: RADIUS.md },
-  bubbleBeside: { flex: 1, borderBottomLeftRadius: RADIUS.xs },
+  row: { flexDirection: 'row', gap: SPACING.xs, padding: SPACING.sm },
+  bubble: { gap: 2, padding: SPACING.md, borderRadius: RADIUS.md },
+  bubbleBeside: {
+    flex: 1,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    minHeight: 96,
+    borderBottomLeftRadius: RADIUS.xs,
+  },
   bubbleBelow: { alignSelf: 'stretch', borderTopLeftRadius: RADIUS.xs },
 });

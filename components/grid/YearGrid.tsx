@@ -18,7 +18,7 @@ import { CELL_GAP } from './cellStyle';
 import { MONTH_LABEL_HEIGHT, MonthColumns } from './MonthColumns';
 import { WEEKDAY_LABEL_WIDTH, WeekdayLabels } from './WeekdayLabels';
 
-const MIN_COLUMN_WIDTH = 25;
+const MIN_COLUMN_WIDTH = 24;
 
 export interface YearGridHandle {
   /** Makes the column of `date` the newest visible one. */
@@ -51,7 +51,8 @@ export function YearGrid({
 
   const columnsWidth = useLayoutMetrics().cardContentWidth - WEEKDAY_LABEL_WIDTH + CELL_GAP;
   const visibleColumnCount = Math.floor(columnsWidth / MIN_COLUMN_WIDTH);
-  const columnWidth = columnsWidth / visibleColumnCount;
+  // Whole points, so that a snapped list shows no sliver of the next column.
+  const columnWidth = Math.floor(columnsWidth / visibleColumnCount);
   const cellSize = columnWidth - CELL_GAP;
   const gridMonths = listGridMonths(startDate, today, firstWeekday);
   const currentWeekStart = getWeekStart(today, firstWeekday);
@@ -112,7 +113,7 @@ export function YearGrid({
         showsHorizontalScrollIndicator={false}
         onScroll={handleScroll}
         scrollEventThrottle={32}
-        style={styles.list}
+        style={[styles.list, { width: visibleColumnCount * columnWidth + CELL_GAP }]}
         contentContainerStyle={styles.listContent}
       />
     </View>
@@ -120,9 +121,9 @@ export function YearGrid({
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row' },
+  grid: { flexDirection: 'row', justifyContent: 'space-between' },
   weekdayLabels: { paddingTop: MONTH_LABEL_HEIGHT },
   // The list is wider than its cells by one gap on each side, for the outline of a selected cell.
-  list: { marginHorizontal: -CELL_GAP },
+  list: { flexGrow: 0, marginHorizontal: -CELL_GAP },
   listContent: { paddingRight: CELL_GAP },
 });

@@ -21,6 +21,7 @@ interface CountdownRingProps {
 
 export function CountdownRing({ size, remainingFraction, isPaused }: CountdownRingProps): ReactElement {
   const palette = usePalette();
+  const color = isPaused ? palette.accent : palette.primary;
   const shownFraction = useSharedValue(remainingFraction);
   const arcProps = useAnimatedProps(() => ({ strokeDashoffset: CIRCUMFERENCE * (1 - shownFraction.get()) }));
 
@@ -30,10 +31,10 @@ export function CountdownRing({ size, remainingFraction, isPaused }: CountdownRi
 
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 100 100" style={styles.ring}>
-      <Circle {...CIRCLE_PROPS} stroke={palette.primary} strokeOpacity={0.15} />
+      <Circle {...CIRCLE_PROPS} stroke={color} strokeOpacity={0.15} />
       <AnimatedCircle
         {...CIRCLE_PROPS}
-        stroke={isPaused ? palette.accent : palette.primary}
+        stroke={color}
         strokeLinecap="round"
         strokeDasharray={CIRCUMFERENCE}
         animatedProps={arcProps}

@@ -23,7 +23,7 @@ export function GiveUpDialog({ sessionId, goalTitle, onClose }: GiveUpDialogProp
     <Dialog
       title={t('timer.giveUpTitle')}
       message={t('timer.giveUpMessage')}
-      cancelLabel={t('timer.keepGoing')}
+      preferredCancelLabel={t('timer.keepGoing')}
       onCancel={onClose}
       confirmButton={<Button kind="destructive" label={t('timer.giveUp')} onPress={giveUpTimer} />}
     >

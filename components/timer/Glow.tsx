@@ -1,8 +1,10 @@
 import { type ReactElement, useId } from 'react';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
-/** A soft pool of `color` behind the upper half of a screen. */
-export function Glow({ color }: { color: string }): ReactElement {
+import { BRAND_COLORS } from '@/theme/colors';
+
+/** A radial gradient behind the upper half of a screen. */
+export function Glow({ color = BRAND_COLORS.aqua }: { color?: string }): ReactElement {
   const gradientId = useId();
   return (
     <Svg width="100%" height="100%">

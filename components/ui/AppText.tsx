@@ -30,6 +30,6 @@ export function AppText({
 
 const styles = StyleSheet.create({
   ...TEXT_STYLES,
-  base: { includeFontPadding: false, flexShrink: 1, maxWidth: '100%' },
+  base: { includeFontPadding: false, flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   centered: { textAlign: 'center' },
 });

@@ -14,7 +14,8 @@ import { Card } from './Card';
 interface DialogProps {
   title: string;
   message?: string;
-  cancelLabel?: string;
+  /** Replaces the quiet Cancel, where backing out is the choice to encourage. */
+  preferredCancelLabel?: string;
   /** Also called for Android's Back. A tap outside does nothing, so it cannot discard typed text. */
   onCancel(): void;
   confirmButton: ReactElement;
@@ -25,7 +26,7 @@ interface DialogProps {
 export function Dialog({
   title,
   message,
-  cancelLabel,
+  preferredCancelLabel,
   onCancel,
   confirmButton,
   children,
@@ -59,7 +60,11 @@ export function Dialog({
               {children}
             </ScrollView>
             <ButtonRow>
-              <Button kind="secondary" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
+              <Button
+                kind={preferredCancelLabel ? 'primary' : 'secondary'}
+                label={preferredCancelLabel ?? t('common.cancel')}
+                onPress={onCancel}
+              />
               {confirmButton}
             </ButtonRow>
           </Card>

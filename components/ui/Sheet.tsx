@@ -4,7 +4,7 @@ import {
   BottomSheetScrollView,
   useBottomSheetTimingConfigs,
 } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -46,11 +46,20 @@ export function Sheet({ label, isClosing, onClosed, hasList = false, children }:
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const animationConfigs = useBottomSheetTimingConfigs({ duration: DURATION_MS.normal });
-  const closeSheet = (): void => modalRef.current?.dismiss();
+  const [isCloseRequested, setIsCloseRequested] = useState(false);
+  const closeSheet = (): void => setIsCloseRequested(true);
+  const shouldClose = isClosing || isCloseRequested;
+  const reportClosed = useEffectEvent(onClosed);
 
   useSheetRegistration();
   useAndroidBack(closeSheet);
-  useEffect(() => (isClosing ? modalRef.current?.dismiss() : modalRef.current?.present()), [isClosing]);
+  useEffect(() => {
+    if (!shouldClose) return modalRef.current?.present();
+    modalRef.current?.dismiss({ duration: DURATION_MS.sheetExit });
+    // The library never calls onDismiss for a sheet that is dismissed before it starts to open.
+    const timeout = setTimeout(reportClosed, DURATION_MS.sheetExit);
+    return () => clearTimeout(timeout);
+  }, [shouldClose]);
 
   const content = (
     <View

@@ -1,4 +1,4 @@
-import { test as baseTest, expect, type Page } from '@playwright/test';
+import { test as baseTest, expect, type Locator, type Page } from '@playwright/test';
 
 export { expect };
 
@@ -31,8 +31,29 @@ export async function openPreview(page: Page, options: Record<string, string> = 
   await page.getByRole('button').first().waitFor();
 }
 
+/** Playwright would scroll a sheet into view before it slides in, which a finger cannot do. */
+export async function pressControl(control: Locator) {
+  await control.waitFor();
+  await control.evaluate(async (element) => {
+    const dialog = element.closest('[role=dialog]');
+    const isOffscreen = () => dialog !== null && dialog.getBoundingClientRect().top >= window.innerHeight;
+    let previousTop;
+    while (isOffscreen() || dialog?.getBoundingClientRect().top !== previousTop) {
+      previousTop = dialog?.getBoundingClientRect().top;
+      await new Promise((resolve) => setTimeout(resolve, 100));
+    }
+  });
+  await control.click();
+}
+
 export function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().click();
+  return pressControl(page.getByRole('button', { name, exact: true }).last());
+}
+
+export async function typeText(page: Page, label: string, text: string) {
+  const field = page.getByRole('textbox', { name: label });
+  await pressControl(field);
+  await field.fill(text);
 }
 
 export function openTab(page: Page, name: string) {
@@ -60,7 +81,7 @@ export async function completeSession(page: Page) {
 
 export async function setWindowTime(page: Page, field: 'From' | 'Until', time: string) {
   await pressButton(page, new RegExp(`^${field},`));
-  await page.getByRole('textbox', { name: 'Time (24-hour)' }).fill(time);
+  await typeText(page, 'Time (24-hour)', time);
   await pressButton(page, 'Done');
 }
 

@@ -7,9 +7,11 @@ import {
   openPreview,
   openTab,
   pressButton,
+  pressControl,
   resumeAfter,
   setWindowTime,
   startSession,
+  typeText,
 } from './preview';
 
 type Step = (page: Page) => Promise<unknown>;
@@ -31,11 +33,11 @@ const showTab =
 const type =
   (name: string, text: string): Step =>
   (page) =>
-    page.getByRole('textbox', { name }).fill(text);
+    typeText(page, name, text);
 const choose =
   (name: string): Step =>
   (page) =>
-    page.getByRole('radio', { name }).last().click();
+    pressControl(page.getByRole('radio', { name }).last());
 const fail =
   (name: FailureName): Step =>
   (page) =>
