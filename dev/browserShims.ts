@@ -10,6 +10,12 @@ export function installBrowserShims(fontScale = 1): void {
   // The browser's Switch ignores `thumbColor` while it is on.
   const thumbRule = 'div:has(+ input[role=switch]) { background-color: white !important }';
   document.head.append(Object.assign(document.createElement('style'), { textContent: thumbRule }));
+  // In a browser gesture-handler's Pressable fires only for the role `button` or with this attribute.
+  for (const eventName of ['pointerdown', 'focusin']) {
+    const markRadio = ({ target }: Event): void =>
+      (target as Element).closest('[role=radio]')?.setAttribute('rnghtext', '');
+    document.addEventListener(eventName, markRadio, { capture: true });
+  }
   // Layouts that depend on the text size read this. The screenshot test enlarges the text itself.
   const getDimensions = Dimensions.get;
   Dimensions.get = (name) => ({ ...getDimensions(name), fontScale });

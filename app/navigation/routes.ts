@@ -17,9 +17,8 @@ export type RootParams = {
 };
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its route types from here.
   namespace ReactNavigation {
-    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- React Navigation reads its route types from this interface.
     interface RootParamList extends RootParams {}
   }
 }

@@ -40,6 +40,7 @@ export function ProgressCard({ ref, width }: ProgressCardProps): ReactElement {
       <View
         ref={ref}
         collapsable={false}
+        testID="progress-card"
         aria-hidden
         style={[styles.frame, { width, height: width / CARD_ASPECT_RATIO }]}
       >

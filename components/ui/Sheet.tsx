@@ -49,6 +49,8 @@ export function Sheet({ label, isClosing, onClosed, hasList = false, children }:
   const [isCloseRequested, setIsCloseRequested] = useState(false);
   const closeSheet = (): void => setIsCloseRequested(true);
   const shouldClose = isClosing || isCloseRequested;
+  // The library keeps the callbacks that it had before the dismissal, so its event goes through state.
+  const [isClosed, setIsClosed] = useState(false);
   const reportClosed = useEffectEvent(onClosed);
 
   useSheetRegistration();
@@ -57,9 +59,12 @@ export function Sheet({ label, isClosing, onClosed, hasList = false, children }:
     if (!shouldClose) return modalRef.current?.present();
     modalRef.current?.dismiss({ duration: DURATION_MS.sheetExit });
     // The library never calls onDismiss for a sheet that is dismissed before it starts to open.
-    const timeout = setTimeout(reportClosed, DURATION_MS.sheetExit);
+    const timeout = setTimeout(() => setIsClosed(true), DURATION_MS.sheetExit);
     return () => clearTimeout(timeout);
   }, [shouldClose]);
+  useEffect(() => {
+    if (isClosed) reportClosed();
+  }, [isClosed]);
 
   const content = (
     <View
@@ -91,7 +96,7 @@ export function Sheet({ label, isClosing, onClosed, hasList = false, children }:
       stackBehavior="push"
       topInset={insets.top + SPACING.lg}
       style={{ marginHorizontal: Math.max(width - CONTENT_WIDTH_LIMIT, 0) / 2 }}
-      onDismiss={onClosed}
+      onDismiss={() => setIsClosed(true)}
     >
       {hasList ? (
         content
