@@ -12,7 +12,7 @@ import {
   type Settings,
   TIME_OF_DAY_PATTERN,
 } from '@/domain/settings';
-import type { Statistics } from '@/domain/statistics';
+import type { DayStats, Statistics } from '@/domain/statistics';
 import { type FocusState, INITIAL_USER_DATA, type UserData } from '@/domain/userData';
 
 export const KEY_PREFIX = 'ahem:';
@@ -117,11 +117,28 @@ interface StoredStatistics extends Statistics {
   creditedJournalIds?: readonly string[];
 }
 
+function isCount(value: unknown): boolean {
+  return Number.isSafeInteger(value) && Number(value) >= 0;
+}
+
+/** Launch waits for this check of every focused date, and `z.record` takes several times as long. */
+function isDayStats(value: unknown): boolean {
+  return (
+    typeof value === 'object' &&
+    value !== null &&
+    !Array.isArray(value) &&
+    Object.entries(value).every(
+      ([date, dayStat]) =>
+        z.regexes.date.test(date) && isCount(dayStat?.minutes) && isCount(dayStat?.sessions),
+    )
+  );
+}
+
 export const STATISTICS_RECORD: RecordDefinition<StoredStatistics> = {
   key: `${KEY_PREFIX}statistics`,
   defaultData: INITIAL_USER_DATA.statistics,
   schema: z.object({
-    dayStats: z.record(localDate, z.object({ minutes: count, sessions: count })),
+    dayStats: z.custom<DayStats>(isDayStats),
     minutesByGoalId: z.record(z.string(), count),
     creditedJournalIds: z.optional(z.array(z.string())),
   }),
