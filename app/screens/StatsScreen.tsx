@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CharacterMessage } from '@/components/character/CharacterMessage';
@@ -19,6 +19,8 @@ export function StatsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasHistory = useFocusedDayCount() > 0;
+  // The sections that start below the first screenful mount after the first frame.
+  const isFirstFrameDone = useDeferredValue(true, false);
 
   const header = (
     <TitleBar title={t('tabs.stats')}>
@@ -41,10 +43,12 @@ export function StatsScreen(): ReactElement {
       )}
       <TotalMetrics />
       <HistoryCard />
-      <Section title={t('stats.ladder')}>
-        <RankLadder />
-      </Section>
-      {hasHistory && (
+      {isFirstFrameDone && (
+        <Section title={t('stats.ladder')}>
+          <RankLadder />
+        </Section>
+      )}
+      {isFirstFrameDone && hasHistory && (
         <Section title={t('stats.byGoal')}>
           <GoalTotals />
         </Section>

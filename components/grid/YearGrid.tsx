@@ -1,21 +1,21 @@
 import { type ReactElement, type Ref, useImperativeHandle, useRef } from 'react';
 import { FlatList, type NativeScrollEvent, type NativeSyntheticEvent, StyleSheet, View } from 'react-native';
 
-import { type GridMonth, listGridMonths } from '@/domain/grid';
+import { type GridWeek, listGridWeeks } from '@/domain/grid';
 import {
   addDays,
   countDaysBetween,
   DAYS_PER_WEEK,
-  getMonth,
   getWeekStart,
   getYear,
   type LocalDate,
 } from '@/domain/localDate';
 import { useStoreState } from '@/hooks/useAppStore';
+import { useDaySummary } from '@/hooks/useDaySummary';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 
 import { CELL_GAP } from './cellStyle';
-import { MONTH_LABEL_HEIGHT, MonthColumns } from './MonthColumns';
+import { MONTH_LABEL_HEIGHT, WeekColumn } from './WeekColumn';
 import { WEEKDAY_LABEL_WIDTH, WeekdayLabels } from './WeekdayLabels';
 
 const MIN_COLUMN_WIDTH = 24;
@@ -46,7 +46,8 @@ export function YearGrid({
 }: YearGridProps): ReactElement {
   const today = useStoreState((state) => state.today);
   const firstWeekday = useStoreState((state) => state.regionalSettings.firstWeekday);
-  const listRef = useRef<FlatList<GridMonth>>(null);
+  const describeDay = useDaySummary();
+  const listRef = useRef<FlatList<GridWeek>>(null);
   const firstVisibleColumnRef = useRef(0);
 
   const columnsWidth = useLayoutMetrics().cardContentWidth - WEEKDAY_LABEL_WIDTH + CELL_GAP;
@@ -54,9 +55,13 @@ export function YearGrid({
   // Whole points, so that a snapped list shows no sliver of the next column.
   const columnWidth = Math.floor(columnsWidth / visibleColumnCount);
   const cellSize = columnWidth - CELL_GAP;
-  const gridMonths = listGridMonths(startDate, today, firstWeekday);
+  const gridWeeks = listGridWeeks(startDate, today, firstWeekday);
   const currentWeekStart = getWeekStart(today, firstWeekday);
-  const selectedMonth = getMonth(getWeekStart(selectedDate, firstWeekday));
+  const selectedWeekStart = getWeekStart(selectedDate, firstWeekday);
+  // A scroll ends with the newest column of a month at the right edge.
+  const snapOffsets = gridWeeks.flatMap((_, column) =>
+    column === 0 || gridWeeks[column - 1]?.isFirstOfMonth ? column * columnWidth : [],
+  );
 
   useImperativeHandle(ref, () => {
     const getColumn = (date: LocalDate): number =>
@@ -88,27 +93,21 @@ export function YearGrid({
         testID="year-grid"
         horizontal
         inverted
-        data={gridMonths}
-        keyExtractor={(gridMonth) => gridMonth.month}
+        data={gridWeeks}
+        keyExtractor={(gridWeek) => gridWeek.weekStart}
         renderItem={({ item }) => (
-          <MonthColumns
-            gridMonth={item}
+          <WeekColumn
+            gridWeek={item}
             cellSize={cellSize}
-            selectedDate={item.month === selectedMonth ? selectedDate : null}
+            selectedDate={item.weekStart === selectedWeekStart ? selectedDate : null}
+            describeDay={describeDay}
             onSelectDate={onSelectDate}
           />
         )}
-        getItemLayout={(_, index) => ({
-          index,
-          offset: (gridMonths[index]?.laterWeekCount ?? 0) * columnWidth,
-          length: (gridMonths[index]?.weekStarts.length ?? 0) * columnWidth,
-        })}
-        initialNumToRender={
-          gridMonths.filter((gridMonth) => gridMonth.laterWeekCount < visibleColumnCount).length
-        }
+        getItemLayout={(_, index) => ({ index, offset: index * columnWidth, length: columnWidth })}
+        initialNumToRender={visibleColumnCount}
         windowSize={3}
-        maxToRenderPerBatch={2}
-        snapToOffsets={gridMonths.map((gridMonth) => gridMonth.laterWeekCount * columnWidth)}
+        snapToOffsets={snapOffsets}
         decelerationRate="fast"
         showsHorizontalScrollIndicator={false}
         onScroll={handleScroll}
