@@ -10,6 +10,13 @@ function createPlatformProject(platform, otherPlatform) {
     testPathIgnorePatterns: [...IGNORED_DIRECTORIES, ...PURE_DIRECTORIES, `\\.${otherPlatform}\\.test\\.`],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup/nativeModules.ts'],
+    // Compiles the app's own files with React Compiler, as Metro does. The preset transforms the rest.
+    transform: {
+      '^(?!.*/node_modules/).*\\.tsx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+    },
     moduleNameMapper: {
       ...PATH_ALIAS,
       '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',

@@ -11,3 +11,5 @@ jest.mock('expo-localization', () => ({
   getLocales: jest.fn(() => [{ languageTag: 'en-US' }]),
   getCalendars: jest.fn(() => [{ timeZone: 'America/New_York', firstWeekday: 1, uses24hourClock: false }]),
 }));
+// The test renderer has no native view tags, and the sheet warns when its scroll view has none.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));

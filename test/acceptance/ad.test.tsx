@@ -1,0 +1,71 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { RemoteAdBanner } from '@/components/ad/RemoteAdBanner';
+import { type AdResult, fetchAd } from '@/services/ads/fetchAd';
+
+import { configureAppTests, launchOnboardedApp } from './renderedApp';
+import { pressControl } from './userActions';
+
+jest.mock('@/services/ads/fetchAd');
+
+configureAppTests();
+
+const AD_URL = 'https://ads.example/banner.json';
+const AD = {
+  imageUrl: 'https://ads.example/tea.png',
+  targetUrl: 'https://tea.example/',
+  altText: 'Green tea',
+};
+
+async function launchWithAd(result: AdResult = { status: 'loaded', ad: AD }) {
+  jest.mocked(fetchAd).mockResolvedValue(result);
+  await launchOnboardedApp({}, { AdBanner: (props) => <RemoteAdBanner {...props} adUrl={AD_URL} /> });
+}
+
+const queryImage = () => screen.queryByTestId('ad-image', { hidden: true });
+const queryLabel = () => screen.queryByText('Ad', { hidden: true });
+
+it('stays hidden until the image has loaded', async () => {
+  await launchWithAd();
+
+  expect(queryImage()).toHaveProp('source', { uri: AD.imageUrl });
+  expect(screen.queryByRole('link')).toBeNull();
+  expect(queryLabel()).toBeNull();
+});
+
+it('shows the loaded banner with the label "Ad", from one request', async () => {
+  await launchWithAd();
+
+  fireEvent(queryImage()!, 'load');
+
+  expect(screen.getByRole('link', { name: 'Green tea' })).toBeVisible();
+  expect(queryLabel()).toBeVisible();
+  expect(jest.mocked(fetchAd).mock.calls).toEqual([[AD_URL]]);
+});
+
+it('opens the target on a tap', async () => {
+  jest.mocked(Linking.openURL).mockResolvedValue(true);
+  await launchWithAd();
+  fireEvent(queryImage()!, 'load');
+
+  await pressControl(screen.getByRole('link', { name: 'Green tea' }));
+
+  expect(Linking.openURL).toHaveBeenCalledWith(AD.targetUrl);
+});
+
+it('collapses when the image is broken', async () => {
+  await launchWithAd();
+
+  fireEvent(queryImage()!, 'error');
+
+  expect(queryImage()).toBeNull();
+  expect(queryLabel()).toBeNull();
+});
+
+it('collapses when the request fails', async () => {
+  await launchWithAd({ status: 'failed', reason: 'network' });
+
+  expect(queryImage()).toBeNull();
+  expect(queryLabel()).toBeNull();
+});

@@ -1,0 +1,87 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  advanceTime,
+  configureAppTests,
+  launchIntoCelebration,
+  launchWithRunningTimer,
+  relaunchApp,
+  resumeApp,
+} from './renderedApp';
+import { getButton, getHeading, listAnnouncements } from './screenQueries';
+import { pressButton } from './userActions';
+
+configureAppTests();
+
+describe('completion screen', () => {
+  it('is announced', async () => {
+    const device = await launchWithRunningTimer();
+
+    await resumeApp(device, '2027-02-10 10:30');
+
+    expect(listAnnouncements()).toEqual(['Session complete. 25 minutes credited.']);
+  });
+
+  it.each([
+    { sound: true, soundCount: 1 },
+    { sound: false, soundCount: 0 },
+  ])('plays a haptic and $soundCount sounds when sound is $sound', async ({ sound, soundCount }) => {
+    const device = await launchWithRunningTimer({ settings: { sound } });
+    await resumeApp(device, '2027-02-10 10:24:59');
+
+    await advanceTime(1000);
+
+    expect(device.services.feedback).toMatchObject({ hapticEvents: ['start', 'completion'], soundCount });
+  });
+
+  it('names the date of a session that ended on an earlier day', async () => {
+    const device = await launchWithRunningTimer({ localTime: '2027-02-10 20:00' });
+
+    await relaunchApp(device, '2027-02-12 09:00');
+
+    expect(screen.getByText('Credited to Wed, Feb 10')).toBeVisible();
+    expect(screen.getByTestId('current-streak')).toHaveTextContent('0');
+    expect(screen.getByTestId('best-streak')).toHaveTextContent('1');
+  });
+
+  it('survives a relaunch until it is dismissed', async () => {
+    const device = await launchWithRunningTimer();
+    await resumeApp(device, '2027-02-10 10:30');
+
+    await relaunchApp(device);
+    await pressButton('Continue');
+    await relaunchApp(device);
+
+    expect(getButton('Start now')).toBeVisible();
+  });
+});
+
+describe('Celebration', () => {
+  it('is announced, with a haptic', async () => {
+    const device = await launchIntoCelebration();
+
+    expect(listAnnouncements().at(-1)).toBe('New rank: Three-Day Quitter');
+    expect(device.services.feedback.hapticEvents.at(-1)).toBe('celebration');
+  });
+
+  it('survives a relaunch until it is closed', async () => {
+    const device = await launchIntoCelebration();
+
+    await relaunchApp(device);
+    expect(getHeading('Three-Day Quitter')).toBeVisible();
+    await pressButton('Close');
+    await relaunchApp(device);
+
+    expect(getButton('Start now')).toBeVisible();
+  });
+
+  it('is shown again after its share card is closed', async () => {
+    await launchIntoCelebration();
+
+    await pressButton('Share card');
+    expect(getHeading('Your card')).toBeVisible();
+    await pressButton('Close');
+
+    expect(getHeading('Three-Day Quitter')).toBeVisible();
+  });
+});

@@ -1,0 +1,119 @@
+import { screen } from '@testing-library/react-native';
+
+import { CHARACTER_SCRIPTS } from '@/locales/characters';
+import { TestDevice } from '@/test/support/testDevice';
+
+import { configureAppTests, launchApp, relaunchApp } from './renderedApp';
+import { getButton, getHeading, listAnnouncements } from './screenQueries';
+import { chooseOption, completeOnboarding, enterText, pickTime, pressButton } from './userActions';
+
+configureAppTests();
+
+async function launchAtCharacterStep() {
+  const device = await launchApp();
+  await enterText('Goal', 'Tax return');
+  await pressButton('Next');
+  return device;
+}
+
+async function launchAtScheduleStep() {
+  await launchAtCharacterStep();
+  await pressButton('Next');
+}
+
+it('accepts a title of 40 emoji', async () => {
+  await launchApp();
+
+  await completeOnboarding('👩‍💻'.repeat(40));
+
+  expect(getButton(`Active goal: ${'👩‍💻'.repeat(40)}`)).toBeVisible();
+});
+
+it.each([
+  { description: '41 letters', title: 'a'.repeat(41), reason: 'That’s 41 characters. Keep it to 40.' },
+  { description: 'spaces only', title: '   ', reason: 'Give your goal a name.' },
+])('refuses a title of $description, and shows and announces the reason', async ({ title, reason }) => {
+  await launchApp();
+
+  await enterText('Goal', title);
+  await pressButton('Next');
+
+  expect(screen.getByRole('progressbar', { name: 'Step 1 of 4' })).toBeVisible();
+  expect(screen.getByRole('alert', { name: reason })).toBeVisible();
+  expect(listAnnouncements()).toContain(reason);
+});
+
+it('fills in the title from a suggestion', async () => {
+  await launchApp();
+
+  await pressButton('Tidy up');
+
+  expect(screen.getByLabelText('Goal')).toHaveDisplayValue('Tidy up');
+});
+
+it('shows a sample line of each character', async () => {
+  await launchAtCharacterStep();
+
+  expect(screen.getAllByRole('radio')).toHaveLength(6);
+  for (const { sample } of Object.values(CHARACTER_SCRIPTS)) expect(screen.getByText(sample)).toBeVisible();
+});
+
+it('keeps the input of each step on Back', async () => {
+  await launchAtCharacterStep();
+  await chooseOption(/^Cold Boss/);
+  await pressButton('Next');
+  await chooseOption(/^Flood/);
+  await pressButton('Next');
+
+  await pressButton('Back');
+  expect(screen.getByRole('radio', { name: /^Flood/ })).toBeChecked();
+  await pressButton('Back');
+  expect(screen.getByRole('radio', { name: /^Cold Boss/ })).toBeChecked();
+  await pressButton('Back');
+  expect(screen.getByLabelText('Goal')).toHaveDisplayValue('Tax return');
+});
+
+it('does not continue with a window under 2 hours', async () => {
+  await launchAtScheduleStep();
+
+  await pickTime('Until', '10:55');
+
+  expect(screen.getByRole('alert', { name: 'The window must be at least 2 hours long.' })).toBeVisible();
+  expect(getButton('Next')).toBeDisabled();
+});
+
+it('schedules nudges with the chosen character, frequency and window', async () => {
+  const device = await launchAtCharacterStep();
+  await chooseOption(/^Cold Boss/);
+  await pressButton('Next');
+  await chooseOption(/^Quiet/);
+  await pickTime('From', '20:00');
+  await pressButton('Next');
+
+  await pressButton('Allow notifications');
+
+  expect(await device.listPendingTimes('nudge', '2027-02-10')).toEqual([
+    expect.stringContaining(' 20:'),
+    expect.stringContaining(' 21:'),
+  ]);
+  expect((await device.services.notifier.listPending())[0]?.title).toBe('Cold Boss');
+});
+
+it('finishes without the system prompt on Not now', async () => {
+  const device = new TestDevice();
+  device.services.notifier.permission = 'undetermined';
+  await launchApp(device);
+
+  await completeOnboarding('Tax return', 'Not now');
+
+  expect(device.services.notifier.permission).toBe('undetermined');
+  expect(getButton(/^Nudges are off/)).toBeVisible();
+});
+
+it('starts again after a kill before its last step', async () => {
+  const device = await launchAtCharacterStep();
+
+  await relaunchApp(device);
+
+  expect(getHeading('What are you putting off?')).toBeVisible();
+});
