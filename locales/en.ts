@@ -160,13 +160,13 @@ export const en = {
   goals: {
     deleted: '(deleted goal)',
     titleLabel: 'Goal',
-    titlePlaceholder: 'The thing you keep avoiding',
+    titlePlaceholder: 'The thing you avoid',
     titleLength: '{{length}}/{{maxLength}}',
     titleEmpty: 'Give your goal a name.',
     titleTooLong: 'That’s {{length}} characters. Keep it to {{maxLength}}.',
     suggestions: {
       study: 'Study for exam',
-      paperwork: 'Do the paperwork',
+      paperwork: 'Do taxes',
       tidy: 'Tidy up',
       write: 'Write a page',
     },
@@ -174,7 +174,7 @@ export const en = {
     emptyTitle: 'Add your first goal',
     emptyMessage: 'Name the thing you keep putting off. You know the one.',
     allArchived: 'Every goal is archived. Restore one, or add a new one.',
-    activeNote: 'New sessions go to the active goal. Tap another to switch.',
+    activeNote: 'Tap the goal you want to work on next.',
     add: 'Add goal',
     addTitle: 'New goal',
     addConfirm: 'Add',
@@ -251,7 +251,7 @@ export const en = {
     failed: 'Nothing was erased, because Ahem couldn’t write to storage. Free up some space and try again.',
   },
   storage: {
-    writeFailed: 'Your latest changes aren’t saved yet. Your phone may be out of space. Ahem keeps trying.',
+    writeFailed: 'Your latest changes aren’t saved yet. Your phone may be out of space.',
     recovered: 'Some saved data was damaged. Ahem set a copy aside and kept everything else.',
     keepRest: 'Continue with the rest',
     readFailed: {

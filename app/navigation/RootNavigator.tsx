@@ -1,7 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { findUncelebratedRankIndex } from '@/domain/progress';
 import { useStoreState } from '@/hooks/useAppStore';
@@ -59,7 +58,7 @@ function useBaseScreen(): { key: string; element: ReactElement } {
 
 export function RootNavigator(): ReactElement {
   const palette = usePalette();
-  const isMotionReduced = useReducedMotion();
+
   const baseScreen = useBaseScreen();
   const baseTheme = palette === DARK_PALETTE ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: palette.background } };
@@ -71,11 +70,7 @@ export function RootNavigator(): ReactElement {
       >
         <Stack.Group navigationKey={baseScreen.key}>
           {baseScreen.element}
-          <Stack.Screen
-            name="Share"
-            component={ShareScreen}
-            options={{ animation: isMotionReduced ? 'fade' : 'default' }}
-          />
+          <Stack.Screen name="Share" component={ShareScreen} options={{ animation: 'default' }} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -34,7 +34,7 @@ export function CelebrationScreen({ rankIndex }: { rankIndex: number }): ReactEl
   const { contentWidth, windowHeight, isCompact } = useLayoutMetrics();
   const rank = getRank(rankIndex);
   const rankName = t(`ranks.${rank.id}`);
-  const stageHeight = windowHeight * (isCompact ? 0.27 : 0.4);
+  const stageHeight = windowHeight * (isCompact ? 0.27 : 0.36);
   const closeCelebration = (): void => dismissCelebration(rankIndex);
 
   useAndroidBack(closeCelebration, isFocused);
@@ -60,7 +60,7 @@ export function CelebrationScreen({ rankIndex }: { rankIndex: number }): ReactEl
         <View style={[styles.stage, { height: stageHeight }]}>
           <Confetti radiusX={contentWidth * 0.6} radiusY={stageHeight / 2} />
           <Entrance effect="pop">
-            <RankBadge rankId={rank.id} size={stageHeight * (isCompact ? 0.7 : 0.54)} />
+            <RankBadge rankId={rank.id} size={stageHeight * (isCompact ? 0.7 : 0.58)} />
           </Entrance>
         </View>
         <View style={styles.titles}>

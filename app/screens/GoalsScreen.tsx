@@ -94,7 +94,7 @@ export function GoalsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   // A gap between items would break the list's offset estimates, so each item has a padding.
-  list: { gap: 0, paddingTop: 0 },
+  list: { gap: 0, paddingTop: SPACING.sm },
   item: { gap: SPACING.sm, paddingBottom: SPACING.sm },
   emptyState: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md },
 });

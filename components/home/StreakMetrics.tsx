@@ -26,7 +26,7 @@ export function StreakMetrics({ isHighlighted, isOnShareCard = false }: StreakMe
         label={t('metrics.currentStreak')}
         testID={isOnShareCard ? undefined : 'current-streak'}
         isHighlighted={isHighlighted}
-        allowFontScaling={!isOnShareCard}
+        hasFixedSize={isOnShareCard}
       />
       <Metric
         glyph={TrophyIcon}
@@ -34,7 +34,7 @@ export function StreakMetrics({ isHighlighted, isOnShareCard = false }: StreakMe
         value={formatNumber(bestStreak)}
         label={t('metrics.bestStreak')}
         testID={isOnShareCard ? undefined : 'best-streak'}
-        allowFontScaling={!isOnShareCard}
+        hasFixedSize={isOnShareCard}
       />
     </>
   );

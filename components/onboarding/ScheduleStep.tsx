@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FrequencyPicker } from '@/components/settings/FrequencyPicker';
+import { WindowErrorNotice } from '@/components/settings/WindowErrorNotice';
 import { WindowPicker } from '@/components/settings/WindowPicker';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
@@ -29,7 +30,12 @@ export function ScheduleStep({
       {...navigation}
       title={t('onboarding.schedule.title')}
       description={t('onboarding.schedule.description')}
-      footer={<Button label={t('onboarding.next')} isDisabled={!isWindowValid} onPress={onNext} />}
+      footer={
+        <>
+          <WindowErrorNotice window={preferences} />
+          <Button label={t('onboarding.next')} isDisabled={!isWindowValid} onPress={onNext} />
+        </>
+      }
     >
       <Section title={t('schedule.frequency')}>
         <FrequencyPicker value={preferences.frequency} onChange={(frequency) => onChange({ frequency })} />

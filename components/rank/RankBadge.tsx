@@ -7,7 +7,7 @@ import {
   BarbellIcon,
   CouchIcon,
   FlameIcon,
-  HourglassIcon,
+  HourglassMediumIcon,
   LightningIcon,
   PlanetIcon,
   PlantIcon,
@@ -18,7 +18,7 @@ import { BRAND_COLORS } from '@/theme/colors';
 
 const GLYPHS: Record<RankId, Glyph> = {
   terminalProcrastinator: CouchIcon,
-  threeDayQuitter: HourglassIcon,
+  threeDayQuitter: HourglassMediumIcon,
   justStarter: PlantIcon,
   enteringOrbit: PlanetIcon,
   actionMuscle: BarbellIcon,

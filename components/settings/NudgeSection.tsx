@@ -7,6 +7,7 @@ import { useActions, useFormatters, useStoreState } from '@/hooks/useAppStore';
 import { useNextNudgeText } from '@/hooks/useNextNudgeText';
 
 import { FrequencyPicker } from './FrequencyPicker';
+import { WindowErrorNotice } from './WindowErrorNotice';
 import { WindowPicker } from './WindowPicker';
 
 export function NudgeSection(): ReactElement {
@@ -26,10 +27,10 @@ export function NudgeSection(): ReactElement {
   return (
     <Section title={t('settings.nudgesHeading')}>
       <FrequencyPicker value={settings.frequency} onChange={(frequency) => updateSettings({ frequency })} />
-      <WindowPicker
-        value={refusedWindow ?? settings}
-        onChange={changeWindow}
-        errorDetail={t('schedule.windowKept', {
+      <WindowPicker value={refusedWindow ?? settings} onChange={changeWindow} />
+      <WindowErrorNotice
+        window={refusedWindow ?? settings}
+        detail={t('schedule.windowKept', {
           start: formatTimeOfDay(settings.windowStart),
           end: formatTimeOfDay(settings.windowEnd),
         })}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MoonIcon, SunIcon } from '@/components/ui/icons';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
-import { Notice } from '@/components/ui/Notice';
+
 import { crossesMidnight, findWindowError, type NudgeWindow, type TimeOfDay } from '@/domain/settings';
 import { useFormatters, useServices } from '@/hooks/useAppStore';
 
@@ -12,18 +12,15 @@ interface WindowPickerProps {
   /** May be invalid: moving both ends can pass through a window that is too short. */
   value: NudgeWindow;
   onChange(window: NudgeWindow): void;
-  /** Follows the reason when `value` is invalid. */
-  errorDetail?: string;
 }
 
-export function WindowPicker({ value, onChange, errorDetail }: WindowPickerProps): ReactElement {
+export function WindowPicker({ value, onChange }: WindowPickerProps): ReactElement {
   const { t } = useTranslation();
   const { TimePicker } = useServices();
   const { formatTimeOfDay } = useFormatters();
   const [editedField, setEditedField] = useState<keyof NudgeWindow | null>(null);
   const { windowStart, windowEnd } = value;
-  const error = findWindowError(value);
-  const valueColor = error === null ? 'secondaryText' : 'error';
+  const valueColor = findWindowError(value) === null ? 'secondaryText' : 'error';
   const endText = formatTimeOfDay(windowEnd);
 
   function confirmTime(field: keyof NudgeWindow, time: TimeOfDay): void {
@@ -49,9 +46,6 @@ export function WindowPicker({ value, onChange, errorDetail }: WindowPickerProps
           onPress={() => setEditedField('windowEnd')}
         />
       </ListCard>
-      {error !== null && (
-        <Notice kind="error" message={[t(`schedule.windowErrors.${error}`), errorDetail].join(' ').trim()} />
-      )}
       {editedField !== null && (
         <TimePicker
           title={t(`schedule.pickerTitles.${editedField}`)}

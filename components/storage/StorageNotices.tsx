@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Notice } from '@/components/ui/Notice';
@@ -19,7 +19,10 @@ export function StorageNotices({ children }: { children: ReactNode }): ReactElem
   return (
     <>
       {hasNotice && (
-        <View style={[styles.notices, { paddingTop: insets.top + SPACING.sm }]}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={[styles.notices, { marginTop: insets.top + SPACING.sm }]}
+        >
           {hasWriteError ? (
             <Notice
               kind="error"
@@ -33,7 +36,7 @@ export function StorageNotices({ children }: { children: ReactNode }): ReactElem
               action={{ label: t('common.dismiss'), onPress: dismissRecoveryNotice }}
             />
           )}
-        </View>
+        </ScrollView>
       )}
       <SafeAreaInsetsContext value={hasNotice ? { ...insets, top: 0 } : insets}>
         {children}
@@ -43,7 +46,10 @@ export function StorageNotices({ children }: { children: ReactNode }): ReactElem
 }
 
 const styles = StyleSheet.create({
+  // The height limit keeps the screen below usable at the largest text size.
   notices: {
+    flexGrow: 0,
+    maxHeight: '25%',
     width: '100%',
     maxWidth: CONTENT_WIDTH_LIMIT,
     alignSelf: 'center',

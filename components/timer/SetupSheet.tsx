@@ -11,6 +11,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { MS_PER_MINUTE } from '@/domain/localDate';
 import { useActions, useStoreState } from '@/hooks/useAppStore';
 import { useActiveGoal } from '@/hooks/useGoals';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useTitleValidation } from '@/hooks/useTitleValidation';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/layout';
 
@@ -37,6 +38,7 @@ function SetupForm(): ReactElement {
   const [plannedMin, setPlannedMin] = useState(useStoreState((state) => state.focus.lastPlannedMin));
   const [isAddingGoal, setIsAddingGoal] = useState(titleDraft !== '');
   const { error, validateTitle } = useTitleValidation(titleDraft);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const selectedGoal = isAddingGoal ? null : activeGoal;
 
   function closeTitleField(): void {
@@ -60,13 +62,18 @@ function SetupForm(): ReactElement {
 
   return (
     <>
-      <View style={styles.header}>
-        <AppText variant="heading" role="heading">
-          {t('setup.title')}
-        </AppText>
-        <EndTimePreview plannedMin={plannedMin} />
-      </View>
-      <DurationPicker plannedMin={plannedMin} onChange={setPlannedMin} />
+      {/* The title field and Start need the room above the keyboard. */}
+      {!(isKeyboardVisible && selectedGoal === null) && (
+        <>
+          <View style={styles.header}>
+            <AppText variant="heading" role="heading">
+              {t('setup.title')}
+            </AppText>
+            <EndTimePreview plannedMin={plannedMin} />
+          </View>
+          <DurationPicker plannedMin={plannedMin} onChange={setPlannedMin} />
+        </>
+      )}
       <View style={[styles.header, styles.goalHeader]}>
         <AppText variant="subheading" role="heading">
           {t('setup.goalHeading')}

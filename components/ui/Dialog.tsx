@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette } from '@/hooks/usePalette';
@@ -34,6 +34,13 @@ export function Dialog({
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const scrollRef = useRef<ScrollView>(null);
+
+  /** The keyboard shrinks the dialog, and a dialog's text field is its last item. */
+  function revealField(): void {
+    if (Keyboard.isVisible()) scrollRef.current?.scrollToEnd();
+  }
+
   return (
     <Modal
       transparent
@@ -47,6 +54,8 @@ export function Dialog({
         <View style={[styles.safeArea, { marginTop: insets.top, marginBottom: insets.bottom }]}>
           <Card style={styles.dialog} onAccessibilityEscape={onCancel}>
             <ScrollView
+              ref={scrollRef}
+              onLayout={revealField}
               keyboardShouldPersistTaps="handled"
               alwaysBounceVertical={false}
               contentContainerStyle={styles.content}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import type { ColorName } from '@/theme/colors';
-import { SPACING } from '@/theme/layout';
+import { ICON_SIZE, SPACING } from '@/theme/layout';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -18,7 +18,8 @@ interface MetricProps {
   testID?: string;
   /** Pops the value in, to show that it has just changed. */
   isHighlighted?: boolean;
-  allowFontScaling?: boolean;
+  /** Ignores the phone's size and text size. */
+  hasFixedSize?: boolean;
 }
 
 export function Metric({
@@ -28,17 +29,23 @@ export function Metric({
   label,
   testID,
   isHighlighted,
-  allowFontScaling,
+  hasFixedSize = false,
 }: MetricProps): ReactElement {
+  const isCompact = useLayoutMetrics().isCompact && !hasFixedSize;
   return (
     <View accessible role="group" aria-label={`${value} ${label}`} style={styles.metric}>
       <Entrance effect={isHighlighted ? 'pop' : 'none'} style={styles.value}>
-        <Icon glyph={glyph} color={color} isFilled />
-        <AppText variant="title" testID={testID} allowFontScaling={allowFontScaling} style={styles.number}>
+        <Icon glyph={glyph} color={color} size={isCompact ? ICON_SIZE.sm : ICON_SIZE.md} isFilled />
+        <AppText
+          variant={isCompact ? 'heading' : 'title'}
+          testID={testID}
+          allowFontScaling={!hasFixedSize}
+          style={styles.number}
+        >
           {value}
         </AppText>
       </Entrance>
-      <AppText variant="caption" color="mutedText" allowFontScaling={allowFontScaling}>
+      <AppText variant="caption" color="mutedText" allowFontScaling={!hasFixedSize}>
         {label}
       </AppText>
     </View>

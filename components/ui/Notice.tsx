@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { usePalette } from '@/hooks/usePalette';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
 
@@ -25,11 +26,12 @@ interface NoticeProps {
 /** The result of an action, or a problem. Screen readers announce it. */
 export function Notice({ kind, message, action }: NoticeProps): ReactElement {
   const palette = usePalette();
+  const { isLargeText } = useLayoutMetrics();
   const { glyph, color, surface } = APPEARANCES[kind];
   useAnnouncement(message);
   return (
     <View style={[styles.notice, { backgroundColor: palette[surface] }]}>
-      <View style={styles.message}>
+      <View style={[styles.message, isLargeText && styles.fullWidth]}>
         <Icon glyph={glyph} color={color} isFilled />
         <AppText role="alert" variant="detail" color={color}>
           {message}
@@ -64,5 +66,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingVertical: SPACING.md,
   },
+  fullWidth: { flexBasis: '100%' },
   action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });

@@ -13,6 +13,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '@/hooks/usePalette';
 import { CONTENT_WIDTH_LIMIT, SCREEN_PADDING, SPACING } from '@/theme/layout';
 
+import { EdgeFade } from './EdgeFade';
+
 interface ScreenProps {
   /** Drawn behind everything, edge to edge. */
   backdrop?: ReactNode;
@@ -44,16 +46,20 @@ export function Screen(props: ScreenProps): ReactElement {
       {/* Android draws edge to edge and does not resize the window, so both platforms need the padding. */}
       <KeyboardAvoidingView behavior="padding" enabled={!hasTabBar} style={styles.fill}>
         {header !== undefined && <View style={[styles.column, styles.header]}>{header}</View>}
-        {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[SCREEN_CONTENT_STYLE, contentStyle]}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          children
-        )}
+        <View style={styles.fill}>
+          {isScrollable ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[SCREEN_CONTENT_STYLE, contentStyle]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          {backdrop === undefined && <EdgeFade edge="top" />}
+          {backdrop === undefined && footer !== undefined && <EdgeFade edge="bottom" />}
+        </View>
         {footer !== undefined && <View style={[styles.column, styles.footer]}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>

@@ -18,7 +18,7 @@ export { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 export { FireIcon } from 'phosphor-react-native/src/icons/Fire';
 export { FlameIcon } from 'phosphor-react-native/src/icons/Flame';
 export { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
-export { HourglassIcon } from 'phosphor-react-native/src/icons/Hourglass';
+export { HourglassMediumIcon } from 'phosphor-react-native/src/icons/HourglassMedium';
 export { HouseIcon } from 'phosphor-react-native/src/icons/House';
 export { LightningIcon } from 'phosphor-react-native/src/icons/Lightning';
 export { ListBulletsIcon } from 'phosphor-react-native/src/icons/ListBullets';
