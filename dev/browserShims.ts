@@ -7,9 +7,10 @@ export function installBrowserShims(fontScale = 1): void {
   Object.assign(Linking, {
     openSettings: async () => console.info('A phone would open the system settings.'),
   });
-  // The browser's Switch ignores `thumbColor` while it is on.
-  const thumbRule = 'div:has(+ input[role=switch]) { background-color: white !important }';
-  document.head.append(Object.assign(document.createElement('style'), { textContent: thumbRule }));
+  // The browser's Switch ignores `thumbColor` while it is on, and its inputs draw a second focus ring.
+  const styleRules =
+    'div:has(+ input[role=switch]) { background-color: white !important } input { outline: none }';
+  document.head.append(Object.assign(document.createElement('style'), { textContent: styleRules }));
   // In a browser gesture-handler's Pressable fires only for the role `button` or with this attribute.
   for (const eventName of ['pointerdown', 'focusin']) {
     const markRadio = ({ target }: Event): void =>

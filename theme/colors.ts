@@ -47,7 +47,7 @@ export const LIGHT_PALETTE: Palette = {
   card: '#FFFFFF',
   mutedSurface: '#ECEEF0',
   border: '#E0E3E6',
-  controlBorder: '#8B939A',
+  controlBorder: '#858D94',
   text: '#16191C',
   secondaryText: '#4C5359',
   mutedText: '#636B72',

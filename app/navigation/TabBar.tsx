@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -16,6 +16,9 @@ const TABS = [
   { routeName: 'Goals', textKey: 'tabs.goals', glyph: TargetIcon },
   { routeName: 'Settings', textKey: 'tabs.settings', glyph: GearSixIcon },
 ] as const;
+
+/** iOS has no trait for a tab, so VoiceOver would not present one as a control. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
@@ -34,7 +37,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           return (
             <PressTarget
               key={routeName}
-              role="tab"
+              role={TAB_ROLE}
               label={t(textKey)}
               isSelected={isSelected}
               onPress={() => navigation.navigate(routeName)}

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,11 +6,17 @@ import { AppText } from '@/components/ui/AppText';
 import { useServices } from '@/hooks/useAppStore';
 import { SPACING } from '@/theme/layout';
 
-/** Takes no space until the banner has loaded, and none again if it fails. */
+/** Takes no space until the banner has loaded, and none if it fails. A failed banner is retried on resume. */
 export function AdSlot(): ReactElement | null {
   const { t } = useTranslation();
-  const { AdBanner } = useServices();
+  const { AdBanner, lifecycle } = useServices();
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
+
+  useEffect(() => {
+    if (status !== 'failed') return;
+    return lifecycle.subscribe(() => lifecycle.isForeground() && setStatus('loading'));
+  }, [status, lifecycle]);
+
   if (status === 'failed') return null;
 
   // A view with `display: 'none'` would not load its image.

@@ -8,7 +8,7 @@ import { getMinutesOnDate } from '@/domain/statistics';
 import { useStoreState } from '@/hooks/useAppStore';
 import { usePalette } from '@/hooks/usePalette';
 
-import { CELL_GAP, getCellStyle } from './cellStyle';
+import { CELL_GAP, createGetCellStyle } from './cellStyle';
 
 interface RecentGridProps {
   cellSize: number;
@@ -18,13 +18,13 @@ interface RecentGridProps {
 
 /** The last 12 weeks as a picture. Its parent gives screen readers a summary. */
 export function RecentGrid({ cellSize, highlightedDate }: RecentGridProps): ReactElement {
-  const palette = usePalette();
+  const getCellStyle = createGetCellStyle(usePalette(), cellSize);
   const today = useStoreState((state) => state.today);
   const dayStats = useStoreState((state) => state.statistics.dayStats);
   const firstWeekday = useStoreState((state) => state.regionalSettings.firstWeekday);
 
   function renderCell(date: LocalDate): ReactElement {
-    const style = getCellStyle(palette, cellSize, getMinutesOnDate(dayStats, date), date === today);
+    const style = getCellStyle(getMinutesOnDate(dayStats, date), { isToday: date === today });
     if (date === highlightedDate) return <Entrance key={date} effect="pop" style={style} />;
     return <View key={date} style={style} />;
   }

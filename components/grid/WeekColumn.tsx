@@ -7,29 +7,26 @@ import { type GridWeek, listWeekDates } from '@/domain/grid';
 import type { LocalDate } from '@/domain/localDate';
 import { useFormatters, useStoreState } from '@/hooks/useAppStore';
 import type { DescribeDay } from '@/hooks/useDaySummary';
-import { usePalette } from '@/hooks/usePalette';
 
-import { CELL_GAP, getCellStyle } from './cellStyle';
+import { CELL_GAP, type GetCellStyle } from './cellStyle';
 
 export const MONTH_LABEL_HEIGHT = 22;
 
 interface WeekColumnProps {
   gridWeek: GridWeek;
-  cellSize: number;
   /** Null when the selected date is in another column, so that a selection renders two columns at most. */
   selectedDate: LocalDate | null;
   describeDay: DescribeDay;
+  getCellStyle: GetCellStyle;
   onSelectDate(date: LocalDate): void;
 }
 
 /** One item of the year grid. Memoized by hand, because a list renders its items outside React Compiler's cache. */
 export const WeekColumn = memo(function WeekColumn(props: WeekColumnProps): ReactElement {
-  const { gridWeek, cellSize, selectedDate, describeDay, onSelectDate } = props;
-  const palette = usePalette();
+  const { gridWeek, selectedDate, describeDay, getCellStyle, onSelectDate } = props;
   const { formatDate } = useFormatters();
   const today = useStoreState((state) => state.today);
   const dayStats = useStoreState((state) => state.statistics.dayStats);
-  const selectionStyle = { boxShadow: `0 0 0 1px ${palette.card}, 0 0 0 3px ${palette.text}` };
 
   function renderCell(date: LocalDate): ReactElement {
     const dayStat = dayStats[date];
@@ -41,10 +38,7 @@ export const WeekColumn = memo(function WeekColumn(props: WeekColumnProps): Reac
         isSelected={isSelected}
         hitSlop={CELL_GAP / 2}
         onPress={() => onSelectDate(date)}
-        style={[
-          getCellStyle(palette, cellSize, dayStat?.minutes ?? 0, date === today),
-          isSelected && selectionStyle,
-        ]}
+        style={getCellStyle(dayStat?.minutes ?? 0, { isToday: date === today, isSelected })}
       />
     );
   }

@@ -13,8 +13,9 @@ import {
 import { useStoreState } from '@/hooks/useAppStore';
 import { useDaySummary } from '@/hooks/useDaySummary';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
+import { usePalette } from '@/hooks/usePalette';
 
-import { CELL_GAP } from './cellStyle';
+import { CELL_GAP, createGetCellStyle } from './cellStyle';
 import { MONTH_LABEL_HEIGHT, WeekColumn } from './WeekColumn';
 import { WEEKDAY_LABEL_WIDTH, WeekdayLabels } from './WeekdayLabels';
 
@@ -55,6 +56,7 @@ export function YearGrid({
   // Whole points, so that a snapped list shows no sliver of the next column.
   const columnWidth = Math.floor(columnsWidth / visibleColumnCount);
   const cellSize = columnWidth - CELL_GAP;
+  const getCellStyle = createGetCellStyle(usePalette(), cellSize);
   const gridWeeks = listGridWeeks(startDate, today, firstWeekday);
   const currentWeekStart = getWeekStart(today, firstWeekday);
   const selectedWeekStart = getWeekStart(selectedDate, firstWeekday);
@@ -98,15 +100,16 @@ export function YearGrid({
         renderItem={({ item }) => (
           <WeekColumn
             gridWeek={item}
-            cellSize={cellSize}
             selectedDate={item.weekStart === selectedWeekStart ? selectedDate : null}
             describeDay={describeDay}
+            getCellStyle={getCellStyle}
             onSelectDate={onSelectDate}
           />
         )}
         getItemLayout={(_, index) => ({ index, offset: index * columnWidth, length: columnWidth })}
         initialNumToRender={visibleColumnCount}
         windowSize={3}
+        maxToRenderPerBatch={4}
         snapToOffsets={snapOffsets}
         decelerationRate="fast"
         showsHorizontalScrollIndicator={false}

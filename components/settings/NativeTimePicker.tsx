@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import type { TimeOfDay } from '@/domain/settings';
 import { useStoreState } from '@/hooks/useAppStore';
+import { logError } from '@/services/logError';
 import type { TimePickerProps } from '@/services/timePicker';
 
 /** The pickers work in UTC, because Hermes keeps the old time zone until the process restarts. */
@@ -29,6 +30,10 @@ export function AndroidTimePicker({ initialTime, onConfirm, onCancel }: TimePick
       is24Hour: uses24hourClock ?? undefined,
       onValueChange: (_, date) => onConfirm(getUtcTimeOfDay(date)),
       onDismiss: onCancel,
+      onError(error) {
+        logError('Opening the time picker', error);
+        onCancel();
+      },
     }),
   );
 

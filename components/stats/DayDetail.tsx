@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { CaretLeftIcon, CaretRightIcon } from '@/components/ui/icons';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { addDays, getYear, type LocalDate } from '@/domain/localDate';
+import { useChangeAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatters, useStoreState } from '@/hooks/useAppStore';
 import { useDaySummary } from '@/hooks/useDaySummary';
 import { usePalette } from '@/hooks/usePalette';
@@ -27,11 +28,12 @@ export function DayDetail({ date, startDate, onSelectDate }: DayDetailProps): Re
   const describeDay = useDaySummary();
   const today = useStoreState((state) => state.today);
   const dayStat = useStoreState((state) => state.statistics.dayStats[date]);
+  useChangeAnnouncement(`${formatDate(date, 'full')}: ${describeDay(dayStat)}`);
 
   return (
     <View style={[styles.detail, { borderColor: palette.border }]}>
       <View style={styles.header}>
-        <View accessible aria-live="polite" style={styles.texts}>
+        <View accessible style={styles.texts}>
           <AppText variant="subheading" role="heading">
             {formatDate(date, getYear(date) === getYear(today) ? 'short' : 'shortWithYear')}
           </AppText>

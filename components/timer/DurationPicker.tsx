@@ -8,6 +8,7 @@ import { MinusIcon, PlusIcon } from '@/components/ui/icons';
 import { PressTarget } from '@/components/ui/PressTarget';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { DURATION_STEP_MIN, isValidDuration, PRESET_DURATIONS_MIN } from '@/domain/session';
+import { useChangeAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatters, useServices } from '@/hooks/useAppStore';
 import { usePalette } from '@/hooks/usePalette';
 import { CARD_PADDING, RADIUS, SPACING } from '@/theme/layout';
@@ -24,6 +25,8 @@ export function DurationPicker({ plannedMin, onChange }: DurationPickerProps): R
   const { formatCount, formatNumber } = useFormatters();
   const shorterMin = plannedMin - DURATION_STEP_MIN;
   const longerMin = plannedMin + DURATION_STEP_MIN;
+
+  useChangeAnnouncement(formatCount(plannedMin, 'minutes'));
 
   function selectDuration(durationMin: number): void {
     feedback.playHaptic('selection');
@@ -67,7 +70,7 @@ export function DurationPicker({ plannedMin, onChange }: DurationPickerProps): R
             isDisabled={!isValidDuration(shorterMin)}
             onPress={() => selectDuration(shorterMin)}
           />
-          <AppText variant="subheading" isCentered aria-live="polite" style={styles.value}>
+          <AppText variant="subheading" isCentered style={styles.value}>
             {formatCount(plannedMin, 'shortMinutes')}
           </AppText>
           <RoundButton

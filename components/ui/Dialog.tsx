@@ -58,6 +58,7 @@ export function Dialog({
               onLayout={revealField}
               keyboardShouldPersistTaps="handled"
               alwaysBounceVertical={false}
+              style={styles.scrollArea}
               contentContainerStyle={styles.content}
             >
               <View style={styles.texts}>
@@ -100,6 +101,7 @@ const styles = StyleSheet.create({
     padding: SPACING.xl,
     borderRadius: RADIUS.xl,
   },
+  scrollArea: { flexGrow: 0 },
   content: { gap: SPACING.lg },
   texts: { gap: SPACING.xs },
 });

@@ -65,7 +65,7 @@ export function SwitchRow({ glyph, label, isOn, onChange }: SwitchRowProps): Rea
         {label}
       </AppText>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={isOn}
         onValueChange={onChange}
         trackColor={{ false: palette.controlBorder, true: palette.primary }}

@@ -67,5 +67,5 @@ export function PressTarget(props: PressTargetProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  surface: { flexGrow: 1, pointerEvents: 'none' },
+  surface: { pointerEvents: 'none' },
 });

@@ -23,7 +23,7 @@ export function RoundButton({ glyph, kind = 'filled', ...props }: RoundButtonPro
     <PressTarget
       {...props}
       size="small"
-      layoutStyle={styles.touchArea}
+
       style={[styles.surface, kind === 'filled' && { backgroundColor: palette.mutedSurface }]}
     >
       {kind === 'floating' && <GlassFill borderRadius={MIN_TOUCH_SIZE / 2} />}
@@ -33,6 +33,11 @@ export function RoundButton({ glyph, kind = 'filled', ...props }: RoundButtonPro
 }
 
 const styles = StyleSheet.create({
-  touchArea: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
-  surface: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+  surface: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
 });

@@ -53,7 +53,7 @@ export function Sheet({ label, isClosing, onClosed, hasList = false, children }:
   const [isClosed, setIsClosed] = useState(false);
   const reportClosed = useEffectEvent(onClosed);
 
-  useSheetRegistration();
+  const { isCovered } = useSheetRegistration();
   useAndroidBack(closeSheet);
   useEffect(() => {
     if (!shouldClose) return modalRef.current?.present();
@@ -71,6 +71,7 @@ export function Sheet({ label, isClosing, onClosed, hasList = false, children }:
       role="dialog"
       aria-label={label}
       aria-modal
+      aria-hidden={isCovered}
       onAccessibilityEscape={closeSheet}
       style={[styles.content, hasList && styles.fill]}
     >

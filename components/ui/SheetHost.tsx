@@ -1,29 +1,44 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from 'react';
+import {
+  createContext,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+  use,
+  useEffect,
+  useId,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const SheetCountContext = createContext<(update: (sheetCount: number) => number) => void>(() => {});
+/** The ids of the mounted sheets, from the lowest to the topmost. */
+type SheetStack = [sheetIds: string[], setSheetIds: Dispatch<SetStateAction<string[]>>];
 
-/** Hides the screen behind the calling sheet from screen readers while the sheet is mounted. */
-export function useSheetRegistration(): void {
-  const updateSheetCount = use(SheetCountContext);
+const SheetStackContext = createContext<SheetStack>([[], () => {}]);
+
+/** Registers the calling sheet, so that screen readers reach only the topmost one. */
+export function useSheetRegistration(): { isCovered: boolean } {
+  const sheetId = useId();
+  const [sheetIds, setSheetIds] = use(SheetStackContext);
   useEffect(() => {
-    updateSheetCount((sheetCount) => sheetCount + 1);
-    return () => updateSheetCount((sheetCount) => sheetCount - 1);
-  }, [updateSheetCount]);
+    setSheetIds((currentIds) => [...currentIds, sheetId]);
+    return () => setSheetIds((currentIds) => currentIds.filter((id) => id !== sheetId));
+  }, [sheetId, setSheetIds]);
+  return { isCovered: sheetIds.slice(0, -1).includes(sheetId) };
 }
 
 /** Draws every sheet above `children`. A sheet's content sees only the contexts above this component. */
 export function SheetHost({ children }: { children: ReactNode }): ReactElement {
-  const [sheetCount, setSheetCount] = useState(0);
+  const [sheetIds, setSheetIds] = useState<string[]>([]);
   return (
-    <SheetCountContext value={setSheetCount}>
+    <SheetStackContext value={[sheetIds, setSheetIds]}>
       <BottomSheetModalProvider>
-        <View aria-hidden={sheetCount > 0} collapsable={false} style={styles.fill}>
+        <View aria-hidden={sheetIds.length > 0} collapsable={false} style={styles.fill}>
           {children}
         </View>
       </BottomSheetModalProvider>
-    </SheetCountContext>
+    </SheetStackContext>
   );
 }
 

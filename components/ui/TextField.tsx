@@ -69,7 +69,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderWidth: 1.5,
     borderRadius: RADIUS.sm,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
 });

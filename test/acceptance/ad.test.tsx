@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { RemoteAdBanner } from '@/components/ad/RemoteAdBanner';
 import { type AdResult, fetchAd } from '@/services/ads/fetchAd';
 
-import { configureAppTests, launchOnboardedApp } from './renderedApp';
+import { configureAppTests, launchOnboardedApp, resumeApp } from './renderedApp';
 import { pressControl } from './userActions';
 
 jest.mock('@/services/ads/fetchAd');
@@ -20,7 +20,7 @@ const AD = {
 
 async function launchWithAd(result: AdResult = { status: 'loaded', ad: AD }) {
   jest.mocked(fetchAd).mockResolvedValue(result);
-  await launchOnboardedApp({}, { AdBanner: (props) => <RemoteAdBanner {...props} adUrl={AD_URL} /> });
+  return launchOnboardedApp({}, { AdBanner: (props) => <RemoteAdBanner {...props} adUrl={AD_URL} /> });
 }
 
 const queryImage = () => screen.queryByTestId('ad-image', { hidden: true });
@@ -68,4 +68,13 @@ it('collapses when the request fails', async () => {
 
   expect(queryImage()).toBeNull();
   expect(queryLabel()).toBeNull();
+});
+
+it('requests the banner again on the resume after a failure', async () => {
+  const device = await launchWithAd({ status: 'failed', reason: 'network' });
+  jest.mocked(fetchAd).mockResolvedValue({ status: 'loaded', ad: AD });
+
+  await resumeApp(device, '2027-02-10 11:00');
+
+  expect(queryImage()).toBeOnTheScreen();
 });

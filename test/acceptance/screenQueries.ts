@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 
 import type { Moment } from '@/domain/characters';
@@ -10,7 +10,7 @@ import { LIGHT_PALETTE } from '@/theme/colors';
 export const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
 export const queryButton = (name: string | RegExp) => screen.queryByRole('button', { name });
 export const getHeading = (name: string | RegExp) => screen.getByRole('heading', { name });
-export const getTab = (name: string) => screen.getByRole('tab', { name });
+export const getTab = (name: string) => screen.getByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name });
 export const queryHeading = (name: string | RegExp) => screen.queryByRole('heading', { name });
 
 /** Returns the line in the character's speech bubble. */

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { createGoals } from '@/dev/scenarios/generateHistory';
 import type { NotificationResponse } from '@/services/notifier/notifier';
@@ -197,4 +198,15 @@ describe('nudge', () => {
 
     expect(screen.getByLabelText('Goal')).toBeOnTheScreen();
   });
+});
+
+it('makes room for the title field and Start while the keyboard is open', async () => {
+  await launchOnboardedApp();
+  await pressButton('Start now');
+  await pressButton('New goal');
+
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300, screenY: 544 } }));
+
+  expect(queryButton('25 minutes')).toBeNull();
+  expect(getButton('Start')).toBeOnTheScreen();
 });

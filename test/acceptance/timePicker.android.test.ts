@@ -2,6 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act } from '@testing-library/react-native';
 
 import { AndroidTimePicker } from '@/components/settings/NativeTimePicker';
+import { takeLoggedErrors } from '@/test/support/testDevice';
 
 import { configureAppTests, launchOnboardedApp, setCalendar, settleApp } from './renderedApp';
 import { getButton } from './screenQueries';
@@ -40,5 +41,14 @@ it('keeps the time when it is dismissed, and opens again on the next tap', async
 
   await pressButton('From, 09:00');
 
+  expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(2);
+});
+
+it('opens again on the next tap after the system dialog failed to open', async () => {
+  act(() => getDialogOptions().onError(new Error('No activity')));
+
+  await pressButton('From, 09:00');
+
+  expect(takeLoggedErrors()).toEqual(['Opening the time picker failed']);
   expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(2);
 });

@@ -31,6 +31,7 @@ const TEXT_COLORS: ColorsBySurface = {
 
 /** The borders of text fields, radio marks, switches and selected options. */
 const BORDER_COLORS: ColorsBySurface = {
+  background: ['controlBorder', 'primary', 'error'],
   card: ['controlBorder', 'primary', 'error'],
   primarySurface: ['primary'],
 };
