@@ -19,7 +19,7 @@ export function StatsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasHistory = useFocusedDayCount() > 0;
-  // The sections that start below the first screenful mount after the first frame.
+  // The grid shows sooner when the sections under it mount after the first frame.
   const isFirstFrameDone = useDeferredValue(true, false);
 
   const header = (
