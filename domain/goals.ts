@@ -41,7 +41,7 @@ export function parseTitle(input: string): TitleResult {
   return { status: 'valid', title: normalizeTitle(input) };
 }
 
-export function listOpenGoals(goals: readonly Goal[]): Goal[] {
+export function listUnarchivedGoals(goals: readonly Goal[]): Goal[] {
   return goals.filter((goal) => !goal.deleted && !goal.archived);
 }
 
@@ -49,10 +49,10 @@ export function listArchivedGoals(goals: readonly Goal[]): Goal[] {
   return goals.filter((goal) => !goal.deleted && goal.archived);
 }
 
-/** Returns the goal last selected if it is still open, else the first open one. */
+/** Returns the goal last selected unless it is archived or deleted, else the first unarchived one. */
 export function findActiveGoal({ goals, selectedGoalId }: GoalList): Goal | null {
-  const openGoals = listOpenGoals(goals);
-  return openGoals.find((goal) => goal.id === selectedGoalId) ?? openGoals[0] ?? null;
+  const unarchivedGoals = listUnarchivedGoals(goals);
+  return unarchivedGoals.find((goal) => goal.id === selectedGoalId) ?? unarchivedGoals[0] ?? null;
 }
 
 /** Returns null for a deleted or unknown goal. */
@@ -103,12 +103,13 @@ export function addGoal(
 /** Returns the goals whose title contains `query`, ignoring case, accents and extra spaces. */
 export function searchGoals(goals: readonly Goal[], query: string): Goal[] {
   const foldText = (text: string): string =>
-    normalizeTitle(text)
+    text
       .normalize('NFD')
       .replace(/[\u0300-\u036F]/g, '')
       .replace(/[‘’]/g, "'")
       .toLowerCase();
-  const foldedQuery = foldText(query);
+  const foldedQuery = foldText(normalizeTitle(query));
+  if (foldedQuery === '') return [...goals];
   return goals.filter((goal) => foldText(goal.title).includes(foldedQuery));
 }
 
