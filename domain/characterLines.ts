@@ -27,7 +27,7 @@ export function listNudgeTexts(script: CharacterScript, tone: NudgeTone): readon
   return tone === 'any' ? script.nudges.any : [...script.nudges.any, ...script.nudges[tone]];
 }
 
-/** Returns the lines for `moment`. While today is open, these include the nudges that fit the hour. */
+/** Returns the lines for `moment`. While today is not focused, these include the nudges that fit the hour. */
 export function listMomentTexts(script: CharacterScript, moment: Moment, tone: NudgeTone): readonly string[] {
   const texts = script.moments[moment];
   return moment === 'goalPending' ? [...texts, ...listNudgeTexts(script, tone)] : texts;

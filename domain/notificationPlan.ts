@@ -5,9 +5,12 @@ import { planNudgeSlots } from './nudgeSlots';
 import type { ActiveSession } from './session';
 import type { ScheduledNudge, UserData } from './userData';
 
+export const NOTIFICATION_KINDS = ['nudge', 'completion'] as const;
+export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
+
 export interface PlannedNotification {
   id: string;
-  kind: 'nudge' | 'completion';
+  kind: NotificationKind;
   fireAt: string;
   body: string;
 }

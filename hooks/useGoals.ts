@@ -1,4 +1,4 @@
-import { findActiveGoal, findGoalTitle, type Goal, listOpenGoals } from '@/domain/goals';
+import { findActiveGoal, findGoalTitle, type Goal, listUnarchivedGoals } from '@/domain/goals';
 
 import { useStoreState } from './useAppStore';
 
@@ -6,8 +6,8 @@ export function useActiveGoal(): Goal | null {
   return findActiveGoal(useStoreState((state) => state.goalList));
 }
 
-export function useOpenGoals(): Goal[] {
-  return listOpenGoals(useStoreState((state) => state.goalList.goals));
+export function useUnarchivedGoals(): Goal[] {
+  return listUnarchivedGoals(useStoreState((state) => state.goalList.goals));
 }
 
 /** Returns null for a deleted goal. */

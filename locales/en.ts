@@ -198,7 +198,7 @@ export const en = {
   schedule: {
     frequency: 'Nudges a day',
     frequencyNames: { quiet: 'Quiet', normal: 'Normal', flood: 'Flood' },
-    frequencyCount: '{{count}} a day',
+    frequencyCount: '{{number}} a day',
     windowStart: 'From',
     windowEnd: 'Until',
     nextDay: '{{time}}, next day',

@@ -34,7 +34,7 @@ export function CelebrationScreen({ rankIndex }: { rankIndex: number }): ReactEl
   const { contentWidth, windowHeight, isCompact } = useLayoutMetrics();
   const rank = getRank(rankIndex);
   const rankName = t(`ranks.${rank.id}`);
-  const stageHeight = windowHeight * (isCompact ? 0.27 : 0.36);
+  const badgeAreaHeight = windowHeight * (isCompact ? 0.27 : 0.36);
   const closeCelebration = (): void => dismissCelebration(rankIndex);
 
   useAndroidBack(closeCelebration, isFocused);
@@ -56,11 +56,11 @@ export function CelebrationScreen({ rankIndex }: { rankIndex: number }): ReactEl
   return (
     <PaletteContext value={BRAND_PALETTE}>
       {isFocused && <StatusBar style="light" />}
-      <Screen backdrop={<Sunburst centerY={insets.top + SPACING.md + stageHeight / 2} />} footer={footer}>
-        <View style={[styles.stage, { height: stageHeight }]}>
-          <Confetti radiusX={contentWidth * 0.6} radiusY={stageHeight / 2} />
+      <Screen backdrop={<Sunburst centerY={insets.top + SPACING.md + badgeAreaHeight / 2} />} footer={footer}>
+        <View style={[styles.badgeArea, { height: badgeAreaHeight }]}>
+          <Confetti radiusX={contentWidth * 0.6} radiusY={badgeAreaHeight / 2} />
           <Entrance effect="pop">
-            <RankBadge rankId={rank.id} size={stageHeight * (isCompact ? 0.7 : 0.58)} />
+            <RankBadge rankId={rank.id} size={badgeAreaHeight * (isCompact ? 0.7 : 0.58)} />
           </Entrance>
         </View>
         <View style={styles.titles}>
@@ -78,6 +78,6 @@ export function CelebrationScreen({ rankIndex }: { rankIndex: number }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  stage: { alignItems: 'center', justifyContent: 'center' },
+  badgeArea: { alignItems: 'center', justifyContent: 'center' },
   titles: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xs },
 });

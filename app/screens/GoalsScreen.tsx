@@ -15,19 +15,19 @@ import { SectionHeading, SectionNote } from '@/components/ui/Section';
 import { TitleBar } from '@/components/ui/TitleBar';
 import { type Goal, listArchivedGoals } from '@/domain/goals';
 import { useActions, useStoreState } from '@/hooks/useAppStore';
-import { useActiveGoal, useOpenGoals } from '@/hooks/useGoals';
+import { useActiveGoal, useUnarchivedGoals } from '@/hooks/useGoals';
 import { SPACING } from '@/theme/layout';
 
 export function GoalsScreen(): ReactElement {
   const { t } = useTranslation();
   const { addGoal, selectGoal } = useActions();
-  const openGoals = useOpenGoals();
+  const unarchivedGoals = useUnarchivedGoals();
   const archivedGoals = listArchivedGoals(useStoreState((state) => state.goalList.goals));
   const activeGoalId = useActiveGoal()?.id;
   const [isAdding, setIsAdding] = useState(false);
   const [editedGoal, setEditedGoal] = useState<Goal | null>(null);
-  const goals = [...openGoals, ...archivedGoals];
-  const note = openGoals.length > 0 ? t('goals.activeNote') : t('goals.allArchived');
+  const goals = [...unarchivedGoals, ...archivedGoals];
+  const note = unarchivedGoals.length > 0 ? t('goals.activeNote') : t('goals.allArchived');
 
   function handleRowPress(goal: Goal): void {
     if (goal.archived) {

@@ -30,7 +30,7 @@ function Piece({ pieceIndex, radiusX, radiusY, progress }: PieceProps): ReactEle
   const endX = Math.cos(angle) * distance * radiusX;
   const endY = Math.sin(angle) * distance * radiusY;
   const endDegrees = 720 * getFraction('rotation');
-  const flightStyle = useAnimatedStyle(() => ({
+  const animatedStyle = useAnimatedStyle(() => ({
     opacity: Math.min(progress.get() * 4, 1),
     transform: [
       { translateX: endX * progress.get() },
@@ -42,7 +42,7 @@ function Piece({ pieceIndex, radiusX, radiusY, progress }: PieceProps): ReactEle
     width: 7 + 11 * getFraction('length'),
     backgroundColor: BRAND_COLORS.confetti[pieceIndex % BRAND_COLORS.confetti.length],
   };
-  return <Animated.View style={[styles.piece, appearance, flightStyle]} />;
+  return <Animated.View style={[styles.piece, appearance, animatedStyle]} />;
 }
 
 /** Bursts from the center of its parent into an ellipse. With reduced motion the pieces appear at rest. */

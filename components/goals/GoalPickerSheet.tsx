@@ -9,7 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { type Goal, searchGoals } from '@/domain/goals';
 import { useActions } from '@/hooks/useAppStore';
-import { useActiveGoal, useOpenGoals } from '@/hooks/useGoals';
+import { useActiveGoal, useUnarchivedGoals } from '@/hooks/useGoals';
 import { SPACING } from '@/theme/layout';
 
 import { GoalRow } from './GoalRow';
@@ -17,12 +17,12 @@ import { GoalRow } from './GoalRow';
 /** More goals than this get a search field and a virtualized list. */
 const MAX_SHORT_LIST_LENGTH = 8;
 
-interface GoalOptionsProps {
+interface SearchableGoalsProps {
   goals: Goal[];
   renderGoal(goal: Goal): ReactElement;
 }
 
-function SearchableGoals({ goals, renderGoal }: GoalOptionsProps): ReactElement {
+function SearchableGoals({ goals, renderGoal }: SearchableGoalsProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [query, setQuery] = useState('');
@@ -52,7 +52,7 @@ function SearchableGoals({ goals, renderGoal }: GoalOptionsProps): ReactElement 
 export function GoalPickerSheet({ onClosed }: { onClosed(): void }): ReactElement {
   const { t } = useTranslation();
   const { selectGoal } = useActions();
-  const goals = useOpenGoals();
+  const goals = useUnarchivedGoals();
   const activeGoalId = useActiveGoal()?.id;
   const [isClosing, setIsClosing] = useState(false);
   const isLongList = goals.length > MAX_SHORT_LIST_LENGTH;

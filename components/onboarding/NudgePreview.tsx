@@ -18,7 +18,7 @@ export function NudgePreview({ characterId }: { characterId: CharacterId }): Rea
   const palette = usePalette();
   const { isCompact } = useLayoutMetrics();
   return (
-    <View style={[styles.stage, { backgroundColor: palette.characterSurfaces[characterId] }]}>
+    <View style={[styles.preview, { backgroundColor: palette.characterSurfaces[characterId] }]}>
       {!isCompact && <CharacterFigure characterId={characterId} mood="nagging" size={140} isAnimated />}
       <Card accessible style={styles.notification}>
         <CharacterTile characterId={characterId} size={44} />
@@ -37,7 +37,7 @@ export function NudgePreview({ characterId }: { characterId: CharacterId }): Rea
 }
 
 const styles = StyleSheet.create({
-  stage: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.md, borderRadius: RADIUS.lg },
+  preview: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.md, borderRadius: RADIUS.lg },
   notification: {
     alignSelf: 'stretch',
     flexDirection: 'row',

@@ -13,11 +13,11 @@ import { ICON_SIZE, RADIUS, SPACING } from '@/theme/layout';
 
 import { RankBadge } from './RankBadge';
 
-type StepStatus = 'passed' | 'current' | 'ahead';
+type StepStatus = 'reached' | 'current' | 'unreached';
 
 function getStepStatus(rankIndex: number, currentRankIndex: number): StepStatus {
   if (rankIndex === currentRankIndex) return 'current';
-  return rankIndex < currentRankIndex ? 'passed' : 'ahead';
+  return rankIndex < currentRankIndex ? 'reached' : 'unreached';
 }
 
 function LadderStep({ rank, status }: { rank: Rank; status: StepStatus }): ReactElement {
@@ -26,9 +26,9 @@ function LadderStep({ rank, status }: { rank: Rank; status: StepStatus }): React
   const { formatCount } = useFormatters();
   const name = t(`ranks.${rank.id}`);
   const statusText = {
-    passed: t('stats.rankReached'),
+    reached: t('stats.rankReached'),
     current: t('stats.currentRank'),
-    ahead: formatCount(rank.minFocusedDays, 'days'),
+    unreached: formatCount(rank.minFocusedDays, 'days'),
   }[status];
   const isCurrent = status === 'current';
 
@@ -39,21 +39,21 @@ function LadderStep({ rank, status }: { rank: Rank; status: StepStatus }): React
       aria-label={`${name}, ${statusText}`}
       style={[styles.step, isCurrent && { backgroundColor: palette.primarySurface }]}
     >
-      <RankBadge rankId={rank.id} size={36} isReached={status !== 'ahead'} />
+      <RankBadge rankId={rank.id} size={36} isReached={status !== 'unreached'} />
       <View style={styles.texts}>
         <AppText
           variant={isCurrent ? 'bodyStrong' : 'body'}
-          color={status === 'ahead' ? 'secondaryText' : 'text'}
+          color={status === 'unreached' ? 'secondaryText' : 'text'}
         >
           {name}
         </AppText>
-        {status !== 'passed' && (
+        {status !== 'reached' && (
           <AppText variant="caption" color={isCurrent ? 'primary' : 'mutedText'}>
             {statusText}
           </AppText>
         )}
       </View>
-      {status === 'passed' && <Icon glyph={CheckIcon} color="primary" size={ICON_SIZE.sm} />}
+      {status === 'reached' && <Icon glyph={CheckIcon} color="primary" size={ICON_SIZE.sm} />}
     </View>
   );
 }

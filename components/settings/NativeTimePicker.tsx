@@ -1,6 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
@@ -57,9 +58,15 @@ export function IosTimePicker({ title, initialTime, onConfirm, onCancel }: TimeP
       <DateTimePicker
         {...PICKER_OPTIONS}
         display="spinner"
+        style={styles.wheels}
         value={date}
         onValueChange={(_, pickedDate) => setDate(pickedDate)}
       />
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  // The wheels have a fixed width, which can exceed the dialog's. Their outer margins are empty.
+  wheels: { alignSelf: 'center' },
+});

@@ -1,19 +1,21 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Notice } from '@/components/ui/Notice';
+import { ScreenOffsetContext } from '@/components/ui/screenOffsetContext';
 import { useActions, useStoreState } from '@/hooks/useAppStore';
 import { CONTENT_WIDTH_LIMIT, SCREEN_PADDING, SPACING } from '@/theme/layout';
 
-/** Shows storage problems above whichever screen is open, and takes over its top inset meanwhile. */
+/** Shows storage problems above whichever screen is open. */
 export function StorageNotices({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { retryWrites, dismissRecoveryNotice } = useActions();
   const hasWriteError = useStoreState((state) => state.hasWriteError);
   const hasRecoveryNotice = useStoreState((state) => state.hasRecoveryNotice);
+  const [noticeBottom, setNoticeBottom] = useState(0);
   const hasNotice = hasWriteError || hasRecoveryNotice;
 
   return (
@@ -21,6 +23,7 @@ export function StorageNotices({ children }: { children: ReactNode }): ReactElem
       {hasNotice && (
         <ScrollView
           alwaysBounceVertical={false}
+          onLayout={({ nativeEvent: { layout } }) => setNoticeBottom(layout.y + layout.height)}
           style={[styles.notices, { marginTop: insets.top + SPACING.sm }]}
         >
           {hasWriteError ? (
@@ -38,9 +41,7 @@ export function StorageNotices({ children }: { children: ReactNode }): ReactElem
           )}
         </ScrollView>
       )}
-      <SafeAreaInsetsContext value={hasNotice ? { ...insets, top: 0 } : insets}>
-        {children}
-      </SafeAreaInsetsContext>
+      <ScreenOffsetContext value={hasNotice ? noticeBottom : 0}>{children}</ScreenOffsetContext>
     </>
   );
 }

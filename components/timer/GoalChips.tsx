@@ -6,7 +6,7 @@ import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { ListBulletsIcon, PlusIcon } from '@/components/ui/icons';
 import type { Goal } from '@/domain/goals';
 import { useActions } from '@/hooks/useAppStore';
-import { useOpenGoals } from '@/hooks/useGoals';
+import { useUnarchivedGoals } from '@/hooks/useGoals';
 
 const MAX_CHIP_COUNT = 3;
 
@@ -19,7 +19,7 @@ interface GoalChipsProps {
 export function GoalChips({ activeGoal, onAddGoal }: GoalChipsProps): ReactElement {
   const { t } = useTranslation();
   const { selectGoal } = useActions();
-  const goals = useOpenGoals();
+  const goals = useUnarchivedGoals();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const firstGoals = goals.slice(0, MAX_CHIP_COUNT);
   const shownGoals = firstGoals.includes(activeGoal) ? firstGoals : [activeGoal, ...firstGoals.slice(0, -1)];

@@ -1,8 +1,9 @@
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { usePalette } from '@/hooks/usePalette';
 import { RADIUS, SCREEN_PADDING, SPACING } from '@/theme/layout';
 
@@ -14,7 +15,7 @@ import { Card } from './Card';
 interface DialogProps {
   title: string;
   message?: string;
-  /** Replaces the quiet Cancel, where backing out is the choice to encourage. */
+  /** Replaces the secondary Cancel with a primary button, where cancelling is the recommended choice. */
   preferredCancelLabel?: string;
   /** Also called for Android's Back. A tap outside does nothing, so it cannot discard typed text. */
   onCancel(): void;
@@ -36,10 +37,13 @@ export function Dialog({
   const insets = useSafeAreaInsets();
   const scrollRef = useRef<ScrollView>(null);
 
-  /** The keyboard shrinks the dialog, and a dialog's text field is its last item. */
-  function revealField(): void {
-    if (Keyboard.isVisible()) scrollRef.current?.scrollToEnd();
-  }
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const [scrollHeight, setScrollHeight] = useState(0);
+
+  // The keyboard shrinks the dialog: before it is visible on iOS, and after on Android. A text field is last.
+  useEffect(() => {
+    if (isKeyboardVisible) scrollRef.current?.scrollToEnd();
+  }, [isKeyboardVisible, scrollHeight]);
 
   return (
     <Modal
@@ -55,7 +59,7 @@ export function Dialog({
           <Card style={styles.dialog} onAccessibilityEscape={onCancel}>
             <ScrollView
               ref={scrollRef}
-              onLayout={revealField}
+              onLayout={(event) => setScrollHeight(event.nativeEvent.layout.height)}
               keyboardShouldPersistTaps="handled"
               alwaysBounceVertical={false}
               style={styles.scrollArea}

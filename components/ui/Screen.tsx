@@ -14,6 +14,7 @@ import { usePalette } from '@/hooks/usePalette';
 import { CONTENT_WIDTH_LIMIT, SCREEN_PADDING, SPACING } from '@/theme/layout';
 
 import { EdgeFade } from './EdgeFade';
+import { ScreenOffsetContext } from './screenOffsetContext';
 
 interface ScreenProps {
   /** Drawn behind everything, edge to edge. */
@@ -34,7 +35,11 @@ export function Screen(props: ScreenProps): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
-  const padding = { paddingTop: insets.top, paddingBottom: hasTabBar ? 0 : insets.bottom };
+  const offset = use(ScreenOffsetContext);
+  const padding = {
+    paddingTop: Math.max(insets.top - offset, 0),
+    paddingBottom: hasTabBar ? 0 : insets.bottom,
+  };
 
   return (
     <View style={[styles.screen, padding, { backgroundColor: palette.background }]}>
@@ -44,7 +49,12 @@ export function Screen(props: ScreenProps): ReactElement {
         </View>
       )}
       {/* Android draws edge to edge and does not resize the window, so both platforms need the padding. */}
-      <KeyboardAvoidingView behavior="padding" enabled={!hasTabBar} style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        enabled={!hasTabBar}
+        keyboardVerticalOffset={offset}
+        style={styles.fill}
+      >
         {header !== undefined && <View style={[styles.column, styles.header]}>{header}</View>}
         <View style={styles.fill}>
           {isScrollable ? (

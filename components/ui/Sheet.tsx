@@ -23,7 +23,7 @@ interface SheetProps {
   label: string;
   /** Set to true to slide the sheet away. */
   isClosing: boolean;
-  /** Called when the close animation ends, whoever started it. Unmount the sheet and navigate then. */
+  /** Called once the sheet has had the time to slide away, whoever closed it. Unmount the sheet and navigate then. */
   onClosed(): void;
   /** True when `children` holds its own `BottomSheetFlatList`; the sheet then has a fixed height. */
   hasList?: boolean;

@@ -16,7 +16,7 @@ it.each([
 describe('listMomentTexts', () => {
   const script = CHARACTER_SCRIPTS.default;
 
-  it('adds the nudges that fit the hour while today is open', () => {
+  it('adds the nudges that fit the hour while today is not focused', () => {
     expect(listMomentTexts(script, 'goalPending', 'morning')).toEqual([
       ...script.moments.goalPending,
       ...script.nudges.any,

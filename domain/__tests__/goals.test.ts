@@ -7,7 +7,7 @@ import {
   findGoalTitle,
   listArchivedGoals,
   listGoalTotals,
-  listOpenGoals,
+  listUnarchivedGoals,
   parseTitle,
   renameGoal,
   searchGoals,
@@ -63,13 +63,13 @@ describe('findActiveGoal', () => {
   });
 
   it.each([null, 'spanish', 'deleted'])(
-    'returns the first open goal when selectedGoalId is %s',
+    'returns the first unarchived goal when selectedGoalId is %s',
     (selectedGoalId) => {
       expect(findActiveGoal({ goals, selectedGoalId })).toBe(examGoal);
     },
   );
 
-  it('returns null with no open goal', () => {
+  it('returns null with no unarchived goal', () => {
     expect(findActiveGoal({ goals: [archivedGoal, deletedGoal], selectedGoalId: 'spanish' })).toBeNull();
   });
 });
@@ -91,7 +91,9 @@ describe('addGoal', () => {
 
 describe('editing a goal', () => {
   it('renames only that goal', () => {
-    const titles = listOpenGoals(renameGoal(goalList, 'exam', 'Revise').goals).map((goal) => goal.title);
+    const titles = listUnarchivedGoals(renameGoal(goalList, 'exam', 'Revise').goals).map(
+      (goal) => goal.title,
+    );
 
     expect(titles).toEqual(['Revise', cafeGoal.title]);
   });

@@ -167,7 +167,7 @@ it('moves and rewords no remaining nudge in a later rebuild, except the final li
   );
 });
 
-it('plans at most 56 nudges, which leaves room for the alert within the 64 requests of iOS', () => {
+it('plans at most 56 nudges, so that they and the alert fit the 64 requests of iOS', () => {
   assertPlanProperty((settings, zonedInstant) => {
     const activeSession = createSession({ id: 'session', goalId: 'goal', plannedMin: 5 }, zonedInstant.now);
 

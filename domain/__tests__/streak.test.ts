@@ -6,7 +6,7 @@ describe('getCurrentStreak', () => {
   it.each([
     ['is 0 with no focused date', [], 0],
     ['counts back from a focused today', ['2027-02-08', '2027-02-09', '2027-02-10'], 3],
-    ['counts back from yesterday while today is open', ['2027-02-08', '2027-02-09'], 2],
+    ['counts back from yesterday while today is not focused', ['2027-02-08', '2027-02-09'], 2],
     ['is 0 after a date with no focus', ['2027-02-07', '2027-02-08'], 0],
     ['stops at a gap', ['2027-02-07', '2027-02-09', '2027-02-10'], 2],
     ['leaves out dates after today', ['2027-02-10', '2027-02-11', '2027-02-12'], 1],

@@ -7,12 +7,10 @@ import { createFormatters } from '@/locales/formatters';
 import { i18n } from '@/locales/i18n';
 
 import { createTimerChannel, TIMER_CHANNEL_ID } from '../notifier/channels';
-import { dismissDelivered } from '../notifier/delivered';
+import { dismissDelivered, TIMER_KIND } from '../notifier/delivered';
 import { getPermission } from '../notifier/permission';
 import { readRegionalSettings } from '../regionalSettings';
 import type { LockScreenTimer, LockScreenTimerState } from './lockScreenTimer';
-
-const TIMER_KIND = 'timer';
 
 /** Posting is asynchronous. Any closer to `endAt`, the timer could arrive after the alert and replace it. */
 const MIN_REMAINING_MS = 5 * MS_PER_SECOND;

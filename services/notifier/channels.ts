@@ -1,8 +1,7 @@
 import * as Notifications from 'expo-notifications';
 
+import type { NotificationKind } from '@/domain/notificationPlan';
 import { i18n } from '@/locales/i18n';
-
-import type { NotificationKind } from './notifier';
 
 /** The `sounds` option of the expo-notifications config plugin bundles these files. */
 export const SOUND_FILES: Record<NotificationKind, string> = {

@@ -1,15 +1,16 @@
 import * as Notifications from 'expo-notifications';
 import * as z from 'zod/mini';
 
+import { NOTIFICATION_KINDS, type NotificationKind } from '@/domain/notificationPlan';
 import { i18n } from '@/locales/i18n';
 
 import { SOUND_FILES, VIBRATION_PATTERNS } from './channels';
-import type { NotificationKind, NotificationRequest } from './notifier';
+import type { NotificationRequest } from './notifier';
 
 const NUDGE_CATEGORY_ID = 'nudge';
 export const QUICK_START_ACTION_ID = 'quickStart';
 
-const kindSchema = z.enum(['nudge', 'completion']);
+const kindSchema = z.enum(NOTIFICATION_KINDS);
 
 const requestSchema = z.object({
   id: z.string(),

@@ -1,13 +1,16 @@
 import * as Notifications from 'expo-notifications';
 
-import type { NotificationKind } from './notifier';
+import type { NotificationKind } from '@/domain/notificationPlan';
+
+/** The `data.kind` of Android's ongoing timer. */
+export const TIMER_KIND = 'timer';
 
 /**
  * Removes the delivered notifications whose `data.kind` equals `kind`; pending ones stay scheduled. The
  * identifier cannot select them, because the ongoing timer and the completion alert share one.
  */
 export async function dismissDelivered(
-  kind: NotificationKind | 'timer',
+  kind: NotificationKind | typeof TIMER_KIND,
   { exceptIdentifier }: { exceptIdentifier?: string } = {},
 ): Promise<void> {
   const notifications = await Notifications.getPresentedNotificationsAsync();

@@ -1,14 +1,10 @@
+import type { NotificationKind, PlannedNotification } from '@/domain/notificationPlan';
+
 /** `undetermined` means that `requestPermission` can still show the system prompt. */
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
-export type NotificationKind = 'nudge' | 'completion';
-
-export interface NotificationRequest {
-  id: string;
-  kind: NotificationKind;
-  fireAt: string;
+export interface NotificationRequest extends PlannedNotification {
   title: string;
-  body: string;
   sound: boolean;
 }
 

@@ -70,6 +70,16 @@ describe('Start 5 min', () => {
     expect(device.state.focus.lastPlannedMin).toBe(25);
   });
 
+  it('dismisses the completion screen of an earlier session', async () => {
+    const device = await launchOnboardedDevice();
+    await device.completeTimer(25);
+    const [nudge] = device.setTime('2027-02-11 12:00');
+
+    device.services.notifier.respond(nudge!, 'quickStart');
+
+    expect(device.state.focus).toMatchObject({ activeSession: { plannedMin: 5 }, pendingCompletion: null });
+  });
+
   it('starts a session from a cold start', async () => {
     const { device, notifier, nudge } = await launchAndDeliverNudges();
     await device.kill();

@@ -40,7 +40,7 @@ it("applies the alert, today's cancellations, the widgets and the rest in that o
   ]);
 });
 
-it('lets a new alert overtake the nudges of a run in progress', async () => {
+it('schedules a new alert before the remaining nudges of a run in progress', async () => {
   const device = await createOnboardedDevice();
   const { notifier } = device.services;
   const schedule = notifier.schedule.bind(notifier);

@@ -43,6 +43,7 @@ export function createNotificationActions(
       return;
     }
     setState({ isSetupSheetOpen: false });
+    sessionActions.dismissCompletion();
     sessionActions.startTimer(goal.id, MIN_DURATION_MIN);
     // The action's fixed length is not the user's choice, so the setup sheet keeps the previous one.
     updateFocus(context, { lastPlannedMin: focus.lastPlannedMin });

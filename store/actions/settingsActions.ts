@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
-import { findWindowError, type Settings } from '@/domain/settings';
+import { findWindowError, MIN_WINDOW_MIN, type Settings } from '@/domain/settings';
 
 import type { StoreContext } from '../storeState';
 import type { GoalActions } from './goalActions';
@@ -21,7 +21,7 @@ export function createSettingsActions(
     const settings = { ...getState().settings, ...changes };
     if (findWindowError(settings) !== null) {
       throw new RangeError(
-        `The window must last 2 hours or more; received ${settings.windowStart}–${settings.windowEnd}`,
+        `windowEnd must be at least ${MIN_WINDOW_MIN} minutes after windowStart; received ${settings.windowStart}–${settings.windowEnd}`,
       );
     }
     setState({ settings });

@@ -4,14 +4,14 @@ import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
 
 import { KEY_PREFIX } from './recordDefinitions';
 
-/** Present from the confirmation of Erase until the last record is gone, so a launch can finish the job. */
+/** Present from the confirmation of Erase until the last record is gone, so a launch can complete the erase. */
 const ERASE_MARKER_KEY = `${KEY_PREFIX}erasing`;
 
 export function writeEraseMarker(storage: KeyValueStorage): Promise<void> {
   return storage.setItem(ERASE_MARKER_KEY, 'true');
 }
 
-export async function isErasePending(storage: KeyValueStorage): Promise<boolean> {
+async function isErasePending(storage: KeyValueStorage): Promise<boolean> {
   return (await storage.getItem(ERASE_MARKER_KEY)) !== null;
 }
 

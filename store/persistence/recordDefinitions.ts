@@ -26,33 +26,33 @@ export interface RecordDefinition<Data> {
   defaultData: Data;
 }
 
-const count = z.int().check(z.minimum(0));
-const instant = z.iso.datetime();
-const localDate = z.iso.date();
-const timeOfDay = z.string().check(z.regex(TIME_OF_DAY_PATTERN));
-const duration = z.number().check(z.refine(isValidDuration));
-const rankIndex = count.check(z.maximum(TOP_RANK_INDEX));
+const countSchema = z.int().check(z.minimum(0));
+const instantSchema = z.iso.datetime();
+const localDateSchema = z.iso.date();
+const timeOfDaySchema = z.string().check(z.regex(TIME_OF_DAY_PATTERN));
+const durationSchema = z.number().check(z.refine(isValidDuration));
+const rankIndexSchema = countSchema.check(z.maximum(TOP_RANK_INDEX));
 
 const sessionFields = {
   id: z.string(),
   goalId: z.string(),
-  plannedMin: duration,
-  startedAt: instant,
-  endAt: instant,
-  pausedTotalMs: count,
-  creditedMin: count,
+  plannedMin: durationSchema,
+  startedAt: instantSchema,
+  endAt: instantSchema,
+  pausedTotalMs: countSchema,
+  creditedMin: countSchema,
 };
 
-const activeSession = z.union([
+const activeSessionSchema = z.union([
   z.object({ ...sessionFields, status: z.literal('running'), pausedAt: z.null(), localDate: z.null() }),
-  z.object({ ...sessionFields, status: z.literal('paused'), pausedAt: instant, localDate: z.null() }),
+  z.object({ ...sessionFields, status: z.literal('paused'), pausedAt: instantSchema, localDate: z.null() }),
 ]);
 
-const finishedSession = z.object({
+const finishedSessionSchema = z.object({
   ...sessionFields,
   status: z.enum(['completed', 'abandoned']),
   pausedAt: z.null(),
-  localDate,
+  localDate: localDateSchema,
 });
 
 function isValidWindow(window: NudgeWindow): boolean {
@@ -66,8 +66,8 @@ export const SETTINGS_RECORD: RecordDefinition<Settings> = {
     .object({
       characterId: z.enum(CHARACTER_IDS),
       frequency: z.literal(FREQUENCIES),
-      windowStart: timeOfDay,
-      windowEnd: timeOfDay,
+      windowStart: timeOfDaySchema,
+      windowEnd: timeOfDaySchema,
       sound: z.boolean(),
       onboarded: z.boolean(),
       nudgeSeed: z.string(),
@@ -87,7 +87,7 @@ export const GOALS_RECORD: RecordDefinition<GoalList> = {
       z.object({
         id: z.string(),
         title: z.string(),
-        createdAt: instant,
+        createdAt: instantSchema,
         archived: z.boolean(),
         deleted: z.boolean(),
       }),
@@ -100,14 +100,14 @@ export const FOCUS_RECORD: RecordDefinition<FocusState> = {
   key: `${KEY_PREFIX}focus`,
   defaultData: INITIAL_USER_DATA.focus,
   schema: z.object({
-    activeSession: z.nullable(activeSession),
-    journal: z.array(finishedSession),
-    pendingCompletion: z.nullable(finishedSession),
-    lastPlannedMin: duration,
-    lastCompletedAt: z.nullable(instant),
-    bestStreak: count,
-    rankIndex,
-    celebratedRankIndex: rankIndex,
+    activeSession: z.nullable(activeSessionSchema),
+    journal: z.array(finishedSessionSchema),
+    pendingCompletion: z.nullable(finishedSessionSchema),
+    lastPlannedMin: durationSchema,
+    lastCompletedAt: z.nullable(instantSchema),
+    bestStreak: countSchema,
+    rankIndex: rankIndexSchema,
+    celebratedRankIndex: rankIndexSchema,
     handledResponseIds: z.array(z.string()),
   }),
 };
@@ -139,7 +139,7 @@ export const STATISTICS_RECORD: RecordDefinition<StoredStatistics> = {
   defaultData: INITIAL_USER_DATA.statistics,
   schema: z.object({
     dayStats: z.custom<DayStats>(isDayStats),
-    minutesByGoalId: z.record(z.string(), count),
+    minutesByGoalId: z.record(z.string(), countSchema),
     creditedJournalIds: z.optional(z.array(z.string())),
   }),
 };
@@ -149,12 +149,17 @@ export const NUDGES_RECORD: RecordDefinition<Pick<UserData, 'scheduledNudges'>> 
   defaultData: { scheduledNudges: INITIAL_USER_DATA.scheduledNudges },
   schema: z.object({
     scheduledNudges: z.array(
-      z.object({ notificationId: z.string(), fireAt: instant, lineId: z.string(), date: localDate }),
+      z.object({
+        notificationId: z.string(),
+        fireAt: instantSchema,
+        lineId: z.string(),
+        date: localDateSchema,
+      }),
     ),
   }),
 };
 
-const monthSchema = z.object({ sessions: z.array(finishedSession) });
+const monthSchema = z.object({ sessions: z.array(finishedSessionSchema) });
 
 export function getMonthRecord(month: LocalMonth): RecordDefinition<{ sessions: FinishedSession[] }> {
   return { key: `${SESSIONS_KEY_PREFIX}${month}`, defaultData: { sessions: [] }, schema: monthSchema };

@@ -81,7 +81,7 @@ export function createSynchronization({
   /** Returns the notification changes that cannot wait, and the others. */
   async function planNotificationSteps(state: StoreState, now: Date): Promise<[Step[], Step[]]> {
     const { settings, timeZone, today, permission } = state;
-    // An unknown permission must not cost the alert, and `schedule` does nothing without permission.
+    // An unknown permission must not cancel the alert, and `schedule` does nothing without permission.
     const hasPermission = permission === 'granted' || permission === null;
     const script = CHARACTER_SCRIPTS[settings.characterId];
     const plan = planNotifications(state, { script, now, timeZone, hasPermission });

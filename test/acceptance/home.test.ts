@@ -111,7 +111,7 @@ describe('character line', () => {
     expect(getCharacterLine()).not.toBe(line);
   });
 
-  it('nags with a line that fits the hour while today is open', async () => {
+  it('shows a line that fits the hour while today is not focused', async () => {
     await launchOnboardedApp({ localTime: '2027-02-10 21:00' });
 
     const { any, evening } = defaultScript.nudges;

@@ -200,7 +200,7 @@ describe('nudge', () => {
   });
 });
 
-it('makes room for the title field and Start while the keyboard is open', async () => {
+it('hides the duration picker while the keyboard is visible', async () => {
   await launchOnboardedApp();
   await pressButton('Start now');
   await pressButton('New goal');

@@ -1,6 +1,6 @@
+import type { NotificationKind } from '@/domain/notificationPlan';
 import type { Clock } from '@/services/clock/clock';
 import type {
-  NotificationKind,
   NotificationPermission,
   NotificationRequest,
   NotificationResponse,

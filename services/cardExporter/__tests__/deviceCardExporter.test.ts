@@ -28,7 +28,7 @@ beforeEach(() => {
 });
 
 describe('capture', () => {
-  it('writes the captured bytes to a file with a presentable name', async () => {
+  it('writes the captured bytes to a file named after the app', async () => {
     const imageUri = await deviceCardExporter.capture(view);
 
     expect(imageUri).toMatch(/^file:\/\/.*\/Ahem-progress\.png$/);
