@@ -1,7 +1,11 @@
-import { Dimensions, Linking, TextInput } from 'react-native';
+import { AccessibilityInfo, Dimensions, Linking, TextInput } from 'react-native';
+
+import type { PreviewOptions } from './previewOptions';
 
 /** Adds what react-native-web lacks and the phone has. */
-export function installBrowserShims(fontScale = 1): void {
+export function installBrowserShims({ fontScale = 1, screenReader }: PreviewOptions): void {
+  // A browser cannot tell, and react-native-web always answers true.
+  AccessibilityInfo.isScreenReaderEnabled = async () => screenReader !== 'off';
   // BottomSheetTextInput calls this on blur.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
   Object.assign(Linking, {
@@ -20,4 +24,12 @@ export function installBrowserShims(fontScale = 1): void {
   // Layouts that depend on the text size read this. The screenshot test enlarges the text itself.
   const getDimensions = Dimensions.get;
   Dimensions.get = (name) => ({ ...getDimensions(name), fontScale });
+}
+
+/** A phone captures one view. In a browser view-shot uses html2canvas, which first copies the whole page. */
+export function excludeOtherElementsFromCapture(card: Element): void {
+  for (const element of document.body.querySelectorAll('*')) {
+    const isNeeded = element.contains(card) || card.contains(element);
+    element.toggleAttribute('data-html2canvas-ignore', !isNeeded);
+  }
 }

@@ -15,6 +15,6 @@ const services = createDevServices(
   options.timeZone ?? createDeviceClock().getTimeZone(),
 );
 
-if (Platform.OS === 'web') installBrowserShims(options.fontScale);
+if (Platform.OS === 'web') installBrowserShims(options);
 globalThis.devControls = createDevControls(services);
 registerRootComponent(() => <DevRoot services={services} options={options} />);

@@ -13,6 +13,7 @@ const optionsSchema = z.object({
   permission: z.optional(z.literal('denied', 'permission must be denied')),
   fail: z.optional(z.enum(FAILURE_NAMES, `fail must be one of ${FAILURE_NAMES.join(', ')}`)),
   controls: z.optional(z.literal('hidden', 'controls must be hidden')),
+  screenReader: z.optional(z.literal('off', 'screenReader must be off')),
   fontScale: z.optional(z.coerce.number('fontScale must be a number')),
 });
 

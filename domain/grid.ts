@@ -2,10 +2,11 @@ import {
   addDays,
   countDaysBetween,
   DAYS_PER_WEEK,
-  getDayOfMonth,
+  getMonth,
   getWeekStart,
   listDates,
   type LocalDate,
+  type LocalMonth,
   type Weekday,
 } from './localDate';
 
@@ -38,11 +39,12 @@ export function listRecentWeekStarts(
   );
 }
 
-/** One column of the Stats grid. */
-export interface GridWeek {
-  weekStart: LocalDate;
-  /** True for the oldest of the columns that start in one month. */
-  isFirstOfMonth: boolean;
+/** The grid columns whose week starts in `month`. */
+export interface GridMonth {
+  month: LocalMonth;
+  weekStarts: LocalDate[];
+  /** The number of columns between this month's last one and the end of the grid. */
+  laterWeekCount: number;
 }
 
 /** Returns the first date of the Stats grid: a year before `today`, or the first focused date if earlier. */
@@ -51,14 +53,20 @@ export function getGridStartDate(today: LocalDate, firstFocusedDate: LocalDate |
   return firstFocusedDate !== null && firstFocusedDate < yearAgo ? firstFocusedDate : yearAgo;
 }
 
-/** Returns the columns from `startDate` through `today`, newest first. */
-export function listGridWeeks(startDate: LocalDate, today: LocalDate, firstWeekday: Weekday): GridWeek[] {
+/** Returns the columns from `startDate` through `today` by month, newest month first. */
+export function listGridMonths(startDate: LocalDate, today: LocalDate, firstWeekday: Weekday): GridMonth[] {
   const weekCount =
     Math.floor(countDaysBetween(getWeekStart(startDate, firstWeekday), today) / DAYS_PER_WEEK) + 1;
-  return listRecentWeekStarts(today, firstWeekday, weekCount)
-    .map((weekStart, weekIndex) => ({
-      weekStart,
-      isFirstOfMonth: weekIndex === 0 || getDayOfMonth(weekStart) <= DAYS_PER_WEEK,
-    }))
-    .reverse();
+  const gridMonths: GridMonth[] = [];
+  listRecentWeekStarts(today, firstWeekday, weekCount)
+    .reverse()
+    .forEach((weekStart, laterWeekCount) => {
+      const oldestMonth = gridMonths.at(-1);
+      if (oldestMonth?.month === getMonth(weekStart)) {
+        oldestMonth.weekStarts.unshift(weekStart);
+      } else {
+        gridMonths.push({ month: getMonth(weekStart), weekStarts: [weekStart], laterWeekCount });
+      }
+    });
+  return gridMonths;
 }

@@ -34,7 +34,7 @@ export function listDates(startDate: LocalDate, dateCount: number): LocalDate[] 
   return Array.from({ length: dateCount }, (_, dateIndex) => addDays(startDate, dateIndex));
 }
 
-export function getDayOfMonth(date: LocalDate): number {
+function getDayOfMonth(date: LocalDate): number {
   return Number(date.slice(8));
 }
 

@@ -9,7 +9,7 @@ import { useActions, useStoreState } from './useAppStore';
 interface DaySessions {
   /** Null while loading. */
   sessions: FinishedSession[] | 'failed' | null;
-  retry(): void;
+  retryRead(): void;
 }
 
 /** Reads the completed sessions of `date` from its month's record. */
@@ -37,6 +37,6 @@ export function useDaySessions(date: LocalDate): DaySessions {
 
   return {
     sessions: result?.date === date ? result.sessions : null,
-    retry: () => setAttemptCount(attemptCount + 1),
+    retryRead: () => setAttemptCount(attemptCount + 1),
   };
 }

@@ -10,6 +10,7 @@ export type CountUnit = 'days' | 'minutes' | 'shortMinutes' | 'sessions' | 'focu
 const DATE_STYLES = {
   weekday: { weekday: 'short' },
   month: { month: 'short' },
+  year: { year: 'numeric' },
   short: { weekday: 'short', month: 'short', day: 'numeric' },
   shortWithYear: { month: 'short', day: 'numeric', year: 'numeric' },
   full: { weekday: 'long', month: 'long', day: 'numeric', year: 'numeric' },

@@ -1,5 +1,5 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,6 +26,8 @@ function SearchableGoals({ goals, renderGoal }: SearchableGoalsProps): ReactElem
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [query, setQuery] = useState('');
+  // Deferred, so that typing never waits for the list.
+  const matchingGoals = searchGoals(goals, useDeferredValue(query));
   return (
     <>
       <TextField
@@ -36,12 +38,14 @@ function SearchableGoals({ goals, renderGoal }: SearchableGoalsProps): ReactElem
         returnKeyType="search"
       />
       <BottomSheetFlatList
-        data={searchGoals(goals, query)}
+        data={matchingGoals}
         keyExtractor={(goal: Goal) => goal.id}
         renderItem={({ item }: { item: Goal }) => renderGoal(item)}
         ListEmptyComponent={<AppText color="secondaryText">{t('goals.noMatches')}</AppText>}
         keyboardShouldPersistTaps="handled"
-        windowSize={5}
+        initialNumToRender={MAX_SHORT_LIST_LENGTH}
+        maxToRenderPerBatch={MAX_SHORT_LIST_LENGTH}
+        windowSize={3}
         contentContainerStyle={[styles.list, { paddingBottom: insets.bottom + SPACING.md }]}
       />
     </>

@@ -6,7 +6,7 @@ import { DAYS_PER_WEEK, getWeekStart, listDates } from '@/domain/localDate';
 import { useFormatters, useStoreState } from '@/hooks/useAppStore';
 import { TEXT_STYLES } from '@/theme/typography';
 
-import { CELL_GAP } from './cellStyle';
+import { CELL_GAP } from './cellGeometry';
 
 export const WEEKDAY_LABEL_WIDTH = 36;
 

@@ -1,22 +1,22 @@
 import { type ReactElement, type Ref, useImperativeHandle, useRef } from 'react';
 import { FlatList, type NativeScrollEvent, type NativeSyntheticEvent, StyleSheet, View } from 'react-native';
 
-import { type GridWeek, listGridWeeks } from '@/domain/grid';
+import { type GridMonth, listGridMonths } from '@/domain/grid';
 import {
   addDays,
   countDaysBetween,
   DAYS_PER_WEEK,
+  getMonth,
   getWeekStart,
   getYear,
   type LocalDate,
 } from '@/domain/localDate';
 import { useStoreState } from '@/hooks/useAppStore';
-import { useDaySummary } from '@/hooks/useDaySummary';
+import { useIsScreenReaderEnabled } from '@/hooks/useIsScreenReaderEnabled';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
-import { usePalette } from '@/hooks/usePalette';
 
-import { CELL_GAP, createGetCellStyle } from './cellStyle';
-import { MONTH_LABEL_HEIGHT, WeekColumn } from './WeekColumn';
+import { CELL_GAP } from './cellGeometry';
+import { MONTH_LABEL_HEIGHT, MonthBlock } from './MonthBlock';
 import { WEEKDAY_LABEL_WIDTH, WeekdayLabels } from './WeekdayLabels';
 
 const MIN_COLUMN_WIDTH = 24;
@@ -47,8 +47,8 @@ export function YearGrid({
 }: YearGridProps): ReactElement {
   const today = useStoreState((state) => state.today);
   const firstWeekday = useStoreState((state) => state.regionalSettings.firstWeekday);
-  const describeDay = useDaySummary();
-  const listRef = useRef<FlatList<GridWeek>>(null);
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
+  const listRef = useRef<FlatList<GridMonth>>(null);
   const firstVisibleColumnRef = useRef(0);
 
   const columnsWidth = useLayoutMetrics().cardContentWidth - WEEKDAY_LABEL_WIDTH + CELL_GAP;
@@ -56,14 +56,9 @@ export function YearGrid({
   // Whole points, so that a snapped list shows no sliver of the next column.
   const columnWidth = Math.floor(columnsWidth / visibleColumnCount);
   const cellSize = columnWidth - CELL_GAP;
-  const getCellStyle = createGetCellStyle(usePalette(), cellSize);
-  const gridWeeks = listGridWeeks(startDate, today, firstWeekday);
+  const gridMonths = listGridMonths(startDate, today, firstWeekday);
   const currentWeekStart = getWeekStart(today, firstWeekday);
-  const selectedWeekStart = getWeekStart(selectedDate, firstWeekday);
-  // A scroll ends with the newest column of a month at the right edge.
-  const snapOffsets = gridWeeks.flatMap((_, column) =>
-    column === 0 || gridWeeks[column - 1]?.isFirstOfMonth ? column * columnWidth : [],
-  );
+  const selectedMonth = getMonth(getWeekStart(selectedDate, firstWeekday));
 
   useImperativeHandle(ref, () => {
     const getColumn = (date: LocalDate): number =>
@@ -95,22 +90,27 @@ export function YearGrid({
         testID="year-grid"
         horizontal
         inverted
-        data={gridWeeks}
-        keyExtractor={(gridWeek) => gridWeek.weekStart}
+        data={gridMonths}
+        keyExtractor={(gridMonth) => gridMonth.month}
         renderItem={({ item }) => (
-          <WeekColumn
-            gridWeek={item}
-            selectedDate={item.weekStart === selectedWeekStart ? selectedDate : null}
-            describeDay={describeDay}
-            getCellStyle={getCellStyle}
+          <MonthBlock
+            gridMonth={item}
+            cellSize={cellSize}
+            selectedDate={item.month === selectedMonth ? selectedDate : null}
+            isScreenReaderEnabled={isScreenReaderEnabled}
             onSelectDate={onSelectDate}
           />
         )}
-        getItemLayout={(_, index) => ({ index, offset: index * columnWidth, length: columnWidth })}
-        initialNumToRender={visibleColumnCount}
+        getItemLayout={(_, index) => ({
+          index,
+          offset: (gridMonths[index]?.laterWeekCount ?? 0) * columnWidth,
+          length: (gridMonths[index]?.weekStarts.length ?? 0) * columnWidth,
+        })}
+        initialNumToRender={
+          gridMonths.filter((gridMonth) => gridMonth.laterWeekCount < visibleColumnCount).length
+        }
         windowSize={3}
-        maxToRenderPerBatch={4}
-        snapToOffsets={snapOffsets}
+        snapToOffsets={gridMonths.map((gridMonth) => gridMonth.laterWeekCount * columnWidth)}
         decelerationRate="fast"
         showsHorizontalScrollIndicator={false}
         onScroll={handleScroll}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getCellSize } from '@/components/grid/cellStyle';
+import { getCellSize } from '@/components/grid/cellGeometry';
 import { RecentGrid } from '@/components/grid/RecentGrid';
 import { WEEKDAY_LABEL_WIDTH, WeekdayLabels } from '@/components/grid/WeekdayLabels';
 import { AppText } from '@/components/ui/AppText';

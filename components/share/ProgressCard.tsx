@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CharacterFigure } from '@/components/character/CharacterFigure';
-import { getCellSize } from '@/components/grid/cellStyle';
+import { getCellSize } from '@/components/grid/cellGeometry';
 import { RecentGrid } from '@/components/grid/RecentGrid';
 import { StreakMetrics } from '@/components/home/StreakMetrics';
 import { RankBadge } from '@/components/rank/RankBadge';

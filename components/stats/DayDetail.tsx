@@ -8,7 +8,7 @@ import { RoundButton } from '@/components/ui/RoundButton';
 import { addDays, getYear, type LocalDate } from '@/domain/localDate';
 import { useChangeAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatters, useStoreState } from '@/hooks/useAppStore';
-import { useDaySummary } from '@/hooks/useDaySummary';
+import { useDescribeDay } from '@/hooks/useDescribeDay';
 import { usePalette } from '@/hooks/usePalette';
 import { BORDER_WIDTH, SPACING } from '@/theme/layout';
 
@@ -20,15 +20,16 @@ interface DayDetailProps {
   onSelectDate(date: LocalDate): void;
 }
 
-/** The selected day. Its buttons stand in for grid cells, which are smaller than a thumb. */
+/** The selected day. Its buttons stand in for grid cells, which are below `MIN_TOUCH_SIZE`. */
 export function DayDetail({ date, startDate, onSelectDate }: DayDetailProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const { formatDate } = useFormatters();
-  const describeDay = useDaySummary();
+  const describeDay = useDescribeDay();
+  const { summary, label } = describeDay(date);
   const today = useStoreState((state) => state.today);
   const dayStat = useStoreState((state) => state.statistics.dayStats[date]);
-  useChangeAnnouncement(`${formatDate(date, 'full')}: ${describeDay(dayStat)}`);
+  useChangeAnnouncement(label);
 
   return (
     <View style={[styles.detail, { borderColor: palette.border }]}>
@@ -38,7 +39,7 @@ export function DayDetail({ date, startDate, onSelectDate }: DayDetailProps): Re
             {formatDate(date, getYear(date) === getYear(today) ? 'short' : 'shortWithYear')}
           </AppText>
           <AppText variant="caption" color="mutedText">
-            {describeDay(dayStat)}
+            {summary}
           </AppText>
         </View>
         <View style={styles.buttons}>

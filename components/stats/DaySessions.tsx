@@ -41,13 +41,13 @@ function SessionRow({ session }: { session: FinishedSession }): ReactElement {
 
 export function DaySessions({ date, sessionCount }: { date: LocalDate; sessionCount: number }): ReactElement {
   const { t } = useTranslation();
-  const { sessions, retry } = useDaySessions(date);
+  const { sessions, retryRead } = useDaySessions(date);
   if (sessions === 'failed') {
     return (
       <Notice
         kind="error"
         message={t('stats.sessionsFailed')}
-        action={{ label: t('common.retry'), onPress: retry }}
+        action={{ label: t('common.retry'), onPress: retryRead }}
       />
     );
   }

@@ -20,7 +20,9 @@ export function HistoryCard(): ReactElement {
   const [pickedDate, setPickedDate] = useState<LocalDate | null>(null);
   const [scrolledYear, setScrolledYear] = useState<number | null>(null);
   const gridRef = useRef<YearGridHandle>(null);
-  const startDate = getGridStartDate(today, findFirstFocusedDate(dayStats));
+  const firstFocusedDate = findFirstFocusedDate(dayStats);
+  const startDate = getGridStartDate(today, firstFocusedDate);
+  const hasOverYearOfHistory = startDate === firstFocusedDate;
   const selectedDate = pickedDate !== null && pickedDate < today ? pickedDate : today;
 
   function showYear(year: number): void {
@@ -37,12 +39,14 @@ export function HistoryCard(): ReactElement {
 
   return (
     <Card style={styles.card}>
-      <YearChips
-        firstYear={getYear(startDate)}
-        lastYear={getYear(today)}
-        selectedYear={scrolledYear ?? getYear(today)}
-        onSelect={showYear}
-      />
+      {hasOverYearOfHistory && (
+        <YearChips
+          firstYear={getYear(startDate)}
+          lastYear={getYear(today)}
+          selectedYear={scrolledYear ?? getYear(today)}
+          onSelect={showYear}
+        />
+      )}
       <View style={styles.grid}>
         <YearGrid
           startDate={startDate}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { useFormatters } from '@/hooks/useAppStore';
 import { CARD_PADDING, SPACING } from '@/theme/layout';
 
 interface YearChipsProps {
@@ -12,6 +13,7 @@ interface YearChipsProps {
 }
 
 export function YearChips({ firstYear, lastYear, selectedYear, onSelect }: YearChipsProps): ReactElement {
+  const { formatDate } = useFormatters();
   const years = Array.from({ length: lastYear - firstYear + 1 }, (_, yearIndex) => lastYear - yearIndex);
   return (
     <ScrollView
@@ -23,7 +25,7 @@ export function YearChips({ firstYear, lastYear, selectedYear, onSelect }: YearC
       {years.map((year) => (
         <Chip
           key={year}
-          label={String(year)}
+          label={formatDate(`${year}-01-01`, 'year')}
           isChecked={year === selectedYear}
           onPress={() => onSelect(year)}
         />

@@ -1,3 +1,5 @@
+import { Platform, type View } from 'react-native';
+
 import { captureCardImage } from '@/services/cardExporter/captureCardImage';
 import { createDeviceFeedback } from '@/services/feedback/deviceFeedback';
 import type { Feedback } from '@/services/feedback/feedback';
@@ -6,6 +8,7 @@ import type { Services } from '@/services/services';
 import { createFakeServices, type FakeServices } from '@/test/fakes/createFakeServices';
 import { FakeCardExporter } from '@/test/fakes/fakeCardExporter';
 
+import { excludeOtherElementsFromCapture } from '../browserShims';
 import { devStorage } from './devStorage';
 import { failureStore, isFailing } from './failures';
 import { SampleAdBanner } from './SampleAdBanner';
@@ -23,12 +26,17 @@ function createGuardedFeedback(): Feedback {
   };
 }
 
+function captureCard(card: View): Promise<string> {
+  if (Platform.OS === 'web') excludeOtherElementsFromCapture(card as unknown as Element);
+  return captureCardImage(card);
+}
+
 export function createDevServices(now: Date, timeZone: string): DevServices {
   const services = {
     ...createFakeServices(now, timeZone),
     storage: devStorage,
     feedback: createGuardedFeedback(),
-    cardExporter: new FakeCardExporter(captureCardImage),
+    cardExporter: new FakeCardExporter(captureCard),
     AdBanner: SampleAdBanner,
     TimePicker: TypedTimePicker,
   };

@@ -1,4 +1,4 @@
-import { getGridLevel, getGridStartDate, listGridWeeks, listRecentWeekStarts, listWeekDates } from '../grid';
+import { getGridLevel, getGridStartDate, listGridMonths, listRecentWeekStarts, listWeekDates } from '../grid';
 import { listDates } from '../localDate';
 
 const SUNDAY = 0;
@@ -6,9 +6,9 @@ const MONDAY = 1;
 const SATURDAY = 6;
 
 function listGridDates(startDate: string, today: string, firstWeekday: number) {
-  return listGridWeeks(startDate, today, firstWeekday)
+  return listGridMonths(startDate, today, firstWeekday)
     .reverse()
-    .flatMap(({ weekStart }) => listWeekDates(weekStart, today));
+    .flatMap(({ weekStarts }) => weekStarts.flatMap((weekStart) => listWeekDates(weekStart, today)));
 }
 
 it.each([
@@ -49,16 +49,16 @@ it.each([
   expect(getGridStartDate('2027-02-10', firstFocusedDate)).toBe(expectedDate);
 });
 
-describe('listGridWeeks', () => {
-  it('lists the newest column first, and marks the oldest column of each month', () => {
-    expect(listGridWeeks('2027-01-01', '2027-02-10', MONDAY)).toEqual([
-      { weekStart: '2027-02-08', isFirstOfMonth: false },
-      { weekStart: '2027-02-01', isFirstOfMonth: true },
-      { weekStart: '2027-01-25', isFirstOfMonth: false },
-      { weekStart: '2027-01-18', isFirstOfMonth: false },
-      { weekStart: '2027-01-11', isFirstOfMonth: false },
-      { weekStart: '2027-01-04', isFirstOfMonth: true },
-      { weekStart: '2026-12-28', isFirstOfMonth: true },
+describe('listGridMonths', () => {
+  it('groups the columns by the month of their first date, newest month first', () => {
+    expect(listGridMonths('2027-01-01', '2027-02-10', MONDAY)).toEqual([
+      { month: '2027-02', weekStarts: ['2027-02-01', '2027-02-08'], laterWeekCount: 0 },
+      {
+        month: '2027-01',
+        weekStarts: ['2027-01-04', '2027-01-11', '2027-01-18', '2027-01-25'],
+        laterWeekCount: 2,
+      },
+      { month: '2026-12', weekStarts: ['2026-12-28'], laterWeekCount: 6 },
     ]);
   });
 

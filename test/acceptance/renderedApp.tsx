@@ -1,6 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { getCalendars } from 'expo-localization';
-import { Dimensions } from 'react-native';
+import { AccessibilityInfo, Dimensions } from 'react-native';
 
 import { App } from '@/app/App';
 import { TypedTimePicker } from '@/dev/fakes/TypedTimePicker';
@@ -130,6 +130,7 @@ export function configureAppTests(): void {
     jest.spyOn(console, 'error').mockImplementation(() => {});
     Dimensions.set({ window: WINDOW, screen: WINDOW });
     setCalendar({});
+    jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(true);
   });
   afterEach(() => expect(takeConsoleErrors()).toEqual([]));
 }

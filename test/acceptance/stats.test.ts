@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { AccessibilityInfo, Linking } from 'react-native';
 
 import { SESSIONS_KEY_PREFIX } from '@/store/persistence/recordDefinitions';
 import { buildCompletedSession, buildGoal, buildStreakSessions } from '@/test/support/builders';
@@ -171,5 +171,35 @@ describe('Share', () => {
 
     expect(screen.getByRole('alert', { name: message })).toBeVisible();
     expect(takeLoggedErrors()).toHaveLength(1);
+  });
+});
+
+describe('without a screen reader', () => {
+  async function touchCell(month: string, column: number, row: number) {
+    const target = screen.getByTestId(`month-${month}`);
+    const step = 24;
+    fireEvent(target, 'startShouldSetResponderCapture', {
+      nativeEvent: { locationX: (column + 0.5) * step, locationY: (row + 0.5) * step },
+    });
+    fireEvent.press(target);
+    await settleApp();
+  }
+
+  beforeEach(() => jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(false));
+
+  it('selects the day under the touch', async () => {
+    await launchAtStats();
+
+    await touchCell('2027-01', 1, 2);
+
+    expect(getHeading('Tue, Jan 12')).toBeVisible();
+  });
+
+  it('ignores a touch on the empty cells after today', async () => {
+    await launchAtStats();
+
+    await touchCell('2027-02', 0, 5);
+
+    expect(getHeading('Wed, Feb 10')).toBeVisible();
   });
 });

@@ -26,3 +26,14 @@ test('scrolls the grid when Next day leaves the visible weeks', async ({ page })
 
   await expect(page.getByRole('button', { name: /^Sunday, January 1, 2023/ })).toBeInViewport({ ratio: 0.9 });
 });
+
+test('selects the touched day without a screen reader', async ({ page }) => {
+  await openPreview(page, { screenReader: 'off' });
+  await openTab(page, 'Stats');
+  const january = page.getByTestId('month-2027-01');
+  const step = (await january.boundingBox()).height / 7;
+
+  await january.click({ position: { x: 1.5 * step, y: 2.5 * step } });
+
+  await expect(page.getByRole('heading', { name: 'Tue, Jan 12' })).toBeVisible();
+});

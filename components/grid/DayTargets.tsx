@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CellTarget } from '@/components/ui/CellTarget';
+import type { LocalDate } from '@/domain/localDate';
+import { useDescribeDay } from '@/hooks/useDescribeDay';
+
+interface DayTargetsProps {
+  dates: readonly LocalDate[];
+  /** The distance from one cell to the next. */
+  step: number;
+  selectedDate: LocalDate | null;
+  onSelectDate(date: LocalDate): void;
+}
+
+/** A labelled control over each cell of a month, for screen readers. */
+export function DayTargets({ dates, step, selectedDate, onSelectDate }: DayTargetsProps): ReactElement {
+  const describeDay = useDescribeDay();
+  const labels = dates.map((date) => describeDay(date).label);
+  const cellStyle = { width: step, height: step };
+  return (
+    <View style={styles.columns}>
+      {dates.map((date, dateIndex) => (
+        <CellTarget
+          key={date}
+          label={labels[dateIndex] ?? date}
+          isSelected={date === selectedDate}
+          onPress={() => onSelectDate(date)}
+          style={cellStyle}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { ...StyleSheet.absoluteFill, flexWrap: 'wrap' },
+});
