@@ -43,8 +43,14 @@ export function createFormatters({ languageTag, uses24hourClock }: RegionalSetti
   });
   const dateFormats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
 
+  // A translation is slow, and the labels of a grid repeat a few counts many times.
+  const countTexts: Record<string, string> = {};
+
   function formatCount(count: number, unit: CountUnit): string {
-    return i18n.t(`units.${unit}`, { count, number: numberFormat.format(count) });
+    return (countTexts[`${count} ${unit}`] ??= i18n.t(`units.${unit}`, {
+      count,
+      number: numberFormat.format(count),
+    }));
   }
 
   return {

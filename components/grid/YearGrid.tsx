@@ -110,6 +110,7 @@ export function YearGrid({
           gridMonths.filter((gridMonth) => gridMonth.laterWeekCount < visibleColumnCount).length
         }
         windowSize={3}
+        maxToRenderPerBatch={2}
         snapToOffsets={gridMonths.map((gridMonth) => gridMonth.laterWeekCount * columnWidth)}
         decelerationRate="fast"
         showsHorizontalScrollIndicator={false}
