@@ -32,6 +32,8 @@ function createPlatformProject(platform, otherPlatform) {
 module.exports = {
   // The first test of a rendered suite also pays for transforming React Native.
   testTimeout: 120_000,
+  // A worker's heap grows with each rendered suite.
+  workerIdleMemoryLimit: '800MB',
   projects: [
     {
       displayName: 'pure',

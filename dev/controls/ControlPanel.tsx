@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { Section } from '@/components/ui/Section';
 import { MINUTES_PER_DAY, MS_PER_MINUTE } from '@/domain/localDate';
-import type { NotificationRequest } from '@/services/notifier/notifier';
+import type { NotificationPermission, NotificationRequest } from '@/services/notifier/notifier';
 import { SPACING } from '@/theme/layout';
 
 import type { DevServices } from '../fakes/createDevServices';
@@ -50,8 +50,13 @@ export function ControlPanel({ services, onRelaunch, onClose }: ControlPanelProp
 
   useEffect(() => void notifier.listPending().then(setPendingRequests), [notifier]);
 
-  function applyAndClose(change: () => void): void {
-    applyInBackground(services, change);
+  function setPermission(permission: NotificationPermission): void {
+    applyInBackground(services, () => Object.assign(notifier, { permission }));
+    onClose();
+  }
+
+  function setTimeZone(timeZone: string): void {
+    devControls.setTimeZone(timeZone);
     onClose();
   }
 
@@ -72,11 +77,7 @@ export function ControlPanel({ services, onRelaunch, onClose }: ControlPanelProp
             />
           ))}
           {TIME_ZONES.map((timeZone) => (
-            <Chip
-              key={timeZone}
-              label={timeZone}
-              onPress={() => applyAndClose(() => Object.assign(clock, { timeZone }))}
-            />
+            <Chip key={timeZone} label={timeZone} onPress={() => setTimeZone(timeZone)} />
           ))}
         </ChipSection>
         <ChipSection title="Relaunch">
@@ -91,7 +92,7 @@ export function ControlPanel({ services, onRelaunch, onClose }: ControlPanelProp
               key={permission}
               label={permission}
               isChecked={notifier.permission === permission}
-              onPress={() => applyAndClose(() => Object.assign(notifier, { permission }))}
+              onPress={() => setPermission(permission)}
             />
           ))}
         </ChipSection>
