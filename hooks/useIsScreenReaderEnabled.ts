@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** False until the system has answered.  */
+/** False until the system has answered. */
 export function useIsScreenReaderEnabled(): boolean {
   const [isEnabled, setIsEnabled] = useState(false);
   useEffect(() => {

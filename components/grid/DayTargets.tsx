@@ -16,14 +16,13 @@ interface DayTargetsProps {
 /** A labelled control over each cell of a month, for screen readers. */
 export function DayTargets({ dates, step, selectedDate, onSelectDate }: DayTargetsProps): ReactElement {
   const describeDay = useDescribeDay();
-  const labels = dates.map((date) => describeDay(date).label);
   const cellStyle = { width: step, height: step };
   return (
     <View style={styles.columns}>
-      {dates.map((date, dateIndex) => (
+      {dates.map((date) => (
         <CellTarget
           key={date}
-          label={labels[dateIndex] ?? date}
+          label={describeDay(date).label}
           isSelected={date === selectedDate}
           onPress={() => onSelectDate(date)}
           style={cellStyle}
