@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { isSupportedTimeZone } from '@/domain/timeZone';
+import { isSupportedTimeZone } from '@/domain/time/timeZone';
 
 import { FAILURE_NAMES } from './fakes/failures';
 import { SCENARIO_NAMES } from './scenarios/scenarios';

@@ -1,5 +1,5 @@
-import type { CharacterId } from './characters';
-import { MINUTES_PER_DAY } from './localDate';
+import type { CharacterId } from './characters/characters';
+import { MINUTES_PER_DAY } from './time/localDate';
 
 export const FREQUENCIES = [2, 4, 8] as const;
 export type Frequency = (typeof FREQUENCIES)[number];
@@ -8,7 +8,7 @@ export type Frequency = (typeof FREQUENCIES)[number];
 export type TimeOfDay = string;
 
 export const TIME_OF_DAY_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
-export const MIN_WINDOW_MIN = 120;
+export const MIN_WINDOW_MINUTES = 120;
 
 /** `windowEnd` may be earlier than `windowStart`; the window then crosses midnight. */
 export interface NudgeWindow {
@@ -39,7 +39,7 @@ export function parseTimeOfDay(time: TimeOfDay): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 
-export function getWindowLengthMin({ windowStart, windowEnd }: NudgeWindow): number {
+export function getWindowLengthMinutes({ windowStart, windowEnd }: NudgeWindow): number {
   return (parseTimeOfDay(windowEnd) - parseTimeOfDay(windowStart) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
 }
 
@@ -50,7 +50,7 @@ export function crossesMidnight({ windowStart, windowEnd }: NudgeWindow): boolea
 export type WindowError = 'sameTime' | 'tooShort';
 
 export function findWindowError(window: NudgeWindow): WindowError | null {
-  const lengthMin = getWindowLengthMin(window);
-  if (lengthMin === 0) return 'sameTime';
-  return lengthMin < MIN_WINDOW_MIN ? 'tooShort' : null;
+  const lengthMinutes = getWindowLengthMinutes(window);
+  if (lengthMinutes === 0) return 'sameTime';
+  return lengthMinutes < MIN_WINDOW_MINUTES ? 'tooShort' : null;
 }

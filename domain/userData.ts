@@ -1,8 +1,8 @@
-import { EMPTY_GOAL_LIST, type GoalList } from './goals';
-import type { LocalDate } from './localDate';
-import { type ActiveSession, DEFAULT_DURATION_MIN, type FinishedSession } from './session';
+import { EMPTY_GOAL_LIST, type GoalList } from './goals/goals';
+import { EMPTY_STATISTICS, type Statistics } from './progress/statistics';
+import { type ActiveSession, DEFAULT_DURATION_MINUTES, type FinishedSession } from './sessions/session';
 import { DEFAULT_SETTINGS, type Settings } from './settings';
-import { EMPTY_STATISTICS, type Statistics } from './statistics';
+import type { LocalDate } from './time/localDate';
 
 /** Everything that starting or ending a session changes. It is one record, so each change is one write. */
 export interface FocusState {
@@ -44,7 +44,7 @@ export const INITIAL_USER_DATA: UserData = {
     activeSession: null,
     journal: [],
     pendingCompletion: null,
-    lastPlannedMin: DEFAULT_DURATION_MIN,
+    lastPlannedMin: DEFAULT_DURATION_MINUTES,
     lastCompletedAt: null,
     bestStreak: 0,
     rankIndex: 0,

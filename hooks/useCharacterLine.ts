@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { listMomentTexts, selectLine } from '@/domain/characterLines';
-import type { Moment } from '@/domain/characters';
-import { getTone } from '@/domain/nudgeLines';
+import { listMomentTexts, selectLine } from '@/domain/characters/characterLines';
+import type { Moment } from '@/domain/characters/characters';
+import { getTone } from '@/domain/nudges/nudgeLines';
 import { CHARACTER_SCRIPTS } from '@/locales/characters';
 
 import { useStoreState } from './useAppStore';

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import type { LocalDate } from '@/domain/localDate';
-import type { FinishedSession } from '@/domain/session';
+import type { FinishedSession } from '@/domain/sessions/session';
+import type { LocalDate } from '@/domain/time/localDate';
 import { logError } from '@/services/logError';
 
 import { useActions, useStoreState } from './useAppStore';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { LocalDate } from '@/domain/localDate';
+import type { LocalDate } from '@/domain/time/localDate';
 
 import { useFormatters, useStoreState } from './useAppStore';
 

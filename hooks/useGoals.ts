@@ -1,4 +1,4 @@
-import { findActiveGoal, findGoalTitle, type Goal, listUnarchivedGoals } from '@/domain/goals';
+import { findActiveGoal, findGoalTitle, type Goal, listUnarchivedGoals } from '@/domain/goals/goals';
 
 import { useStoreState } from './useAppStore';
 

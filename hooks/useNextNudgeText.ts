@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { addDays } from '@/domain/localDate';
+import { addDays } from '@/domain/time/localDate';
 
 import { useFormatters, useStoreState } from './useAppStore';
 

@@ -1,5 +1,5 @@
-import { countFocusedDays, getMinutesOnDate } from '@/domain/statistics';
-import { getCurrentStreak } from '@/domain/streak';
+import { countFocusedDays, getMinutesOnDate } from '@/domain/progress/statistics';
+import { getCurrentStreak } from '@/domain/progress/streak';
 
 import { useStoreState } from './useAppStore';
 

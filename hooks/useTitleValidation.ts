@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_TITLE_LENGTH, parseTitle } from '@/domain/goals';
+import { MAX_TITLE_LENGTH, parseTitle } from '@/domain/goals/goals';
 
 import { useFormatters } from './useAppStore';
 

@@ -1,7 +1,7 @@
-import { type LocalDate, type LocalMonth, MS_PER_MINUTE } from '@/domain/localDate';
-import type { RegionalSettings } from '@/domain/regionalSettings';
 import { parseTimeOfDay, type TimeOfDay } from '@/domain/settings';
-import { getLocalTime } from '@/domain/timeZone';
+import { type LocalDate, type LocalMonth, MS_PER_MINUTE } from '@/domain/time/localDate';
+import type { RegionalSettings } from '@/domain/time/regionalSettings';
+import { getLocalTime } from '@/domain/time/timeZone';
 
 import { i18n } from './i18n';
 

@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { Resvg } from '@resvg/resvg-js';
 
-import type { GridLevel } from '@/domain/grid';
+import type { GridLevel } from '@/domain/progress/grid';
 import { widgetText } from '@/locales/widgetText';
 import { buildCharacterSvg } from '@/theme/characterArt';
 import { LIGHT_PALETTE } from '@/theme/colors';

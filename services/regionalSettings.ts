@@ -1,6 +1,6 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
-import type { RegionalSettings } from '@/domain/regionalSettings';
+import type { RegionalSettings } from '@/domain/time/regionalSettings';
 
 export function readRegionalSettings(): RegionalSettings {
   const [{ firstWeekday, uses24hourClock }] = getCalendars();

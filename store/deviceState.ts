@@ -1,6 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { getLocalTime } from '@/domain/timeZone';
+import { getLocalTime } from '@/domain/time/timeZone';
 import { createFormatters } from '@/locales/formatters';
 import type { Clock } from '@/services/clock/clock';
 import { logError } from '@/services/logError';

@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { LocalDate } from '@/domain/localDate';
-import type { RegionalSettings } from '@/domain/regionalSettings';
+import type { LocalDate } from '@/domain/time/localDate';
+import type { RegionalSettings } from '@/domain/time/regionalSettings';
 import type { UserData } from '@/domain/userData';
 import type { Formatters } from '@/locales/formatters';
 import type { NotificationPermission } from '@/services/notifier/notifier';

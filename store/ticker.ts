@@ -1,4 +1,4 @@
-import { getTickDelayMs } from '@/domain/countdown';
+import { getTickDelayMs } from '@/domain/sessions/countdown';
 
 import { advanceTime } from './actions/sessionActions';
 import type { StoreContext } from './storeState';

@@ -1,4 +1,4 @@
-import { buildWidgetTimeline } from '@/domain/widgetTimeline';
+import { buildWidgetTimeline } from '@/domain/progress/widgetTimeline';
 import type { Services } from '@/services/services';
 import { registerWidgetTask } from '@/services/widgetBridge/platformModules';
 

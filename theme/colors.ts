@@ -1,5 +1,5 @@
-import type { CharacterId } from '@/domain/characters';
-import type { GridLevel } from '@/domain/grid';
+import type { CharacterId } from '@/domain/characters/characters';
+import type { GridLevel } from '@/domain/progress/grid';
 
 export type Gradient = readonly [string, string];
 

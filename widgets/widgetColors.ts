@@ -1,4 +1,4 @@
-import { GRID_LEVELS } from '@/domain/grid';
+import { GRID_LEVELS } from '@/domain/progress/grid';
 import type { Palette } from '@/theme/colors';
 
 import type { WidgetContent } from './widgetContent';

@@ -1,7 +1,7 @@
-import type { CharacterId, Mood } from '@/domain/characters';
-import type { GridLevel } from '@/domain/grid';
-import { DAYS_PER_WEEK } from '@/domain/localDate';
-import type { WidgetSnapshot } from '@/domain/widgetTimeline';
+import type { CharacterId, Mood } from '@/domain/characters/characters';
+import type { GridLevel } from '@/domain/progress/grid';
+import type { WidgetSnapshot } from '@/domain/progress/widgetTimeline';
+import { DAYS_PER_WEEK } from '@/domain/time/localDate';
 import type { Formatters } from '@/locales/formatters';
 import { i18n } from '@/locales/i18n';
 

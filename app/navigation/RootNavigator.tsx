@@ -2,7 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
-import { findUncelebratedRankIndex } from '@/domain/progress';
+import { findUncelebratedRankIndex } from '@/domain/progress/progress';
 import { useStoreState } from '@/hooks/useAppStore';
 import { usePalette } from '@/hooks/usePalette';
 import { DARK_PALETTE } from '@/theme/colors';

@@ -14,7 +14,7 @@ import { Button } from '@/components/ui/Button';
 import { Entrance } from '@/components/ui/Entrance';
 import { ExportIcon } from '@/components/ui/icons';
 import { Screen } from '@/components/ui/Screen';
-import { getRank } from '@/domain/rank';
+import { getRank } from '@/domain/progress/rank';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useActions, useFormatters, useServices } from '@/hooks/useAppStore';

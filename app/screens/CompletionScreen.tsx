@@ -10,7 +10,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Entrance } from '@/components/ui/Entrance';
 import { Screen } from '@/components/ui/Screen';
-import type { FinishedSession } from '@/domain/session';
+import type { FinishedSession } from '@/domain/sessions/session';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useActions, useFormatters, useStoreState } from '@/hooks/useAppStore';

@@ -13,7 +13,7 @@ import { PlusIcon } from '@/components/ui/icons';
 import { Screen, SCREEN_CONTENT_STYLE } from '@/components/ui/Screen';
 import { SectionHeading, SectionNote } from '@/components/ui/Section';
 import { TitleBar } from '@/components/ui/TitleBar';
-import { type Goal, listArchivedGoals } from '@/domain/goals';
+import { type Goal, listArchivedGoals } from '@/domain/goals/goals';
 import { useActions, useStoreState } from '@/hooks/useAppStore';
 import { useActiveGoal, useUnarchivedGoals } from '@/hooks/useGoals';
 import { SPACING } from '@/theme/layout';

@@ -10,7 +10,7 @@ import { TodayMetrics } from '@/components/home/TodayMetrics';
 import { RankCard } from '@/components/rank/RankCard';
 import { StartNowButton } from '@/components/timer/StartNowButton';
 import { Screen } from '@/components/ui/Screen';
-import { getHomeMoment } from '@/domain/characterLines';
+import { getHomeMoment } from '@/domain/characters/characterLines';
 import { useActions, useStoreState } from '@/hooks/useAppStore';
 import { useActiveGoal } from '@/hooks/useGoals';
 

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ProblemScreen } from '@/components/character/ProblemScreen';
+import { ErrorScreen } from '@/components/character/ErrorScreen';
 import { EraseDialog } from '@/components/storage/EraseDialog';
 import { Button } from '@/components/ui/Button';
 import { useActions } from '@/hooks/useAppStore';
@@ -14,11 +14,11 @@ export function LoadErrorScreen({ failure }: { failure: LoadFailure }): ReactEle
   const canContinue = failure === 'unreadableData';
 
   return (
-    <ProblemScreen title={t(`storage.${failure}.title`)} message={t(`storage.${failure}.message`)}>
+    <ErrorScreen title={t(`storage.${failure}.title`)} message={t(`storage.${failure}.message`)}>
       {canContinue && <Button label={t('storage.keepRest')} onPress={loadReadableData} />}
       <Button kind={canContinue ? 'secondary' : 'primary'} label={t('common.retry')} onPress={loadData} />
       <Button kind="plain" label={t('erase.title')} onPress={() => setIsConfirmingErase(true)} />
       {isConfirmingErase && <EraseDialog onClose={() => setIsConfirmingErase(false)} />}
-    </ProblemScreen>
+    </ErrorScreen>
   );
 }

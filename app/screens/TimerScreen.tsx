@@ -12,7 +12,7 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { PauseIcon, PlayIcon } from '@/components/ui/icons';
 import { Screen } from '@/components/ui/Screen';
-import type { ActiveSession } from '@/domain/session';
+import type { ActiveSession } from '@/domain/sessions/session';
 import { useActions } from '@/hooks/useAppStore';
 import { useGoalTitle } from '@/hooks/useGoals';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { useCardStyle } from '@/components/ui/Card';
 import { PressTarget, type PressTargetProps } from '@/components/ui/PressTarget';
-import type { CharacterId } from '@/domain/characters';
+import type { CharacterId } from '@/domain/characters/characters';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { CHARACTER_SCRIPTS } from '@/locales/characters';
 import { SPACING } from '@/theme/layout';

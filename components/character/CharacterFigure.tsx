@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { SvgXml } from 'react-native-svg';
 
-import type { CharacterId, Mood } from '@/domain/characters';
+import type { CharacterId, Mood } from '@/domain/characters/characters';
 import { buildCharacterSvg } from '@/theme/characterArt';
 
 interface CharacterFigureProps {

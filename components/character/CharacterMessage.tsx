@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import type { Mood } from '@/domain/characters';
+import type { Mood } from '@/domain/characters/characters';
 import { useStoreState } from '@/hooks/useAppStore';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { usePalette } from '@/hooks/usePalette';

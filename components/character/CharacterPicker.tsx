@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RadioMark } from '@/components/ui/RadioMark';
-import { CHARACTER_IDS, type CharacterId } from '@/domain/characters';
+import { CHARACTER_IDS, type CharacterId } from '@/domain/characters/characters';
 import { useServices } from '@/hooks/useAppStore';
 import { CHARACTER_SCRIPTS } from '@/locales/characters';
 import { SPACING } from '@/theme/layout';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PressTarget } from '@/components/ui/PressTarget';
-import { MOOD_BY_MOMENT } from '@/domain/characterLines';
+import { MOOD_BY_MOMENT } from '@/domain/characters/characterLines';
 import { useServices, useStoreState } from '@/hooks/useAppStore';
 import { type LineContext, useCharacterLine } from '@/hooks/useCharacterLine';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { CharacterId } from '@/domain/characters';
+import type { CharacterId } from '@/domain/characters/characters';
 import { usePalette } from '@/hooks/usePalette';
 import { RADIUS } from '@/theme/layout';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Entrance } from '@/components/ui/Entrance';
-import type { CharacterId, Mood } from '@/domain/characters';
+import type { CharacterId, Mood } from '@/domain/characters/characters';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { usePalette } from '@/hooks/usePalette';
 import { RADIUS, SPACING } from '@/theme/layout';

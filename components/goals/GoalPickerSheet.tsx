@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/AppText';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
-import { type Goal, searchGoals } from '@/domain/goals';
+import { type Goal, searchGoals } from '@/domain/goals/goals';
 import { useActions } from '@/hooks/useAppStore';
 import { useActiveGoal, useUnarchivedGoals } from '@/hooks/useGoals';
 import { SPACING } from '@/theme/layout';

@@ -9,7 +9,7 @@ import { ArchiveIcon, DotsThreeIcon } from '@/components/ui/icons';
 import { PressTarget } from '@/components/ui/PressTarget';
 import { RadioMark } from '@/components/ui/RadioMark';
 import { RoundButton } from '@/components/ui/RoundButton';
-import type { Goal } from '@/domain/goals';
+import type { Goal } from '@/domain/goals/goals';
 import { useFormatters, useStoreState } from '@/hooks/useAppStore';
 import { CARD_PADDING, ICON_SIZE, SPACING } from '@/theme/layout';
 

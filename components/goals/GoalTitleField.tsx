@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
-import { getTitleLength, MAX_TITLE_LENGTH } from '@/domain/goals';
+import { getTitleLength, MAX_TITLE_LENGTH } from '@/domain/goals/goals';
 import { useFormatters } from '@/hooks/useAppStore';
 
 type GoalTitleFieldProps = Omit<TextFieldProps, 'label' | 'detail'> & { value: string };

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CellTarget } from '@/components/ui/CellTarget';
-import type { LocalDate } from '@/domain/localDate';
+import type { LocalDate } from '@/domain/time/localDate';
 import { useDescribeDay } from '@/hooks/useDescribeDay';
 
 interface DayTargetsProps {

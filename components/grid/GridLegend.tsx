@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { GRID_LEVELS } from '@/domain/grid';
+import { GRID_LEVELS } from '@/domain/progress/grid';
 import { usePalette } from '@/hooks/usePalette';
 import { SPACING } from '@/theme/layout';
 

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { type Point, PointTarget } from '@/components/ui/PointTarget';
-import { type GridMonth, listWeekDates } from '@/domain/grid';
-import { DAYS_PER_WEEK, type LocalDate } from '@/domain/localDate';
+import { type GridMonth, listWeekDates } from '@/domain/progress/grid';
+import { DAYS_PER_WEEK, type LocalDate } from '@/domain/time/localDate';
 import { useFormatters, useStoreState } from '@/hooks/useAppStore';
 
 import { CELL_GAP } from './cellGeometry';

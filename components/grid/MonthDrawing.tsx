@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { getGridLevel, GRID_LEVELS } from '@/domain/grid';
-import { DAYS_PER_WEEK, type LocalDate } from '@/domain/localDate';
-import { getMinutesOnDate } from '@/domain/statistics';
+import { getGridLevel, GRID_LEVELS } from '@/domain/progress/grid';
+import { getMinutesOnDate } from '@/domain/progress/statistics';
+import { DAYS_PER_WEEK, type LocalDate } from '@/domain/time/localDate';
 import { useStoreState } from '@/hooks/useAppStore';
 import { usePalette } from '@/hooks/usePalette';
 

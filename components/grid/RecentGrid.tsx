@@ -8,9 +8,9 @@ import {
   listRecentWeekStarts,
   listWeekDates,
   RECENT_WEEK_COUNT,
-} from '@/domain/grid';
-import type { LocalDate } from '@/domain/localDate';
-import { getMinutesOnDate } from '@/domain/statistics';
+} from '@/domain/progress/grid';
+import { getMinutesOnDate } from '@/domain/progress/statistics';
+import type { LocalDate } from '@/domain/time/localDate';
 import { useStoreState } from '@/hooks/useAppStore';
 import { usePalette } from '@/hooks/usePalette';
 import type { Palette } from '@/theme/colors';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { DAYS_PER_WEEK, getWeekStart, listDates } from '@/domain/localDate';
+import { DAYS_PER_WEEK, getWeekStart, listDates } from '@/domain/time/localDate';
 import { useFormatters, useStoreState } from '@/hooks/useAppStore';
 import { TEXT_STYLES } from '@/theme/typography';
 

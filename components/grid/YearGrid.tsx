@@ -1,7 +1,7 @@
 import { type ReactElement, type Ref, useImperativeHandle, useRef } from 'react';
 import { FlatList, type NativeScrollEvent, type NativeSyntheticEvent, StyleSheet, View } from 'react-native';
 
-import { type GridMonth, listGridMonths } from '@/domain/grid';
+import { type GridMonth, listGridMonths } from '@/domain/progress/grid';
 import {
   addDays,
   countDaysBetween,
@@ -10,7 +10,7 @@ import {
   getWeekStart,
   getYear,
   type LocalDate,
-} from '@/domain/localDate';
+} from '@/domain/time/localDate';
 import { useStoreState } from '@/hooks/useAppStore';
 import { useIsScreenReaderEnabled } from '@/hooks/useIsScreenReaderEnabled';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { CharacterFigure } from '@/components/character/CharacterFigure';
 import { AppText } from '@/components/ui/AppText';
 import { Entrance } from '@/components/ui/Entrance';
-import { getWindowLengthMin } from '@/domain/settings';
+import { getWindowLengthMinutes } from '@/domain/settings';
 import { useFormatters } from '@/hooks/useAppStore';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { usePalette } from '@/hooks/usePalette';
@@ -13,7 +13,7 @@ import type { Preferences } from '@/store/actions/settingsActions';
 import { CARD_PADDING, RADIUS, SPACING } from '@/theme/layout';
 
 const MAX_FIGURE_SIZE = 64;
-const INTERVAL_ROUNDING_MIN = 5;
+const INTERVAL_ROUNDING_MINUTES = 5;
 
 /** One face for each nudge of a day, along the window. */
 export function DayPreview({ preferences }: { preferences: Preferences }): ReactElement {
@@ -22,8 +22,9 @@ export function DayPreview({ preferences }: { preferences: Preferences }): React
   const { formatDuration } = useFormatters();
   const { characterId, frequency } = preferences;
   const figureSize = Math.min(MAX_FIGURE_SIZE, useLayoutMetrics().cardContentWidth / frequency);
-  const intervalMin =
-    Math.round(getWindowLengthMin(preferences) / frequency / INTERVAL_ROUNDING_MIN) * INTERVAL_ROUNDING_MIN;
+  const intervalMinutes =
+    Math.round(getWindowLengthMinutes(preferences) / frequency / INTERVAL_ROUNDING_MINUTES) *
+    INTERVAL_ROUNDING_MINUTES;
 
   return (
     <View style={[styles.preview, { backgroundColor: palette.characterSurfaces[characterId] }]}>
@@ -33,7 +34,7 @@ export function DayPreview({ preferences }: { preferences: Preferences }): React
         ))}
       </Entrance>
       <AppText variant="detail" color="secondaryText" isCentered>
-        {t('onboarding.schedule.interval', { duration: formatDuration(intervalMin) })}
+        {t('onboarding.schedule.interval', { duration: formatDuration(intervalMinutes) })}
       </AppText>
     </View>
   );

@@ -6,7 +6,7 @@ import { CharacterFigure } from '@/components/character/CharacterFigure';
 import { CharacterTile } from '@/components/character/CharacterTile';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import type { CharacterId } from '@/domain/characters';
+import type { CharacterId } from '@/domain/characters/characters';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { usePalette } from '@/hooks/usePalette';
 import { CHARACTER_SCRIPTS } from '@/locales/characters';

@@ -12,7 +12,7 @@ import {
   PlanetIcon,
   PlantIcon,
 } from '@/components/ui/icons';
-import type { RankId } from '@/domain/rank';
+import type { RankId } from '@/domain/progress/rank';
 import { usePalette } from '@/hooks/usePalette';
 import { BRAND_COLORS } from '@/theme/colors';
 

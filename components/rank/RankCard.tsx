@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { findNextRank, getRank } from '@/domain/rank';
+import { findNextRank, getRank } from '@/domain/progress/rank';
 import { useFormatters, useStoreState } from '@/hooks/useAppStore';
 import { usePalette } from '@/hooks/usePalette';
 import { useFocusedDayCount } from '@/hooks/useProgress';

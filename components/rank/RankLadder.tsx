@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { CheckIcon } from '@/components/ui/icons';
-import { type Rank, RANKS } from '@/domain/rank';
+import { type Rank, RANKS } from '@/domain/progress/rank';
 import { useFormatters, useStoreState } from '@/hooks/useAppStore';
 import { usePalette } from '@/hooks/usePalette';
 import { ICON_SIZE, RADIUS, SPACING } from '@/theme/layout';

@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { CaretRightIcon } from '@/components/ui/icons';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
-import type { CharacterId } from '@/domain/characters';
+import type { CharacterId } from '@/domain/characters/characters';
 import { useActions, useStoreState } from '@/hooks/useAppStore';
 import { ICON_SIZE } from '@/theme/layout';
 

@@ -16,20 +16,20 @@ export function NudgeSection(): ReactElement {
   const { formatTimeOfDay } = useFormatters();
   const settings = useStoreState((state) => state.settings);
   const nextNudgeText = useNextNudgeText();
-  const [refusedWindow, setRefusedWindow] = useState<NudgeWindow | null>(null);
+  const [invalidWindow, setInvalidWindow] = useState<NudgeWindow | null>(null);
 
   function changeWindow(window: NudgeWindow): void {
     const isValid = findWindowError(window) === null;
-    setRefusedWindow(isValid ? null : window);
+    setInvalidWindow(isValid ? null : window);
     if (isValid) updateSettings(window);
   }
 
   return (
     <Section title={t('settings.nudgesHeading')}>
       <FrequencyPicker value={settings.frequency} onChange={(frequency) => updateSettings({ frequency })} />
-      <WindowPicker value={refusedWindow ?? settings} onChange={changeWindow} />
+      <WindowPicker value={invalidWindow ?? settings} onChange={changeWindow} />
       <WindowErrorNotice
-        window={refusedWindow ?? settings}
+        window={invalidWindow ?? settings}
         detail={t('schedule.windowKept', {
           start: formatTimeOfDay(settings.windowStart),
           end: formatTimeOfDay(settings.windowEnd),

@@ -10,7 +10,7 @@ interface WindowErrorNoticeProps {
   detail?: string;
 }
 
-/** Says why `window` is refused. Renders nothing for a valid one. */
+/** Says why `window` is rejected. Renders nothing for a valid one. */
 export function WindowErrorNotice({ window, detail = '' }: WindowErrorNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const error = findWindowError(window);

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getRank } from '@/domain/rank';
+import { getRank } from '@/domain/progress/rank';
 import { useFormatters, useStoreState } from '@/hooks/useAppStore';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { usePalette } from '@/hooks/usePalette';

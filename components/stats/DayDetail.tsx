@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { CaretLeftIcon, CaretRightIcon } from '@/components/ui/icons';
 import { RoundButton } from '@/components/ui/RoundButton';
-import { addDays, getYear, type LocalDate } from '@/domain/localDate';
+import { addDays, getYear, type LocalDate } from '@/domain/time/localDate';
 import { useChangeAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatters, useStoreState } from '@/hooks/useAppStore';
 import { useDescribeDay } from '@/hooks/useDescribeDay';

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
-import type { LocalDate } from '@/domain/localDate';
-import type { FinishedSession } from '@/domain/session';
+import type { FinishedSession } from '@/domain/sessions/session';
+import type { LocalDate } from '@/domain/time/localDate';
 import { useFormatters, useStoreState } from '@/hooks/useAppStore';
 import { useDaySessions } from '@/hooks/useDaySessions';
 import { useGoalTitle } from '@/hooks/useGoals';

@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { listGoalTotals } from '@/domain/goals';
+import { listGoalTotals } from '@/domain/goals/goals';
 import { useFormatters, useStoreState } from '@/hooks/useAppStore';
 import { usePalette } from '@/hooks/usePalette';
 import { SPACING } from '@/theme/layout';

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { GridLegend } from '@/components/grid/GridLegend';
 import { YearGrid, type YearGridHandle } from '@/components/grid/YearGrid';
 import { Card } from '@/components/ui/Card';
-import { getGridStartDate } from '@/domain/grid';
-import { getYear, type LocalDate } from '@/domain/localDate';
-import { findFirstFocusedDate } from '@/domain/statistics';
+import { getGridStartDate } from '@/domain/progress/grid';
+import { findFirstFocusedDate } from '@/domain/progress/statistics';
+import { getYear, type LocalDate } from '@/domain/time/localDate';
 import { useStoreState } from '@/hooks/useAppStore';
 import { SPACING } from '@/theme/layout';
 

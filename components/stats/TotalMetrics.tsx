@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CalendarCheckIcon, TimerIcon } from '@/components/ui/icons';
 import { Metric, MetricCard } from '@/components/ui/Metric';
-import { sumMinutes } from '@/domain/statistics';
+import { sumMinutes } from '@/domain/progress/statistics';
 import { useFormatters, useStoreState } from '@/hooks/useAppStore';
 import { useFocusedDayCount } from '@/hooks/useProgress';
 

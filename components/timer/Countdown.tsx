@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { formatCountdown } from '@/domain/countdown';
-import { MS_PER_MINUTE } from '@/domain/localDate';
-import { type ActiveSession, getRemainingMs } from '@/domain/session';
+import { formatCountdown } from '@/domain/sessions/countdown';
+import { type ActiveSession, getRemainingMs } from '@/domain/sessions/session';
+import { MS_PER_MINUTE } from '@/domain/time/localDate';
 import { useFormatters, useStoreState } from '@/hooks/useAppStore';
 import { TEXT_STYLES } from '@/theme/typography';
 

@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { MinusIcon, PlusIcon } from '@/components/ui/icons';
 import { PressTarget } from '@/components/ui/PressTarget';
 import { RoundButton } from '@/components/ui/RoundButton';
-import { DURATION_STEP_MIN, isValidDuration, PRESET_DURATIONS_MIN } from '@/domain/session';
+import { DURATION_STEP_MINUTES, isValidDuration, PRESET_DURATIONS_MINUTES } from '@/domain/sessions/session';
 import { useChangeAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatters, useServices } from '@/hooks/useAppStore';
 import { usePalette } from '@/hooks/usePalette';
@@ -23,33 +23,33 @@ export function DurationPicker({ plannedMin, onChange }: DurationPickerProps): R
   const palette = usePalette();
   const { feedback } = useServices();
   const { formatCount, formatNumber } = useFormatters();
-  const shorterMin = plannedMin - DURATION_STEP_MIN;
-  const longerMin = plannedMin + DURATION_STEP_MIN;
+  const shorterMinutes = plannedMin - DURATION_STEP_MINUTES;
+  const longerMinutes = plannedMin + DURATION_STEP_MINUTES;
 
   useChangeAnnouncement(formatCount(plannedMin, 'minutes'));
 
-  function selectDuration(durationMin: number): void {
+  function selectDuration(durationMinutes: number): void {
     feedback.playHaptic('selection');
-    onChange(durationMin);
+    onChange(durationMinutes);
   }
 
-  function renderPreset(presetMin: number): ReactElement {
-    const isSelected = presetMin === plannedMin;
+  function renderPreset(presetMinutes: number): ReactElement {
+    const isSelected = presetMinutes === plannedMin;
     const colors = isSelected
       ? { backgroundColor: palette.primarySurface, borderColor: palette.primary }
       : { backgroundColor: palette.mutedSurface, borderColor: palette.mutedSurface };
     return (
       <PressTarget
-        key={presetMin}
-        label={formatCount(presetMin, 'minutes')}
+        key={presetMinutes}
+        label={formatCount(presetMinutes, 'minutes')}
         isSelected={isSelected}
-        onPress={() => selectDuration(presetMin)}
+        onPress={() => selectDuration(presetMinutes)}
         size="small"
         layoutStyle={styles.presetArea}
         style={[styles.preset, colors]}
       >
         <AppText variant="title" color={isSelected ? 'primary' : 'text'}>
-          {formatNumber(presetMin)}
+          {formatNumber(presetMinutes)}
         </AppText>
         <AppText variant="caption" color="secondaryText">
           {t('setup.minuteUnit')}
@@ -60,15 +60,15 @@ export function DurationPicker({ plannedMin, onChange }: DurationPickerProps): R
 
   return (
     <>
-      <View style={styles.presets}>{PRESET_DURATIONS_MIN.map(renderPreset)}</View>
+      <View style={styles.presets}>{PRESET_DURATIONS_MINUTES.map(renderPreset)}</View>
       <Card style={styles.custom}>
         <AppText variant="label">{t('setup.custom')}</AppText>
         <View style={styles.stepper}>
           <RoundButton
             glyph={MinusIcon}
             label={t('setup.decrease')}
-            isDisabled={!isValidDuration(shorterMin)}
-            onPress={() => selectDuration(shorterMin)}
+            isDisabled={!isValidDuration(shorterMinutes)}
+            onPress={() => selectDuration(shorterMinutes)}
           />
           <AppText variant="subheading" isCentered style={styles.value}>
             {formatCount(plannedMin, 'shortMinutes')}
@@ -76,8 +76,8 @@ export function DurationPicker({ plannedMin, onChange }: DurationPickerProps): R
           <RoundButton
             glyph={PlusIcon}
             label={t('setup.increase')}
-            isDisabled={!isValidDuration(longerMin)}
-            onPress={() => selectDuration(longerMin)}
+            isDisabled={!isValidDuration(longerMinutes)}
+            onPress={() => selectDuration(longerMinutes)}
           />
         </View>
       </Card>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SpeechPanel } from '@/components/character/SpeechPanel';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { MOOD_BY_MOMENT } from '@/domain/characterLines';
+import { MOOD_BY_MOMENT } from '@/domain/characters/characterLines';
 import { useActions, useStoreState } from '@/hooks/useAppStore';
 import { useCharacterLine } from '@/hooks/useCharacterLine';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { GoalPickerSheet } from '@/components/goals/GoalPickerSheet';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { ListBulletsIcon, PlusIcon } from '@/components/ui/icons';
-import type { Goal } from '@/domain/goals';
+import type { Goal } from '@/domain/goals/goals';
 import { useActions } from '@/hooks/useAppStore';
 import { useUnarchivedGoals } from '@/hooks/useGoals';
 

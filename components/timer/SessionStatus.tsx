@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { BellIcon, PauseIcon } from '@/components/ui/icons';
-import type { ActiveSession } from '@/domain/session';
+import type { ActiveSession } from '@/domain/sessions/session';
 import { useFormatters, useStoreState } from '@/hooks/useAppStore';
 import { ICON_SIZE, SPACING } from '@/theme/layout';
 

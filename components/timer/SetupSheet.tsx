@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { XIcon } from '@/components/ui/icons';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Sheet } from '@/components/ui/Sheet';
-import { MS_PER_MINUTE } from '@/domain/localDate';
+import { MS_PER_MINUTE } from '@/domain/time/localDate';
 import { useActions, useStoreState } from '@/hooks/useAppStore';
 import { useActiveGoal } from '@/hooks/useGoals';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';

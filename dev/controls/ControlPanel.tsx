@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { Section } from '@/components/ui/Section';
-import { MINUTES_PER_DAY, MS_PER_MINUTE } from '@/domain/localDate';
+import { MINUTES_PER_DAY, MS_PER_MINUTE } from '@/domain/time/localDate';
 import type { NotificationPermission, NotificationRequest } from '@/services/notifier/notifier';
 import { SPACING } from '@/theme/layout';
 
@@ -16,7 +16,7 @@ import { FAILURE_NAMES, failureStore, setFailure } from '../fakes/failures';
 import { SCENARIO_NAMES, type ScenarioName } from '../scenarios/scenarios';
 import { applyInBackground } from './devControls';
 
-const CLOCK_STEPS_MIN = {
+const CLOCK_STEPS_MINUTES = {
   '+5 min': 5,
   '+25 min': 25,
   '+1 hour': 60,
@@ -69,7 +69,7 @@ export function ControlPanel({ services, onRelaunch, onClose }: ControlPanelProp
     <Card style={styles.panel}>
       <ScrollView contentContainerStyle={styles.content}>
         <ChipSection title={`${formatInstant(now)}, ${clock.timeZone}`}>
-          {Object.entries(CLOCK_STEPS_MIN).map(([label, minutes]) => (
+          {Object.entries(CLOCK_STEPS_MINUTES).map(([label, minutes]) => (
             <Chip
               key={label}
               label={label}

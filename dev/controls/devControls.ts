@@ -1,5 +1,5 @@
-import { getLocalDate } from '@/domain/timeZone';
-import type { WidgetSnapshot } from '@/domain/widgetTimeline';
+import type { WidgetSnapshot } from '@/domain/progress/widgetTimeline';
+import { getLocalDate } from '@/domain/time/timeZone';
 import type { NotificationRequest } from '@/services/notifier/notifier';
 import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
 

@@ -1,11 +1,11 @@
-import type { Goal } from '@/domain/goals';
+import type { Goal } from '@/domain/goals/goals';
 import { computeHash } from '@/domain/hash';
-import { addDays, listDates, type LocalDate, MS_PER_MINUTE } from '@/domain/localDate';
-import { createSession, type FinishedSession, PRESET_DURATIONS_MIN } from '@/domain/session';
-import { resolveLocalTime } from '@/domain/timeZone';
+import { createSession, type FinishedSession, PRESET_DURATIONS_MINUTES } from '@/domain/sessions/session';
+import { addDays, listDates, type LocalDate, MS_PER_MINUTE } from '@/domain/time/localDate';
+import { resolveLocalTime } from '@/domain/time/timeZone';
 
 const FIRST_SESSION_MINUTE = 8 * 60;
-const SESSION_INTERVAL_MIN = 100;
+const SESSION_INTERVAL_MINUTES = 100;
 
 export interface HistoryOptions {
   seed: string;
@@ -42,10 +42,11 @@ export function generateHistory(options: HistoryOptions): FinishedSession[] {
       (_, sessionIndex): FinishedSession => {
         const pickIndex = (purpose: string, count: number): number =>
           computeHash(seed, date, sessionIndex, purpose) % count;
-        const plannedMin = PRESET_DURATIONS_MIN[pickIndex('duration', PRESET_DURATIONS_MIN.length)] ?? 25;
+        const plannedMin =
+          PRESET_DURATIONS_MINUTES[pickIndex('duration', PRESET_DURATIONS_MINUTES.length)] ?? 25;
         const goalId = goals[pickIndex('goal', goals.length)]?.id ?? '';
-        const offsetMin = sessionIndex * SESSION_INTERVAL_MIN + pickIndex('start', 8) * 5;
-        const startedAt = new Date(firstStart.getTime() + offsetMin * MS_PER_MINUTE);
+        const offsetMinutes = sessionIndex * SESSION_INTERVAL_MINUTES + pickIndex('start', 8) * 5;
+        const startedAt = new Date(firstStart.getTime() + offsetMinutes * MS_PER_MINUTE);
         const session = createSession(
           { id: createId('session', date, sessionIndex), goalId, plannedMin },
           startedAt,

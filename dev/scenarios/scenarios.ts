@@ -1,6 +1,6 @@
-import type { Goal } from '@/domain/goals';
+import type { Goal } from '@/domain/goals/goals';
 import { computeHash } from '@/domain/hash';
-import type { LocalDate } from '@/domain/localDate';
+import type { LocalDate } from '@/domain/time/localDate';
 import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
 
 import { createGoals, generateHistory } from './generateHistory';

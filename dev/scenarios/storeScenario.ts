@@ -1,9 +1,9 @@
-import type { Goal } from '@/domain/goals';
-import { getMonth } from '@/domain/localDate';
-import { raiseProgress } from '@/domain/progress';
-import type { FinishedSession } from '@/domain/session';
+import type { Goal } from '@/domain/goals/goals';
+import { raiseProgress } from '@/domain/progress/progress';
+import { buildStatistics } from '@/domain/progress/statistics';
+import type { FinishedSession } from '@/domain/sessions/session';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
-import { buildStatistics } from '@/domain/statistics';
+import { getMonth } from '@/domain/time/localDate';
 import { INITIAL_USER_DATA } from '@/domain/userData';
 import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
 import {

@@ -1,4 +1,4 @@
-import { findWindowError, getWindowLengthMin } from '../settings';
+import { findWindowError, getWindowLengthMinutes } from '../settings';
 
 it.each([
   ['09:00', '11:00'],
@@ -14,10 +14,10 @@ it.each([
   ['09:00', '10:59', 'tooShort'],
   ['23:30', '01:00', 'tooShort'],
   ['09:00', '09:00', 'sameTime'],
-])('refuses the window %s–%s as %s', (windowStart, windowEnd, expectedError) => {
+])('rejects the window %s–%s as %s', (windowStart, windowEnd, expectedError) => {
   expect(findWindowError({ windowStart, windowEnd })).toBe(expectedError);
 });
 
 it('measures a window across midnight', () => {
-  expect(getWindowLengthMin({ windowStart: '20:00', windowEnd: '02:30' })).toBe(390);
+  expect(getWindowLengthMinutes({ windowStart: '20:00', windowEnd: '02:30' })).toBe(390);
 });

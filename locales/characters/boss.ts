@@ -1,4 +1,4 @@
-import type { CharacterScript } from '@/domain/characters';
+import type { CharacterScript } from '@/domain/characters/characters';
 
 /** A manager who never raises his voice, and says it all in icy office language. */
 export const bossScript: CharacterScript = {

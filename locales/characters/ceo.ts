@@ -1,4 +1,4 @@
-import type { CharacterScript } from '@/domain/characters';
+import type { CharacterScript } from '@/domain/characters/characters';
 
 /** A self-satisfied founder who turns every reminder into a story about himself. */
 export const ceoScript: CharacterScript = {

@@ -1,4 +1,4 @@
-import type { CharacterScript } from '@/domain/characters';
+import type { CharacterScript } from '@/domain/characters/characters';
 
 /** A dry, deadpan stopwatch with one job and a large family of other timepieces. */
 export const defaultScript: CharacterScript = {

@@ -1,4 +1,4 @@
-import type { CharacterId, CharacterScript } from '@/domain/characters';
+import type { CharacterId, CharacterScript } from '@/domain/characters/characters';
 
 import { bossScript } from './boss';
 import { ceoScript } from './ceo';

@@ -1,4 +1,4 @@
-import type { CharacterScript } from '@/domain/characters';
+import type { CharacterScript } from '@/domain/characters/characters';
 
 /** A drill sergeant who barks absurd orders, reveres his hat and is losing a war with a goose. */
 export const sergeantScript: CharacterScript = {

@@ -1,4 +1,4 @@
-import type { CharacterScript } from '@/domain/characters';
+import type { CharacterScript } from '@/domain/characters/characters';
 
 /** A blunt big sister who has heard every excuse, invented most of them, and will tell Mom. */
 export const sisterScript: CharacterScript = {

@@ -1,4 +1,4 @@
-import type { CharacterScript } from '@/domain/characters';
+import type { CharacterScript } from '@/domain/characters/characters';
 
 /** A class representative who cares a great deal, denies it, and is given away by the evidence. */
 export const tsundereScript: CharacterScript = {

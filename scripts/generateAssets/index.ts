@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { Resvg } from '@resvg/resvg-js';
 
-import { CHARACTER_IDS, type Mood } from '@/domain/characters';
+import { CHARACTER_IDS, type Mood } from '@/domain/characters/characters';
 import { buildCharacterSvg } from '@/theme/characterArt';
 
 import { ICON_SVGS } from './icons';

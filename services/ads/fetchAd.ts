@@ -9,7 +9,7 @@ export interface Ad {
   altText: string;
 }
 
-export type AdFailureReason = 'noAddress' | 'timeout' | 'network' | 'errorStatus' | 'invalidReply';
+export type AdFailureReason = 'missingUrl' | 'timeout' | 'network' | 'errorStatus' | 'invalidResponse';
 
 export type AdResult = { status: 'loaded'; ad: Ad } | { status: 'failed'; reason: AdFailureReason };
 
@@ -22,11 +22,11 @@ const adSchema = z.object({
   altText: z.string().check(z.trim(), z.minLength(1), z.maxLength(MAX_ALT_TEXT_LENGTH)),
 });
 
-function parseReply(replyText: string): AdResult {
+function parseResponse(responseText: string): AdResult {
   try {
-    return { status: 'loaded', ad: adSchema.parse(JSON.parse(replyText)) };
+    return { status: 'loaded', ad: adSchema.parse(JSON.parse(responseText)) };
   } catch {
-    return { status: 'failed', reason: 'invalidReply' };
+    return { status: 'failed', reason: 'invalidResponse' };
   }
 }
 
@@ -38,7 +38,7 @@ async function requestAd(adUrl: string, signal: AbortSignal): Promise<AdResult> 
       headers: { Accept: 'application/json' },
       signal,
     });
-    return response.ok ? parseReply(await response.text()) : { status: 'failed', reason: 'errorStatus' };
+    return response.ok ? parseResponse(await response.text()) : { status: 'failed', reason: 'errorStatus' };
   } catch {
     return { status: 'failed', reason: 'network' };
   }
@@ -46,7 +46,7 @@ async function requestAd(adUrl: string, signal: AbortSignal): Promise<AdResult> 
 
 /** Loads one banner from `adUrl` within `timeoutMs`. Never rejects. docs/ads.md describes the reply. */
 export async function fetchAd(adUrl: string | undefined, timeoutMs = DEFAULT_TIMEOUT_MS): Promise<AdResult> {
-  if (!adUrl) return { status: 'failed', reason: 'noAddress' };
+  if (!adUrl) return { status: 'failed', reason: 'missingUrl' };
 
   const controller = new AbortController();
   return new Promise((resolve) => {

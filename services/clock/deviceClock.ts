@@ -1,15 +1,15 @@
 import { getCalendars } from 'expo-localization';
 
-import { isSupportedTimeZone } from '@/domain/timeZone';
+import { isSupportedTimeZone } from '@/domain/time/timeZone';
 
 import type { Clock } from './clock';
 
 /** Returns the device's current UTC offset, such as `+05:30`. */
 function getUtcOffset(): string {
-  const offsetMin = -new Date().getTimezoneOffset();
-  const hours = String(Math.floor(Math.abs(offsetMin) / 60)).padStart(2, '0');
-  const minutes = String(Math.abs(offsetMin) % 60).padStart(2, '0');
-  return `${offsetMin < 0 ? '-' : '+'}${hours}:${minutes}`;
+  const offsetMinutes = -new Date().getTimezoneOffset();
+  const hours = String(Math.floor(Math.abs(offsetMinutes) / 60)).padStart(2, '0');
+  const minutes = String(Math.abs(offsetMinutes) % 60).padStart(2, '0');
+  return `${offsetMinutes < 0 ? '-' : '+'}${hours}:${minutes}`;
 }
 
 function isUsableTimeZone(timeZone: string): boolean {

@@ -1,6 +1,6 @@
 import { createLiveActivity } from 'expo-widgets';
 
-import { hasReachedEnd } from '@/domain/session';
+import { hasReachedEnd } from '@/domain/sessions/session';
 import { createFormatters } from '@/locales/formatters';
 import { SessionActivity } from '@/widgets/ios/SessionActivity';
 import { buildSessionActivityProps } from '@/widgets/ios/sessionActivityProps';

@@ -1,5 +1,5 @@
-import type { CharacterId } from '@/domain/characters';
-import type { ActiveSession } from '@/domain/session';
+import type { CharacterId } from '@/domain/characters/characters';
+import type { ActiveSession } from '@/domain/sessions/session';
 
 export interface LockScreenTimerState {
   session: ActiveSession;

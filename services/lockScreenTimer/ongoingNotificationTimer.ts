@@ -1,8 +1,8 @@
 import * as Notifications from 'expo-notifications';
 
-import { MS_PER_MINUTE, MS_PER_SECOND } from '@/domain/localDate';
-import { getCompletionAlertId } from '@/domain/notificationPlan';
-import { getRemainingMs } from '@/domain/session';
+import { getCompletionAlertId } from '@/domain/nudges/notificationPlan';
+import { getRemainingMs } from '@/domain/sessions/session';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '@/domain/time/localDate';
 import { createFormatters } from '@/locales/formatters';
 import { i18n } from '@/locales/i18n';
 
@@ -18,10 +18,10 @@ const MIN_REMAINING_MS = 5 * MS_PER_SECOND;
 function buildText({ session, now, timeZone }: LockScreenTimerState): { title: string; body: string } {
   const { formatDuration, formatTime } = createFormatters(readRegionalSettings());
   if (session.status === 'paused') {
-    const remainingMin = Math.ceil(getRemainingMs(session, now) / MS_PER_MINUTE);
+    const remainingMinutes = Math.ceil(getRemainingMs(session, now) / MS_PER_MINUTE);
     return {
       title: i18n.t('notifications.timer.pausedTitle'),
-      body: i18n.t('notifications.timer.pausedBody', { duration: formatDuration(remainingMin) }),
+      body: i18n.t('notifications.timer.pausedBody', { duration: formatDuration(remainingMinutes) }),
     };
   }
   const endTime = formatTime(new Date(session.endAt), timeZone);

@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 
-import type { NotificationKind } from '@/domain/notificationPlan';
+import type { NotificationKind } from '@/domain/nudges/notificationPlan';
 import { i18n } from '@/locales/i18n';
 
 /** The `sounds` option of the expo-notifications config plugin bundles these files. */

@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import * as z from 'zod/mini';
 
-import { NOTIFICATION_KINDS, type NotificationKind } from '@/domain/notificationPlan';
+import { NOTIFICATION_KINDS, type NotificationKind } from '@/domain/nudges/notificationPlan';
 import { i18n } from '@/locales/i18n';
 
 import { SOUND_FILES, VIBRATION_PATTERNS } from './channels';

@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 
-import type { NotificationKind } from '@/domain/notificationPlan';
+import type { NotificationKind } from '@/domain/nudges/notificationPlan';
 
 /** The `data.kind` of Android's ongoing timer. */
 export const TIMER_KIND = 'timer';

@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
-import { MS_PER_SECOND } from '@/domain/localDate';
+import { MS_PER_SECOND } from '@/domain/time/localDate';
 
 import { deviceLifecycle } from '../lifecycle/deviceLifecycle';
 import { logError } from '../logError';

@@ -1,4 +1,4 @@
-import type { NotificationKind, PlannedNotification } from '@/domain/notificationPlan';
+import type { NotificationKind, PlannedNotification } from '@/domain/nudges/notificationPlan';
 
 /** `undetermined` means that `requestPermission` can still show the system prompt. */
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';

@@ -1,6 +1,6 @@
 import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-android-widget';
 
-import { getWidgetSnapshot, type WidgetTimeline } from '@/domain/widgetTimeline';
+import { getWidgetSnapshot, type WidgetTimeline } from '@/domain/progress/widgetTimeline';
 import { createFormatters } from '@/locales/formatters';
 import { renderAndroidWidget } from '@/widgets/android/renderAndroidWidget';
 import { buildWidgetContent, type WidgetContent } from '@/widgets/widgetContent';

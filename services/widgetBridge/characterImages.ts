@@ -2,7 +2,7 @@ import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 import { widgetsDirectory } from 'expo-widgets';
 
-import type { CharacterId } from '@/domain/characters';
+import type { CharacterId } from '@/domain/characters/characters';
 import type { WidgetMood } from '@/widgets/widgetContent';
 
 const IMAGE_MODULES: Record<CharacterId, Record<WidgetMood, number>> = {

@@ -1,6 +1,6 @@
 import { createWidget } from 'expo-widgets';
 
-import { getWidgetSnapshot } from '@/domain/widgetTimeline';
+import { getWidgetSnapshot } from '@/domain/progress/widgetTimeline';
 import { createFormatters } from '@/locales/formatters';
 import { StreakWidget } from '@/widgets/ios/StreakWidget';
 import { buildStreakWidgetProps, type StreakWidgetProps } from '@/widgets/ios/streakWidgetProps';

@@ -1,7 +1,7 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- An `import` would evaluate both platforms' modules. */
 import { Platform } from 'react-native';
 
-import type { WidgetTimeline } from '@/domain/widgetTimeline';
+import type { WidgetTimeline } from '@/domain/progress/widgetTimeline';
 
 import type { Clock } from '../clock/clock';
 import type { LockScreenTimer } from '../lockScreenTimer/lockScreenTimer';

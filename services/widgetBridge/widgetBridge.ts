@@ -1,4 +1,4 @@
-import type { WidgetTimeline } from '@/domain/widgetTimeline';
+import type { WidgetTimeline } from '@/domain/progress/widgetTimeline';
 
 export interface WidgetBridge {
   /** Replaces what the widgets show. Rejects on failure, and the widgets keep their previous content. */

@@ -1,5 +1,5 @@
-import { getMinutesOnDate } from '@/domain/statistics';
-import { getCurrentStreak } from '@/domain/streak';
+import { getMinutesOnDate } from '@/domain/progress/statistics';
+import { getCurrentStreak } from '@/domain/progress/streak';
 import { createAppStore } from '@/store/createAppStore';
 import { buildStreakSessions, GOAL_ID } from '@/test/support/builders';
 import {

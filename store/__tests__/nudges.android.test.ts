@@ -112,7 +112,7 @@ it('moves the nudges into the window in New York after a plan made in London', a
   expect(times).toHaveLength(28);
 });
 
-it.each(['10:55', '09:00'])('refuses the window 09:00–%s and keeps the old one', async (windowEnd) => {
+it.each(['10:55', '09:00'])('rejects the window 09:00–%s and keeps the old one', async (windowEnd) => {
   const device = await launchOnboardedDevice();
 
   expect(() => device.actions.updateSettings({ windowEnd })).toThrow(`received 09:00–${windowEnd}`);

@@ -1,8 +1,8 @@
-import { formatCountdown } from '@/domain/countdown';
-import { findUncelebratedRankIndex } from '@/domain/progress';
-import { getRemainingMs } from '@/domain/session';
-import { countFocusedDays } from '@/domain/statistics';
-import { getCurrentStreak } from '@/domain/streak';
+import { findUncelebratedRankIndex } from '@/domain/progress/progress';
+import { countFocusedDays } from '@/domain/progress/statistics';
+import { getCurrentStreak } from '@/domain/progress/streak';
+import { formatCountdown } from '@/domain/sessions/countdown';
+import { getRemainingMs } from '@/domain/sessions/session';
 import { buildGoal, buildStreakSessions, GOAL_ID } from '@/test/support/builders';
 import { configureDeviceTests, launchOnboardedDevice, type TestDevice } from '@/test/support/testDevice';
 

@@ -1,6 +1,6 @@
 import { AppRegistry, NativeModules } from 'react-native';
 
-import { createSession } from '@/domain/session';
+import { createSession } from '@/domain/sessions/session';
 import { INITIAL_USER_DATA } from '@/domain/userData';
 import { FakeClock } from '@/test/fakes/fakeClock';
 import { FakeStorage } from '@/test/fakes/fakeStorage';

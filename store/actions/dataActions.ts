@@ -4,8 +4,8 @@ import { readTimeState, refreshPermission } from '../deviceState';
 import { finishPendingErase, writeEraseMarker } from '../persistence/erase';
 import { readUserData } from '../persistence/readUserData';
 import { NUDGES_RECORD, STATISTICS_RECORD } from '../persistence/recordDefinitions';
-import { type DamagedValue, NewerFormatError } from '../persistence/records';
-import { listUncopiedValues, writeRecoveryCopies } from '../persistence/recovery';
+import { type CorruptRecord, NewerFormatError } from '../persistence/records';
+import { listRecordsWithoutBackup, writeRecoveryCopies } from '../persistence/recovery';
 import type { Writer } from '../persistence/writer';
 import { createSerialTask } from '../serialTask';
 import { INITIAL_UI_STATE, type StoreContext } from '../storeState';
@@ -22,7 +22,7 @@ export interface DataActions {
 }
 
 /** The statistics and the nudge plan are rebuilt; continuing without any other value is the user's decision. */
-function needsUserDecision({ key, isUnreadable }: DamagedValue): boolean {
+function needsUserDecision({ key, isUnreadable }: CorruptRecord): boolean {
   return isUnreadable && key !== STATISTICS_RECORD.key && key !== NUDGES_RECORD.key;
 }
 
@@ -35,21 +35,21 @@ export function createDataActions(context: StoreContext, writer: Writer): DataAc
   async function readIntoState(): Promise<void> {
     await writer.stop();
     await finishPendingErase(services);
-    const [{ userData, storedData, damagedValues }] = await Promise.all([
+    const [{ userData, storedData, corruptRecords }] = await Promise.all([
       readUserData(storage),
       refreshPermission(context),
     ]);
-    const uncopiedValues = await listUncopiedValues(storage, damagedValues);
-    if (!isDataLossAccepted && uncopiedValues.some(needsUserDecision)) {
+    const recordsWithoutBackup = await listRecordsWithoutBackup(storage, corruptRecords);
+    if (!isDataLossAccepted && recordsWithoutBackup.some(needsUserDecision)) {
       setState({ loadStatus: 'unreadableData' });
       return;
     }
-    await writeRecoveryCopies(storage, uncopiedValues);
+    await writeRecoveryCopies(storage, recordsWithoutBackup);
     setState({
       ...userData,
       ...readTimeState(clock),
       ...INITIAL_UI_STATE,
-      hasRecoveryNotice: uncopiedValues.length > 0,
+      hasRecoveryNotice: recordsWithoutBackup.length > 0,
       loadStatus: 'ready',
     });
     writer.start(storedData);

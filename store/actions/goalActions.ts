@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
-import * as goals from '@/domain/goals';
+import * as goals from '@/domain/goals/goals';
 
 import type { StoreContext } from '../storeState';
 

@@ -1,9 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 
-import { listNudgeTexts, selectLine } from '@/domain/characterLines';
-import { findActiveGoal } from '@/domain/goals';
-import { getTone } from '@/domain/nudgeLines';
-import { MIN_DURATION_MIN } from '@/domain/session';
+import { listNudgeTexts, selectLine } from '@/domain/characters/characterLines';
+import { findActiveGoal } from '@/domain/goals/goals';
+import { getTone } from '@/domain/nudges/nudgeLines';
+import { MIN_DURATION_MINUTES } from '@/domain/sessions/session';
 import { CHARACTER_SCRIPTS } from '@/locales/characters';
 import { i18n } from '@/locales/i18n';
 import { logError } from '@/services/logError';
@@ -44,7 +44,7 @@ export function createNotificationActions(
     }
     setState({ isSetupSheetOpen: false });
     sessionActions.dismissCompletion();
-    sessionActions.startTimer(goal.id, MIN_DURATION_MIN);
+    sessionActions.startTimer(goal.id, MIN_DURATION_MINUTES);
     // The action's fixed length is not the user's choice, so the setup sheet keeps the previous one.
     updateFocus(context, { lastPlannedMin: focus.lastPlannedMin });
   }

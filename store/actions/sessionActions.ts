@@ -1,8 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
-import { selectGoal } from '@/domain/goals';
-import { getMonth, type LocalDate } from '@/domain/localDate';
-import { recordFinishedSession } from '@/domain/progress';
+import { selectGoal } from '@/domain/goals/goals';
+import { recordFinishedSession } from '@/domain/progress/progress';
 import {
   abandonSession,
   type ActiveSession,
@@ -13,7 +12,8 @@ import {
   mergeSessions,
   pauseSession,
   resumeSession,
-} from '@/domain/session';
+} from '@/domain/sessions/session';
+import { getMonth, type LocalDate } from '@/domain/time/localDate';
 import type { FocusState } from '@/domain/userData';
 
 import { readTimeState } from '../deviceState';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
-import { findWindowError, MIN_WINDOW_MIN, type Settings } from '@/domain/settings';
+import { findWindowError, MIN_WINDOW_MINUTES, type Settings } from '@/domain/settings';
 
 import type { StoreContext } from '../storeState';
 import type { GoalActions } from './goalActions';
@@ -8,7 +8,7 @@ import type { GoalActions } from './goalActions';
 export type Preferences = Omit<Settings, 'onboarded' | 'nudgeSeed'>;
 
 export interface SettingsActions {
-  /** Throws for a window that `findWindowError` refuses. */
+  /** Throws for a window that `findWindowError` rejects. */
   updateSettings(changes: Partial<Preferences>): void;
   completeOnboarding(goalTitle: string, preferences: Partial<Preferences>): void;
 }
@@ -21,7 +21,7 @@ export function createSettingsActions(
     const settings = { ...getState().settings, ...changes };
     if (findWindowError(settings) !== null) {
       throw new RangeError(
-        `windowEnd must be at least ${MIN_WINDOW_MIN} minutes after windowStart; received ${settings.windowStart}–${settings.windowEnd}`,
+        `windowEnd must be at least ${MIN_WINDOW_MINUTES} minutes after windowStart; received ${settings.windowStart}–${settings.windowEnd}`,
       );
     }
     setState({ settings });

@@ -1,6 +1,11 @@
-import { raiseProgress } from '@/domain/progress';
-import { type FinishedSession, mergeSessions } from '@/domain/session';
-import { buildStatistics, creditSessions, type DayStats, EMPTY_STATISTICS } from '@/domain/statistics';
+import { raiseProgress } from '@/domain/progress/progress';
+import {
+  buildStatistics,
+  creditSessions,
+  type DayStats,
+  EMPTY_STATISTICS,
+} from '@/domain/progress/statistics';
+import { type FinishedSession, mergeSessions } from '@/domain/sessions/session';
 import type { FocusState, UserData } from '@/domain/userData';
 import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
 
@@ -14,21 +19,21 @@ import {
   SETTINGS_RECORD,
   STATISTICS_RECORD,
 } from './recordDefinitions';
-import { type DamagedValue, type ReadResult, readRecord } from './records';
+import { type CorruptRecord, readRecord, type ReadResult } from './records';
 
 export interface UserDataReadResult {
   userData: UserData;
   /** What storage holds. A part that is not the same object as in `userData` needs to be written. */
   storedData: UserData;
-  damagedValues: DamagedValue[];
+  corruptRecords: CorruptRecord[];
 }
 
 /** Returns false for a missing or damaged record. */
 function isIntact<Data>(
-  { data, damagedValue }: ReadResult<Data>,
+  { data, corruptRecord }: ReadResult<Data>,
   { defaultData }: RecordDefinition<Data>,
 ): boolean {
-  return damagedValue === null && data !== defaultData;
+  return corruptRecord === null && data !== defaultData;
 }
 
 async function readAllMonths(
@@ -88,6 +93,6 @@ export async function readUserData(storage: KeyValueStorage): Promise<UserDataRe
       focus: isIntact(focus, FOCUS_RECORD) ? focus.data : restoreProgress(focus.data, statistics.dayStats),
     },
     storedData,
-    damagedValues: [...results, ...months].flatMap((result) => result.damagedValue ?? []),
+    corruptRecords: [...results, ...months].flatMap((result) => result.corruptRecord ?? []),
   };
 }

@@ -1,10 +1,10 @@
 import * as z from 'zod/mini';
 
-import { CHARACTER_IDS } from '@/domain/characters';
-import type { GoalList } from '@/domain/goals';
-import type { LocalMonth } from '@/domain/localDate';
-import { TOP_RANK_INDEX } from '@/domain/rank';
-import { type FinishedSession, isValidDuration } from '@/domain/session';
+import { CHARACTER_IDS } from '@/domain/characters/characters';
+import type { GoalList } from '@/domain/goals/goals';
+import { TOP_RANK_INDEX } from '@/domain/progress/rank';
+import type { DayStats, Statistics } from '@/domain/progress/statistics';
+import { type FinishedSession, isValidDuration } from '@/domain/sessions/session';
 import {
   findWindowError,
   FREQUENCIES,
@@ -12,7 +12,7 @@ import {
   type Settings,
   TIME_OF_DAY_PATTERN,
 } from '@/domain/settings';
-import type { DayStats, Statistics } from '@/domain/statistics';
+import type { LocalMonth } from '@/domain/time/localDate';
 import { type FocusState, INITIAL_USER_DATA, type UserData } from '@/domain/userData';
 
 export const KEY_PREFIX = 'ahem:';

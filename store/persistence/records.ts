@@ -16,7 +16,7 @@ export class NewerFormatError extends Error {
 }
 
 /** A stored value that failed validation. */
-export interface DamagedValue {
+export interface CorruptRecord {
   key: string;
   rawValue: string;
   /** True when no part of the value was usable. */
@@ -25,7 +25,7 @@ export interface DamagedValue {
 
 export interface ReadResult<Data> {
   data: Data;
-  damagedValue: DamagedValue | null;
+  corruptRecord: CorruptRecord | null;
 }
 
 function parseJson(rawValue: string): unknown {
@@ -62,9 +62,9 @@ export async function readRecord<Data extends object>(
   { key, schema, defaultData }: RecordDefinition<Data>,
 ): Promise<ReadResult<Data>> {
   const rawValue = await storage.getItem(key);
-  if (rawValue === null) return { data: defaultData, damagedValue: null };
+  if (rawValue === null) return { data: defaultData, corruptRecord: null };
 
-  const unreadableResult = { data: defaultData, damagedValue: { key, rawValue, isUnreadable: true } };
+  const unreadableResult = { data: defaultData, corruptRecord: { key, rawValue, isUnreadable: true } };
   const json = parseJson(rawValue);
   const formatVersion = versionSchema.safeParse(json).data?.formatVersion;
   if (formatVersion === undefined) return unreadableResult;
@@ -73,12 +73,12 @@ export async function readRecord<Data extends object>(
   if (fields === undefined) return unreadableResult;
 
   const result = schema.safeParse(fields);
-  if (result.success) return { data: result.data, damagedValue: null };
+  if (result.success) return { data: result.data, corruptRecord: null };
   const repairedFields = repairFields(fields, result.error.issues, defaultData);
   // A rule that spans several fields is checked only once each of them is valid.
   const remainingIssues = schema.safeParse(repairedFields).error?.issues ?? [];
   const data = schema.parse(repairFields(repairedFields, remainingIssues, defaultData));
-  return { data, damagedValue: { key, rawValue, isUnreadable: false } };
+  return { data, corruptRecord: { key, rawValue, isUnreadable: false } };
 }
 
 export function writeRecord<Data>(

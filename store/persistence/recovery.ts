@@ -2,28 +2,28 @@ import { computeHash } from '@/domain/hash';
 import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
 
 import { KEY_PREFIX } from './recordDefinitions';
-import type { DamagedValue } from './records';
+import type { CorruptRecord } from './records';
 
 /** The hash keeps later damage to the same key from replacing an earlier copy. */
-function getRecoveryKey({ key, rawValue }: DamagedValue): string {
+function getRecoveryKey({ key, rawValue }: CorruptRecord): string {
   return `${KEY_PREFIX}recovery:${key.slice(KEY_PREFIX.length)}:${computeHash(rawValue)}`;
 }
 
 /** Returns the damaged values that have no recovery copy yet. */
-export async function listUncopiedValues(
+export async function listRecordsWithoutBackup(
   storage: KeyValueStorage,
-  damagedValues: readonly DamagedValue[],
-): Promise<DamagedValue[]> {
-  if (damagedValues.length === 0) return [];
+  corruptRecords: readonly CorruptRecord[],
+): Promise<CorruptRecord[]> {
+  if (corruptRecords.length === 0) return [];
   const keys = await storage.getAllKeys();
-  return damagedValues.filter((damagedValue) => !keys.includes(getRecoveryKey(damagedValue)));
+  return corruptRecords.filter((corruptRecord) => !keys.includes(getRecoveryKey(corruptRecord)));
 }
 
 export async function writeRecoveryCopies(
   storage: KeyValueStorage,
-  damagedValues: readonly DamagedValue[],
+  corruptRecords: readonly CorruptRecord[],
 ): Promise<void> {
-  for (const damagedValue of damagedValues) {
-    await storage.setItem(getRecoveryKey(damagedValue), damagedValue.rawValue);
+  for (const corruptRecord of corruptRecords) {
+    await storage.setItem(getRecoveryKey(corruptRecord), corruptRecord.rawValue);
   }
 }

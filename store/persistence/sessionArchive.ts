@@ -1,20 +1,23 @@
-import { getMonth, type LocalMonth } from '@/domain/localDate';
-import { type FinishedSession, mergeSessions } from '@/domain/session';
+import { type FinishedSession, mergeSessions } from '@/domain/sessions/session';
+import { getMonth, type LocalMonth } from '@/domain/time/localDate';
 
 import type { StoreContext } from '../storeState';
 import { getMonthRecord } from './recordDefinitions';
 import { readRecord, writeRecord } from './records';
-import { listUncopiedValues, writeRecoveryCopies } from './recovery';
+import { listRecordsWithoutBackup, writeRecoveryCopies } from './recovery';
 
 /** Returns the month's valid sessions. A damaged record is copied to a recovery key first. */
 export async function readMonthSessions(
   { services: { storage }, setState }: StoreContext,
   month: LocalMonth,
 ): Promise<FinishedSession[]> {
-  const { data, damagedValue } = await readRecord(storage, getMonthRecord(month));
-  const uncopiedValues = await listUncopiedValues(storage, damagedValue === null ? [] : [damagedValue]);
-  if (uncopiedValues.length > 0) {
-    await writeRecoveryCopies(storage, uncopiedValues);
+  const { data, corruptRecord } = await readRecord(storage, getMonthRecord(month));
+  const recordsWithoutBackup = await listRecordsWithoutBackup(
+    storage,
+    corruptRecord === null ? [] : [corruptRecord],
+  );
+  if (recordsWithoutBackup.length > 0) {
+    await writeRecoveryCopies(storage, recordsWithoutBackup);
     setState({ hasRecoveryNotice: true });
   }
   return data.sessions;

@@ -1,9 +1,9 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { addDays } from '@/domain/localDate';
-import { planNotifications } from '@/domain/notificationPlan';
-import { getStartOfDate } from '@/domain/timeZone';
-import { buildWidgetTimeline } from '@/domain/widgetTimeline';
+import { planNotifications } from '@/domain/nudges/notificationPlan';
+import { buildWidgetTimeline } from '@/domain/progress/widgetTimeline';
+import { addDays } from '@/domain/time/localDate';
+import { getStartOfDate } from '@/domain/time/timeZone';
 import { CHARACTER_SCRIPTS } from '@/locales/characters';
 import { i18n } from '@/locales/i18n';
 import { logError } from '@/services/logError';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import * as countdown from '@/domain/countdown';
+import * as countdown from '@/domain/sessions/countdown';
 import { GOALS_RECORD } from '@/store/persistence/recordDefinitions';
 import { buildStreakSessions } from '@/test/support/builders';
 import { createOnboardedDevice, takeLoggedErrors } from '@/test/support/testDevice';

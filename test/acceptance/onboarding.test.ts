@@ -32,7 +32,7 @@ it('accepts a title of 40 emoji', async () => {
 it.each([
   { description: '41 letters', title: 'a'.repeat(41), reason: 'That’s 41 characters. Keep it to 40.' },
   { description: 'spaces only', title: '   ', reason: 'Give your goal a name.' },
-])('refuses a title of $description, and shows and announces the reason', async ({ title, reason }) => {
+])('rejects a title of $description, and shows and announces the reason', async ({ title, reason }) => {
   await launchApp();
 
   await enterText('Goal', title);

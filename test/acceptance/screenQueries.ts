@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 
-import type { Moment } from '@/domain/characters';
-import { GRID_LEVELS } from '@/domain/grid';
+import type { Moment } from '@/domain/characters/characters';
+import { GRID_LEVELS } from '@/domain/progress/grid';
 import { defaultScript } from '@/locales/characters/default';
 import { LIGHT_PALETTE } from '@/theme/colors';
 

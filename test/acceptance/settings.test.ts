@@ -52,7 +52,7 @@ describe('nudges', () => {
   it.each([
     { windowEnd: '10:55', reason: 'The window must be at least 2 hours long.' },
     { windowEnd: '09:00', reason: 'The start and the end can’t be the same time.' },
-  ])('refuses the window 09:00–$windowEnd and keeps the old one', async ({ windowEnd, reason }) => {
+  ])('rejects the window 09:00–$windowEnd and keeps the old one', async ({ windowEnd, reason }) => {
     setCalendar({ uses24hourClock: true });
     const device = await launchAtSettings();
     const nudgeTimes = await device.listPendingTimes('nudge');

@@ -12,7 +12,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, d
 configureAppTests();
 
 const getWheels = () => screen.UNSAFE_getByType(DateTimePicker).props;
-const turnWheels = (time: string) =>
+const setPickerTime = (time: string) =>
   act(() => getWheels().onValueChange({}, new Date(`2000-01-01T${time}Z`)));
 
 beforeEach(async () => {
@@ -31,7 +31,7 @@ it('opens on the current time, in UTC', () => {
 });
 
 it('applies the picked time on Done', async () => {
-  turnWheels('07:30');
+  setPickerTime('07:30');
 
   await pressButton('Done');
 
@@ -39,7 +39,7 @@ it('applies the picked time on Done', async () => {
 });
 
 it('discards the picked time on Cancel', async () => {
-  turnWheels('07:30');
+  setPickerTime('07:30');
 
   await pressButton('Cancel');
 

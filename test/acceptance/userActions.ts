@@ -47,9 +47,9 @@ export async function completeOnboarding(goalTitle: string, answer = 'Allow noti
 }
 
 /** Goes from Home to a running timer. */
-export async function startTimer(presetMin: 15 | 25 | 45 | 60 = 25): Promise<void> {
+export async function startTimer(presetMinutes: 15 | 25 | 45 | 60 = 25): Promise<void> {
   await pressButton('Start now');
-  await pressButton(`${presetMin} minutes`);
+  await pressButton(`${presetMinutes} minutes`);
   await pressButton('Start');
 }
 

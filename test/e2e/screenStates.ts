@@ -22,7 +22,7 @@ export interface ScreenState {
   steps: Step[];
 }
 
-const press =
+const tapButton =
   (name: string | RegExp): Step =>
   (page) =>
     pressButton(page, name);
@@ -30,15 +30,15 @@ const showTab =
   (name: string): Step =>
   (page) =>
     openTab(page, name);
-const type =
+const enterText =
   (name: string, text: string): Step =>
   (page) =>
     typeText(page, name, text);
-const choose =
+const selectOption =
   (name: string): Step =>
   (page) =>
     pressControl(page.getByRole('radio', { name }).last());
-const fail =
+const enableFailure =
   (name: FailureName): Step =>
   (page) =>
     page.evaluate((failure) => devControls.setFailure(failure, true), name);
@@ -46,7 +46,7 @@ const advanceMinutes =
   (minutes: number): Step =>
   (page) =>
     resumeAfter(page, minutes);
-const scrollTo =
+const scrollToText =
   (text: string): Step =>
   (page) =>
     page
@@ -57,7 +57,7 @@ const waitForText =
   (text: string): Step =>
   (page) =>
     page.getByText(text).first().waitFor();
-const setEnd =
+const setWindowEnd =
   (time: string): Step =>
   (page) =>
     setWindowTime(page, 'Until', time);
@@ -83,67 +83,74 @@ function defineState(
 }
 
 const TYPICAL = 'typical-history';
-const toCharacterStep = [type('Goal', 'Study for exam'), press('Next')];
-const toScheduleStep = [...toCharacterStep, choose('Drill Sergeant'), press('Next')];
-const toShare = [showTab('Stats'), press('Share card')];
-const toGoalOptions = [showTab('Goals'), press('Options for Tax return')];
-const toEraseDialog = [showTab('Settings'), press('Erase all data'), type('Type ERASE to confirm', 'ERASE')];
+const toCharacterStep = [enterText('Goal', 'Study for exam'), tapButton('Next')];
+const toScheduleStep = [...toCharacterStep, selectOption('Drill Sergeant'), tapButton('Next')];
+const toShare = [showTab('Stats'), tapButton('Share card')];
+const toGoalOptions = [showTab('Goals'), tapButton('Options for Tax return')];
+const toEraseDialog = [
+  showTab('Settings'),
+  tapButton('Erase all data'),
+  enterText('Type ERASE to confirm', 'ERASE'),
+];
 const pickCharacter = (name: string) => [
   showTab('Settings'),
-  press(/^Character:/),
-  choose(name),
+  tapButton(/^Character:/),
+  selectOption(name),
   showTab('Home'),
 ];
 
 /** Every screen, sheet and dialog in each of its states. Screenshots and the accessibility test share them. */
 export const SCREEN_STATES: Record<string, ScreenState> = {
   'onboarding-1-goal': defineState('first-launch'),
-  'onboarding-1-goal-error': defineState('first-launch', [type('Goal', 'W'.repeat(41))]),
-  'onboarding-2-character': defineState('first-launch', [...toCharacterStep, choose('Blunt Big Sister')]),
+  'onboarding-1-goal-error': defineState('first-launch', [enterText('Goal', 'W'.repeat(41))]),
+  'onboarding-2-character': defineState('first-launch', [
+    ...toCharacterStep,
+    selectOption('Blunt Big Sister'),
+  ]),
   'onboarding-3-schedule': defineState('first-launch', toScheduleStep),
   'onboarding-3-schedule-error': defineState('first-launch', [
     ...toScheduleStep,
-    choose('Flood'),
-    setEnd('10:55'),
+    selectOption('Flood'),
+    setWindowEnd('10:55'),
   ]),
-  'onboarding-4-permission': defineState('first-launch', [...toScheduleStep, press('Next')]),
+  'onboarding-4-permission': defineState('first-launch', [...toScheduleStep, tapButton('Next')]),
 
   'home-empty': defineState('onboarded'),
   'home-typical': defineState(TYPICAL),
   'home-done': defineState(TYPICAL, [
     ...pickCharacter('Blunt Big Sister'),
     completeSession,
-    press('Continue'),
+    tapButton('Continue'),
   ]),
   'home-broken-streak': defineState('broken-streak', pickCharacter('Successful CEO')),
   'home-top-rank': defineState('ten-years'),
   'home-longest-text': defineState('longest-text'),
   'home-permission-denied': defineState('onboarded', [], { permission: 'denied' }),
-  'home-ad-loaded': defineState(TYPICAL, [scrollTo('Sample banner')], { fail: 'widgets' }),
-  'home-goal-picker': defineState(TYPICAL, [press(/^Active goal/)]),
+  'home-ad-loaded': defineState(TYPICAL, [scrollToText('Sample banner')], { fail: 'widgets' }),
+  'home-goal-picker': defineState(TYPICAL, [tapButton(/^Active goal/)]),
 
-  'setup-typical': defineState(TYPICAL, [press('Start now')]),
+  'setup-typical': defineState(TYPICAL, [tapButton('Start now')]),
   'setup-new-goal': defineState(TYPICAL, [
-    press('Start now'),
-    press('New goal'),
-    type('Goal', 'Call the dentist'),
+    tapButton('Start now'),
+    tapButton('New goal'),
+    enterText('Goal', 'Call the dentist'),
   ]),
-  'setup-no-goal-error': defineState('no-goals', [press('Start now'), press('Start')]),
-  'setup-longest-text': defineState('longest-text', [press('Start now'), selectLongestDuration]),
-  'setup-many-goals': defineState('many-goals', [press('Start now')]),
+  'setup-no-goal-error': defineState('no-goals', [tapButton('Start now'), tapButton('Start')]),
+  'setup-longest-text': defineState('longest-text', [tapButton('Start now'), selectLongestDuration]),
+  'setup-many-goals': defineState('many-goals', [tapButton('Start now')]),
   'setup-goal-search': defineState('many-goals', [
-    press('Start now'),
-    press('All goals'),
-    type('Search goals', 'chapter 4'),
+    tapButton('Start now'),
+    tapButton('All goals'),
+    enterText('Search goals', 'chapter 4'),
   ]),
 
   'timer-running': defineState(TYPICAL, [...pickCharacter('Cold Boss'), startSession, advanceMinutes(7)]),
-  'timer-paused': defineState(TYPICAL, [startSession, advanceMinutes(10), press('Pause')]),
-  'timer-give-up': defineState(TYPICAL, [startSession, press('Give up')]),
+  'timer-paused': defineState(TYPICAL, [startSession, advanceMinutes(10), tapButton('Pause')]),
+  'timer-give-up': defineState(TYPICAL, [startSession, tapButton('Give up')]),
   'timer-longest-text': defineState('longest-text', [
-    press('Start now'),
+    tapButton('Start now'),
     selectLongestDuration,
-    press('Start'),
+    tapButton('Start'),
     waitForText('Give up'),
   ]),
   completion: defineState(TYPICAL, [completeSession]),
@@ -151,58 +158,66 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
   celebration: defineState('before-new-rank', [
     ...pickCharacter('Tsundere'),
     completeSession,
-    press('Continue'),
+    tapButton('Continue'),
   ]),
 
   'stats-empty': defineState('onboarded', [showTab('Stats')]),
-  'stats-typical': defineState(TYPICAL, [showTab('Stats'), press(/^Monday, February 8/)]),
-  'stats-ranks': defineState(TYPICAL, [showTab('Stats'), scrollTo('Time by goal')]),
-  'stats-ten-years': defineState('ten-years', [showTab('Stats'), choose('2024')]),
+  'stats-typical': defineState(TYPICAL, [showTab('Stats'), tapButton(/^Monday, February 8/)]),
+  'stats-ranks': defineState(TYPICAL, [showTab('Stats'), scrollToText('Time by goal')]),
+  'stats-ten-years': defineState('ten-years', [showTab('Stats'), selectOption('2024')]),
   'stats-longest-text': defineState('longest-text', [
     showTab('Stats'),
-    press('Previous day'),
-    scrollTo('8 sessions'),
+    tapButton('Previous day'),
+    scrollToText('8 sessions'),
   ]),
-  'stats-read-error': defineState(TYPICAL, [showTab('Stats'), fail('storageRead'), press('Previous day')]),
+  'stats-read-error': defineState(TYPICAL, [
+    showTab('Stats'),
+    enableFailure('storageRead'),
+    tapButton('Previous day'),
+  ]),
 
   'share-typical': defineState(TYPICAL, toShare),
   'share-empty': defineState('onboarded', toShare),
-  'share-saved': defineState('ten-years', [...toShare, press('Save image'), waitForText('Saved to')]),
+  'share-saved': defineState('ten-years', [...toShare, tapButton('Save image'), waitForText('Saved to')]),
   'share-denied': defineState(TYPICAL, [
     ...toShare,
-    fail('photoPermission'),
-    press('Save image'),
+    enableFailure('photoPermission'),
+    tapButton('Save image'),
     waitForText('allowed'),
   ]),
-  'share-capture-error': defineState(TYPICAL, [...toShare, fail('cardCapture'), press('Share')]),
+  'share-capture-error': defineState(TYPICAL, [...toShare, enableFailure('cardCapture'), tapButton('Share')]),
 
   'goals-empty': defineState('no-goals', [showTab('Goals')]),
   'goals-typical': defineState(TYPICAL, [showTab('Goals')]),
   'goals-longest-text': defineState('longest-text', [showTab('Goals')]),
   'goals-many': defineState('many-goals', [showTab('Goals')]),
-  'goals-add-error': defineState(TYPICAL, [showTab('Goals'), press('Add goal'), press('Add')]),
+  'goals-add-error': defineState(TYPICAL, [showTab('Goals'), tapButton('Add goal'), tapButton('Add')]),
   'goals-options': defineState(TYPICAL, toGoalOptions),
-  'goals-rename': defineState(TYPICAL, [...toGoalOptions, press('Rename'), waitForText('Rename goal')]),
-  'goals-delete': defineState(TYPICAL, [...toGoalOptions, press('Delete'), waitForText('be undone')]),
+  'goals-rename': defineState(TYPICAL, [...toGoalOptions, tapButton('Rename'), waitForText('Rename goal')]),
+  'goals-delete': defineState(TYPICAL, [...toGoalOptions, tapButton('Delete'), waitForText('be undone')]),
 
   'settings-top': defineState(TYPICAL, [showTab('Settings')]),
-  'settings-bottom': defineState(TYPICAL, [showTab('Settings'), scrollTo('Erase all data')]),
-  'settings-character': defineState(TYPICAL, [showTab('Settings'), press(/^Character:/)]),
-  'settings-window-error': defineState(TYPICAL, [showTab('Settings'), setEnd('09:00')]),
+  'settings-bottom': defineState(TYPICAL, [showTab('Settings'), scrollToText('Erase all data')]),
+  'settings-character': defineState(TYPICAL, [showTab('Settings'), tapButton(/^Character:/)]),
+  'settings-window-error': defineState(TYPICAL, [showTab('Settings'), setWindowEnd('09:00')]),
   'settings-permission-denied': defineState(
     'onboarded',
-    [showTab('Settings'), press('Send a test nudge'), scrollTo('Turn on notifications')],
+    [showTab('Settings'), tapButton('Send a test nudge'), scrollToText('Turn on notifications')],
     { permission: 'denied' },
   ),
   'settings-erase': defineState(TYPICAL, toEraseDialog),
-  'settings-erase-error': defineState(TYPICAL, [...toEraseDialog, fail('storageWrite'), press('Erase')]),
+  'settings-erase-error': defineState(TYPICAL, [
+    ...toEraseDialog,
+    enableFailure('storageWrite'),
+    tapButton('Erase'),
+  ]),
 
   'error-read': defineState(TYPICAL, [], { fail: 'storageRead' }),
   'error-damaged': defineState(TYPICAL, [relaunchWithValue('ahem:goals', '{"formatVersion":1,"da')]),
   'error-newer-format': defineState(TYPICAL, [relaunchWithValue('ahem:settings', '{"formatVersion":2}')]),
   'error-recovered': defineState(TYPICAL, [relaunchWithValue('ahem:statistics', '{')]),
-  'error-write': defineState(TYPICAL, [fail('storageWrite'), startSession]),
-  'error-crash': defineState(TYPICAL, [showTab('Settings'), fail('render'), press(/^From,/)]),
+  'error-write': defineState(TYPICAL, [enableFailure('storageWrite'), startSession]),
+  'error-crash': defineState(TYPICAL, [showTab('Settings'), enableFailure('render'), tapButton(/^From,/)]),
 };
 
 /** The error that the `error-crash` state provokes. */

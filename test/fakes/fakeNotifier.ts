@@ -1,4 +1,4 @@
-import type { NotificationKind } from '@/domain/notificationPlan';
+import type { NotificationKind } from '@/domain/nudges/notificationPlan';
 import type { Clock } from '@/services/clock/clock';
 import type {
   NotificationPermission,

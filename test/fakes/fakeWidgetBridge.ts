@@ -1,4 +1,8 @@
-import { getWidgetSnapshot, type WidgetSnapshot, type WidgetTimeline } from '@/domain/widgetTimeline';
+import {
+  getWidgetSnapshot,
+  type WidgetSnapshot,
+  type WidgetTimeline,
+} from '@/domain/progress/widgetTimeline';
 import type { WidgetBridge } from '@/services/widgetBridge/widgetBridge';
 
 export class FakeWidgetBridge implements WidgetBridge {

@@ -1,5 +1,5 @@
 import { createGoals, generateHistory } from '@/dev/scenarios/generateHistory';
-import { buildStatistics } from '@/domain/statistics';
+import { buildStatistics } from '@/domain/progress/statistics';
 import { NEW_YORK } from '@/test/support/builders';
 import { configureDeviceTests, createOnboardedDevice } from '@/test/support/testDevice';
 

@@ -1,4 +1,4 @@
-import { buildStatistics } from '@/domain/statistics';
+import { buildStatistics } from '@/domain/progress/statistics';
 import { WRITE_RETRY_DELAY_MS } from '@/store/persistence/writer';
 import { buildStreakSessions, GOAL_ID } from '@/test/support/builders';
 import { configureDeviceTests, launchOnboardedDevice, takeLoggedErrors } from '@/test/support/testDevice';

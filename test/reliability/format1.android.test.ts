@@ -1,5 +1,5 @@
-import { formatCountdown } from '@/domain/countdown';
-import { getRemainingMs } from '@/domain/session';
+import { formatCountdown } from '@/domain/sessions/countdown';
+import { getRemainingMs } from '@/domain/sessions/session';
 import fixture from '@/test/fixtures/storage-format-1.json';
 import { configureDeviceTests, TestDevice } from '@/test/support/testDevice';
 

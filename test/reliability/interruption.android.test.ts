@@ -1,5 +1,5 @@
-import { findUncelebratedRankIndex } from '@/domain/progress';
-import { buildStatistics } from '@/domain/statistics';
+import { findUncelebratedRankIndex } from '@/domain/progress/progress';
+import { buildStatistics } from '@/domain/progress/statistics';
 import { INITIAL_USER_DATA } from '@/domain/userData';
 import { AppProcess } from '@/test/support/appProcess';
 import { buildGoal, buildStreakSessions, GOAL_ID } from '@/test/support/builders';

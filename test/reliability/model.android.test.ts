@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { planNotifications } from '@/domain/notificationPlan';
-import { buildStatistics } from '@/domain/statistics';
+import { planNotifications } from '@/domain/nudges/notificationPlan';
+import { buildStatistics } from '@/domain/progress/statistics';
 import { CHARACTER_SCRIPTS } from '@/locales/characters';
 import { readUserData } from '@/store/persistence/readUserData';
 import { buildStreakSessions } from '@/test/support/builders';
@@ -39,9 +39,9 @@ function expectSessionsToMatch(model: Model, device: TestDevice) {
 
 async function expectStorageToEqualState({ services, state }: TestDevice) {
   const { settings, goalList, focus, statistics, scheduledNudges } = state;
-  const { userData, damagedValues } = await readUserData(services.storage);
+  const { userData, corruptRecords } = await readUserData(services.storage);
   expect(userData).toEqual({ settings, goalList, focus, statistics, scheduledNudges });
-  expect(damagedValues).toEqual([]);
+  expect(corruptRecords).toEqual([]);
 }
 
 async function expectPendingToEqualPlan({ services: { clock, notifier }, state }: TestDevice) {

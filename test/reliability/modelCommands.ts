@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
-import { findActiveGoal } from '@/domain/goals';
-import { MINUTES_PER_DAY, MS_PER_MINUTE } from '@/domain/localDate';
-import { findUncelebratedRankIndex } from '@/domain/progress';
+import { findActiveGoal } from '@/domain/goals/goals';
+import { findUncelebratedRankIndex } from '@/domain/progress/progress';
+import { MINUTES_PER_DAY, MS_PER_MINUTE } from '@/domain/time/localDate';
 import { addMinutes, formatLocalTime } from '@/test/support/builders';
 import { preferencesArbitrary, timeZoneArbitrary } from '@/test/support/nudgeArbitraries';
 import type { TestDevice } from '@/test/support/testDevice';

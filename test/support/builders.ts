@@ -1,9 +1,14 @@
-import type { Goal } from '@/domain/goals';
-import { addDays, listDates, type LocalDate, MS_PER_MINUTE } from '@/domain/localDate';
-import { completeSession, createSession, type FinishedSession, type RunningSession } from '@/domain/session';
+import type { Goal } from '@/domain/goals/goals';
+import type { DayStats } from '@/domain/progress/statistics';
+import {
+  completeSession,
+  createSession,
+  type FinishedSession,
+  type RunningSession,
+} from '@/domain/sessions/session';
 import { DEFAULT_SETTINGS, parseTimeOfDay, type Settings } from '@/domain/settings';
-import type { DayStats } from '@/domain/statistics';
-import { resolveLocalTime } from '@/domain/timeZone';
+import { addDays, listDates, type LocalDate, MS_PER_MINUTE } from '@/domain/time/localDate';
+import { resolveLocalTime } from '@/domain/time/timeZone';
 import { type FocusState, INITIAL_USER_DATA, type UserData } from '@/domain/userData';
 
 export const NEW_YORK = 'America/New_York';

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
-import { CHARACTER_IDS } from '@/domain/characters';
-import { MINUTES_PER_DAY } from '@/domain/localDate';
-import { FREQUENCIES, MIN_WINDOW_MIN } from '@/domain/settings';
+import { CHARACTER_IDS } from '@/domain/characters/characters';
+import { FREQUENCIES, MIN_WINDOW_MINUTES } from '@/domain/settings';
+import { MINUTES_PER_DAY } from '@/domain/time/localDate';
 
 export const PROPERTY_SEED = 20270210;
 
@@ -38,10 +38,10 @@ function formatTimeOfDay(minute: number): string {
 }
 
 export const windowArbitrary = fc
-  .tuple(fc.nat(MINUTES_PER_DAY - 1), fc.integer({ min: MIN_WINDOW_MIN, max: MINUTES_PER_DAY - 1 }))
-  .map(([startMinute, lengthMin]) => ({
+  .tuple(fc.nat(MINUTES_PER_DAY - 1), fc.integer({ min: MIN_WINDOW_MINUTES, max: MINUTES_PER_DAY - 1 }))
+  .map(([startMinute, lengthMinutes]) => ({
     windowStart: formatTimeOfDay(startMinute),
-    windowEnd: formatTimeOfDay(startMinute + lengthMin),
+    windowEnd: formatTimeOfDay(startMinute + lengthMinutes),
   }));
 
 export const preferencesArbitrary = fc

@@ -1,7 +1,7 @@
 import { type Scenario, storeScenario } from '@/dev/scenarios/storeScenario';
-import { MS_PER_MINUTE } from '@/domain/localDate';
-import type { NotificationKind } from '@/domain/notificationPlan';
-import type { FinishedSession } from '@/domain/session';
+import type { NotificationKind } from '@/domain/nudges/notificationPlan';
+import type { FinishedSession } from '@/domain/sessions/session';
+import { MS_PER_MINUTE } from '@/domain/time/localDate';
 import type { NotificationRequest } from '@/services/notifier/notifier';
 import { SESSIONS_KEY_PREFIX } from '@/store/persistence/recordDefinitions';
 import { createFakeServices, type FakeServices } from '@/test/fakes/createFakeServices';

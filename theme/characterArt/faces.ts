@@ -1,4 +1,4 @@
-import type { Mood } from '@/domain/characters';
+import type { Mood } from '@/domain/characters/characters';
 
 import { drawHalfClosedEyes, OPEN_EYES, SMILING_EYES } from './eyes';
 import { drawShape, drawStroke, INK_COLOR, TONGUE_COLOR } from './shapes';

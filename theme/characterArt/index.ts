@@ -1,4 +1,4 @@
-import type { CharacterId, Mood } from '@/domain/characters';
+import type { CharacterId, Mood } from '@/domain/characters/characters';
 
 import type { CharacterLayers } from './characterLayers';
 import { BOSS_LAYERS } from './characters/boss';

@@ -1,4 +1,4 @@
-import { createSession, pauseSession, resumeSession } from '@/domain/session';
+import { createSession, pauseSession, resumeSession } from '@/domain/sessions/session';
 
 import { SessionActivity } from '../ios/SessionActivity';
 import { buildSessionActivityProps } from '../ios/sessionActivityProps';

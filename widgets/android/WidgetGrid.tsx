@@ -3,8 +3,8 @@
 import type { JSX } from 'react';
 import { FlexWidget } from 'react-native-android-widget';
 
-import type { GridLevel } from '@/domain/grid';
-import { DAYS_PER_WEEK } from '@/domain/localDate';
+import type { GridLevel } from '@/domain/progress/grid';
+import { DAYS_PER_WEEK } from '@/domain/time/localDate';
 import { SPACING } from '@/theme/layout';
 
 import type { WidgetColors } from '../widgetColors';

@@ -1,6 +1,6 @@
-import { formatCountdown } from '@/domain/countdown';
-import { MS_PER_MINUTE } from '@/domain/localDate';
-import { type ActiveSession, getRemainingMs } from '@/domain/session';
+import { formatCountdown } from '@/domain/sessions/countdown';
+import { type ActiveSession, getRemainingMs } from '@/domain/sessions/session';
+import { MS_PER_MINUTE } from '@/domain/time/localDate';
 import type { Formatters } from '@/locales/formatters';
 import { i18n } from '@/locales/i18n';
 import { BRAND_COLORS, DARK_PALETTE } from '@/theme/colors';

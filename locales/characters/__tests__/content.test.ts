@@ -1,6 +1,6 @@
-import { RegExpMatcher, englishDataset, englishRecommendedTransformers } from 'obscenity';
+import { englishDataset, englishRecommendedTransformers, RegExpMatcher } from 'obscenity';
 
-import { CHARACTER_IDS, type CharacterScript } from '@/domain/characters';
+import { CHARACTER_IDS, type CharacterScript } from '@/domain/characters/characters';
 
 import { CHARACTER_SCRIPTS } from '../index';
 

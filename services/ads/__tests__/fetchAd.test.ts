@@ -50,7 +50,7 @@ it('returns each link in its parsed form', async () => {
 });
 
 it.each([undefined, ''])('makes no request for the address %p', async (adUrl) => {
-  expect(await fetchAd(adUrl)).toEqual({ status: 'failed', reason: 'noAddress' });
+  expect(await fetchAd(adUrl)).toEqual({ status: 'failed', reason: 'missingUrl' });
   expect(fetchSpy).not.toHaveBeenCalled();
 });
 
@@ -83,7 +83,7 @@ it.each([404, 500])('fails on the status %d', async (statusCode) => {
 it('fails on invalid JSON', async () => {
   const adUrl = await startServer((_, response) => response.end('<html>Sign in to the network</html>'));
 
-  expect(await fetchAd(adUrl)).toEqual({ status: 'failed', reason: 'invalidReply' });
+  expect(await fetchAd(adUrl)).toEqual({ status: 'failed', reason: 'invalidResponse' });
 });
 
 it.each([
@@ -99,7 +99,7 @@ it.each([
 ])('fails on a reply with %s', async (_, reply) => {
   const adUrl = await serveJson(reply);
 
-  expect(await fetchAd(adUrl)).toEqual({ status: 'failed', reason: 'invalidReply' });
+  expect(await fetchAd(adUrl)).toEqual({ status: 'failed', reason: 'invalidResponse' });
 });
 
 it('sends a GET to the address with only standard headers', async () => {

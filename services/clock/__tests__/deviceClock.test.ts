@@ -1,6 +1,6 @@
 import { getCalendars } from 'expo-localization';
 
-import { getLocalTime } from '@/domain/timeZone';
+import { getLocalTime } from '@/domain/time/timeZone';
 
 import { createDeviceClock } from '../deviceClock';
 
@@ -45,16 +45,21 @@ it("accepts a zone that Intl knows only after it has read the device's own zone"
 });
 
 it.each([
-  { systemZone: null, offsetMin: 330, expectedZone: '+05:30' },
-  { systemZone: null, offsetMin: 0, expectedZone: '+00:00' },
-  { systemZone: 'Unknown/Zone', offsetMin: -210, expectedZone: '-03:30' },
-])('falls back from $systemZone to the offset $expectedZone', ({ systemZone, offsetMin, expectedZone }) => {
-  const offsetSpy = jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(-offsetMin);
-  setSystemTimeZone(systemZone);
+  { systemZone: null, offsetMinutes: 330, expectedZone: '+05:30' },
+  { systemZone: null, offsetMinutes: 0, expectedZone: '+00:00' },
+  { systemZone: 'Unknown/Zone', offsetMinutes: -210, expectedZone: '-03:30' },
+])(
+  'falls back from $systemZone to the offset $expectedZone',
+  ({ systemZone, offsetMinutes, expectedZone }) => {
+    const offsetSpy = jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(-offsetMinutes);
+    setSystemTimeZone(systemZone);
 
-  const timeZone = createDeviceClock().getTimeZone();
-  offsetSpy.mockRestore();
+    const timeZone = createDeviceClock().getTimeZone();
+    offsetSpy.mockRestore();
 
-  expect(timeZone).toBe(expectedZone);
-  expect(getLocalTime(new Date('2027-02-10T12:00:00.000Z'), timeZone).minuteOfDay).toBe(720 + offsetMin);
-});
+    expect(timeZone).toBe(expectedZone);
+    expect(getLocalTime(new Date('2027-02-10T12:00:00.000Z'), timeZone).minuteOfDay).toBe(
+      720 + offsetMinutes,
+    );
+  },
+);

@@ -1,4 +1,4 @@
-import { createSession, pauseSession } from '@/domain/session';
+import { createSession, pauseSession } from '@/domain/sessions/session';
 
 import { createLiveActivityTimer } from '../liveActivityTimer';
 

@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 
-import { getCompletionAlertId } from '@/domain/notificationPlan';
-import { type ActiveSession, createSession, pauseSession, resumeSession } from '@/domain/session';
+import { getCompletionAlertId } from '@/domain/nudges/notificationPlan';
+import { type ActiveSession, createSession, pauseSession, resumeSession } from '@/domain/sessions/session';
 import {
   advanceTo,
   device,

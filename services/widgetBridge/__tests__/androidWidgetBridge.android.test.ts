@@ -1,8 +1,8 @@
 import { NativeModules } from 'react-native';
 
-import { createSession } from '@/domain/session';
+import { buildWidgetTimeline } from '@/domain/progress/widgetTimeline';
+import { createSession } from '@/domain/sessions/session';
 import { INITIAL_USER_DATA } from '@/domain/userData';
-import { buildWidgetTimeline } from '@/domain/widgetTimeline';
 import { FakeClock } from '@/test/fakes/fakeClock';
 import { listTexts } from '@/widgets/__tests__/viewTree';
 

@@ -1,6 +1,6 @@
-import { createSession } from '@/domain/session';
+import { buildWidgetTimeline } from '@/domain/progress/widgetTimeline';
+import { createSession } from '@/domain/sessions/session';
 import { INITIAL_USER_DATA } from '@/domain/userData';
-import { buildWidgetTimeline } from '@/domain/widgetTimeline';
 import { FakeClock } from '@/test/fakes/fakeClock';
 
 import { loadWidgetBridge } from '../platformModules';

@@ -1,6 +1,6 @@
 import { parse } from 'react-native-svg';
 
-import { CHARACTER_IDS, MOODS } from '@/domain/characters';
+import { CHARACTER_IDS, MOODS } from '@/domain/characters/characters';
 
 import { buildCharacterSvg } from '..';
 

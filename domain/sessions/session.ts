@@ -1,11 +1,11 @@
-import { type LocalDate, MS_PER_MINUTE } from './localDate';
-import { getLocalDate } from './timeZone';
+import { type LocalDate, MS_PER_MINUTE } from '../time/localDate';
+import { getLocalDate } from '../time/timeZone';
 
-export const PRESET_DURATIONS_MIN = [15, 25, 45, 60] as const;
-export const MIN_DURATION_MIN = 5;
-export const MAX_DURATION_MIN = 180;
-export const DURATION_STEP_MIN = 5;
-export const DEFAULT_DURATION_MIN = 25;
+export const PRESET_DURATIONS_MINUTES = [15, 25, 45, 60] as const;
+export const MIN_DURATION_MINUTES = 5;
+export const MAX_DURATION_MINUTES = 180;
+export const DURATION_STEP_MINUTES = 5;
+export const DEFAULT_DURATION_MINUTES = 25;
 
 interface SessionFields {
   id: string;
@@ -40,7 +40,9 @@ export type ActiveSession = RunningSession | PausedSession;
 
 export function isValidDuration(plannedMin: number): boolean {
   return (
-    plannedMin >= MIN_DURATION_MIN && plannedMin <= MAX_DURATION_MIN && plannedMin % DURATION_STEP_MIN === 0
+    plannedMin >= MIN_DURATION_MINUTES &&
+    plannedMin <= MAX_DURATION_MINUTES &&
+    plannedMin % DURATION_STEP_MINUTES === 0
   );
 }
 
@@ -50,7 +52,7 @@ export function createSession(
 ): RunningSession {
   if (!isValidDuration(plannedMin)) {
     throw new RangeError(
-      `plannedMin must be a multiple of ${DURATION_STEP_MIN} from ${MIN_DURATION_MIN} to ${MAX_DURATION_MIN}; received ${plannedMin}`,
+      `plannedMin must be a multiple of ${DURATION_STEP_MINUTES} from ${MIN_DURATION_MINUTES} to ${MAX_DURATION_MINUTES}; received ${plannedMin}`,
     );
   }
   return {

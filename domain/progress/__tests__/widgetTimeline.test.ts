@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 
-import { addDays, listDates, MS_PER_MINUTE } from '../localDate';
-import { completeSession, createSession, pauseSession } from '../session';
+import { completeSession, createSession, pauseSession } from '../../sessions/session';
+import { addDays, listDates, MS_PER_MINUTE } from '../../time/localDate';
+import { getLocalDate } from '../../time/timeZone';
+import { INITIAL_USER_DATA } from '../../userData';
 import { creditSessions } from '../statistics';
 import { getCurrentStreak } from '../streak';
-import { getLocalDate } from '../timeZone';
-import { INITIAL_USER_DATA } from '../userData';
 import { buildWidgetTimeline, getWidgetSnapshot } from '../widgetTimeline';
 
 const TIME_ZONE = 'America/New_York';
@@ -151,14 +151,14 @@ it('reads a ten-year streak only once', () => {
 it('shows the streak that the app would compute at any later instant', () => {
   const now = parseTime('02-10T22:00');
   const focusedDates = fc.subarray(listDates('2027-02-05', 9));
-  const startOffsetMin = fc.integer({ min: -3000, max: 0 });
-  const readOffsetMin = fc.oneof(fc.nat(300), fc.nat(7000));
+  const startOffsetMinutes = fc.integer({ min: -3000, max: 0 });
+  const readOffsetMinutes = fc.oneof(fc.nat(300), fc.nat(7000));
   fc.assert(
-    fc.property(focusedDates, startOffsetMin, readOffsetMin, (dates, startMin, readMin) => {
-      const startedAt = new Date(now.getTime() + startMin * MS_PER_MINUTE);
+    fc.property(focusedDates, startOffsetMinutes, readOffsetMinutes, (dates, startMinutes, readMinutes) => {
+      const startedAt = new Date(now.getTime() + startMinutes * MS_PER_MINUTE);
       const session = createSession({ id: 'session', goalId: 'goal', plannedMin: 180 }, startedAt);
       const userData = buildUserData({ focusedDates: dates, activeSession: session });
-      const instant = new Date(now.getTime() + readMin * MS_PER_MINUTE);
+      const instant = new Date(now.getTime() + readMinutes * MS_PER_MINUTE);
       const completions = instant >= new Date(session.endAt) ? [completeSession(session, TIME_ZONE)] : [];
       const { dayStats } = creditSessions(userData.statistics, completions);
 

@@ -6,14 +6,14 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { CharacterMessage } from './CharacterMessage';
 
-interface ProblemScreenProps {
+interface ErrorScreenProps {
   title: string;
   message: string;
-  /** The buttons that lead out of the problem. */
+  /** Recovery actions. */
   children: ReactNode;
 }
 
-export function ProblemScreen({ title, message, children }: ProblemScreenProps): ReactElement {
+export function ErrorScreen({ title, message, children }: ErrorScreenProps): ReactElement {
   useAnnouncement(`${title}. ${message}`);
   return (
     <Screen footer={children} contentStyle={styles.content}>

@@ -1,8 +1,13 @@
-import { type CharacterId, type CharacterScript, NUDGE_TONES, type NudgeTone } from './characters';
-import { shuffleItems } from './hash';
+import {
+  type CharacterId,
+  type CharacterScript,
+  NUDGE_TONES,
+  type NudgeTone,
+} from '../characters/characters';
+import { shuffleItems } from '../hash';
+import type { Settings } from '../settings';
+import type { ScheduledNudge } from '../userData';
 import type { NudgeSlot } from './nudgeSlots';
-import type { Settings } from './settings';
-import type { ScheduledNudge } from './userData';
 
 export interface NudgeLine {
   id: string;

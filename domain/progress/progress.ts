@@ -1,8 +1,8 @@
+import type { FinishedSession } from '../sessions/session';
+import type { FocusState, UserData } from '../userData';
 import { getRankIndex } from './rank';
-import type { FinishedSession } from './session';
 import { countFocusedDays, creditSessions, type DayStats } from './statistics';
 import { getLongestStreak } from './streak';
-import type { FocusState, UserData } from './userData';
 
 /** Raises the rank and the best streak to what `dayStats` supports. Neither ever falls. */
 export function raiseProgress(focus: FocusState, dayStats: DayStats): FocusState {

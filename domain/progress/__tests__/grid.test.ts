@@ -1,5 +1,5 @@
+import { listDates } from '../../time/localDate';
 import { getGridLevel, getGridStartDate, listGridMonths, listRecentWeekStarts, listWeekDates } from '../grid';
-import { listDates } from '../localDate';
 
 const SUNDAY = 0;
 const MONDAY = 1;

@@ -1,9 +1,9 @@
 import { CHARACTER_SCRIPTS } from '@/locales/characters';
 import { buildRunningSession, buildUserData, NEW_YORK, parseLocalTime } from '@/test/support/builders';
 
+import { pauseSession } from '../../sessions/session';
+import type { UserData } from '../../userData';
 import { planNotifications } from '../notificationPlan';
-import { pauseSession } from '../session';
-import type { UserData } from '../userData';
 
 const script = CHARACTER_SCRIPTS.default;
 const context = { script, now: parseLocalTime('2027-02-10 10:00'), timeZone: NEW_YORK, hasPermission: true };

@@ -9,12 +9,12 @@ import {
   zonedInstantArbitrary,
 } from '@/test/support/nudgeArbitraries';
 
-import { addDays, listDates, MINUTES_PER_DAY } from '../localDate';
+import { createSession } from '../../sessions/session';
+import { getWindowLengthMinutes, parseTimeOfDay, type Settings } from '../../settings';
+import { addDays, listDates, MINUTES_PER_DAY } from '../../time/localDate';
+import type { UserData } from '../../userData';
 import { planNotifications } from '../notificationPlan';
 import { listNudgeLines } from '../nudgeLines';
-import { createSession } from '../session';
-import { getWindowLengthMin, parseTimeOfDay, type Settings } from '../settings';
-import type { UserData } from '../userData';
 
 const OPTIONS = { seed: PROPERTY_SEED, numRuns: 150 };
 
@@ -32,14 +32,14 @@ function listNudges(
   const userData = buildUserData({ settings, focusedDates });
   return buildPlan(userData, zonedInstant).notifications.map((notification) => {
     const [date = '', time = ''] = formatLocalTime(notification.fireAt, zonedInstant.timeZone).split(' ');
-    const offsetMin = parseTimeOfDay(time) - parseTimeOfDay(userData.settings.windowStart);
-    const windowDate = offsetMin < 0 ? addDays(date, -1) : date;
+    const offsetMinutes = parseTimeOfDay(time) - parseTimeOfDay(userData.settings.windowStart);
+    const windowDate = offsetMinutes < 0 ? addDays(date, -1) : date;
     return {
       ...notification,
       date,
       time,
       windowDate,
-      windowMinute: (offsetMin + MINUTES_PER_DAY) % MINUTES_PER_DAY,
+      windowMinute: (offsetMinutes + MINUTES_PER_DAY) % MINUTES_PER_DAY,
     };
   });
 }
@@ -61,19 +61,19 @@ it('keeps every nudge inside the window', () => {
     const windowMinutes = listNudges(settings, zonedInstant).map((nudge) => nudge.windowMinute);
 
     expect(windowMinutes).not.toEqual([]);
-    expect(Math.max(...windowMinutes)).toBeLessThan(getWindowLengthMin(settings));
+    expect(Math.max(...windowMinutes)).toBeLessThan(getWindowLengthMinutes(settings));
   });
 });
 
 it('keeps every nudge within 10 minutes and a third of a slot from the center of its slot', () => {
   assertPlanProperty((settings, zonedInstant) => {
-    const slotLengthMin = getWindowLengthMin(settings) / settings.frequency;
+    const slotLengthMinutes = getWindowLengthMinutes(settings) / settings.frequency;
 
     const jitters = listNudges(settings, zonedInstant).map((nudge) =>
-      Math.abs((nudge.windowMinute % slotLengthMin) - slotLengthMin / 2),
+      Math.abs((nudge.windowMinute % slotLengthMinutes) - slotLengthMinutes / 2),
     );
 
-    expect(Math.max(...jitters)).toBeLessThanOrEqual(Math.min(10, slotLengthMin / 3));
+    expect(Math.max(...jitters)).toBeLessThanOrEqual(Math.min(10, slotLengthMinutes / 3));
   });
 });
 
@@ -149,10 +149,10 @@ it('moves and rewords no remaining nudge in a later rebuild, except the final li
       settingsArbitrary,
       zonedInstantArbitrary,
       fc.nat(4 * MINUTES_PER_DAY),
-      (settings, { now, timeZone }, elapsedMin) => {
+      (settings, { now, timeZone }, elapsedMinutes) => {
         const userData = buildUserData({ settings });
         const { notifications, scheduledNudges } = buildPlan(userData, { now, timeZone });
-        const laterTime = addMinutes(now, elapsedMin);
+        const laterTime = addMinutes(now, elapsedMinutes);
         const remainingNudges = notifications.filter((nudge) => new Date(nudge.fireAt) > laterTime);
 
         const laterPlan = buildPlan({ ...userData, scheduledNudges }, { now: laterTime, timeZone });

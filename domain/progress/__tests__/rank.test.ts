@@ -28,6 +28,6 @@ it('has no next rank at the top', () => {
   expect(findNextRank(TOP_RANK_INDEX)).toBeNull();
 });
 
-it('refuses a rankIndex out of range', () => {
+it('rejects a rankIndex out of range', () => {
   expect(() => getRank(7)).toThrow('rankIndex must be an integer from 0 to 6; received 7');
 });

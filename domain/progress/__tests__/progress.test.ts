@@ -5,8 +5,8 @@ import {
   buildUserData,
 } from '@/test/support/builders';
 
+import { abandonSession } from '../../sessions/session';
 import { findUncelebratedRankIndex, raiseProgress, recordFinishedSession } from '../progress';
-import { abandonSession } from '../session';
 
 describe('recordFinishedSession', () => {
   const activeSession = buildRunningSession('2027-02-10 10:00');

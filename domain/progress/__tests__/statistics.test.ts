@@ -1,6 +1,6 @@
 import { buildCompletedSession, buildRunningSession } from '@/test/support/builders';
 
-import { abandonSession } from '../session';
+import { abandonSession } from '../../sessions/session';
 import {
   buildStatistics,
   countFocusedDays,

@@ -31,7 +31,7 @@ describe('parseTitle', () => {
     expect(parseTitle(title)).toEqual({ status: 'valid', title });
   });
 
-  it('refuses 41 letters, with the length', () => {
+  it('rejects 41 letters, with the length', () => {
     expect(parseTitle('a'.repeat(41))).toEqual({ status: 'tooLong', length: 41 });
   });
 
@@ -44,7 +44,7 @@ describe('parseTitle', () => {
     ['a soft hyphen', '\u00AD'],
     ['a Hangul filler', '\u3164'],
     ['the variation selector of a deleted emoji', '\uFE0F'],
-  ])('refuses %s as empty', (_, input) => {
+  ])('rejects %s as empty', (_, input) => {
     expect(parseTitle(input)).toEqual({ status: 'empty' });
   });
 

@@ -1,5 +1,5 @@
-import { findUncelebratedRankIndex } from '@/domain/progress';
-import { buildStatistics } from '@/domain/statistics';
+import { findUncelebratedRankIndex } from '@/domain/progress/progress';
+import { buildStatistics } from '@/domain/progress/statistics';
 import { buildGoal, buildStreakSessions, GOAL_ID } from '@/test/support/builders';
 import {
   configureDeviceTests,
@@ -29,11 +29,11 @@ function editData(edit: (data: any) => unknown) {
 async function relaunchWithDamage(key: string, damageValue: (rawValue: string) => string) {
   const device = await launchOnboardedDevice({ goals, sessions, settings: { characterId: 'boss' } });
   await device.kill();
-  const damagedValue = damageValue(device.getStoredValues()[key]!);
-  await device.services.storage.setItem(key, damagedValue);
+  const corruptRecord = damageValue(device.getStoredValues()[key]!);
+  await device.services.storage.setItem(key, corruptRecord);
   const storedValues = device.getStoredValues();
   await device.launch();
-  return { device, damagedValue, storedValues };
+  return { device, corruptRecord, storedValues };
 }
 
 function listRecoveryValues(device: TestDevice) {
@@ -53,11 +53,11 @@ describe.each(['ahem:settings', 'ahem:goals', 'ahem:focus'])('truncated JSON in 
   });
 
   it('is copied to a recovery key when the user continues with the rest', async () => {
-    const { device, damagedValue } = await relaunchWithDamage(key, truncateValue);
+    const { device, corruptRecord } = await relaunchWithDamage(key, truncateValue);
 
     await device.actions.loadReadableData();
 
-    expect(listRecoveryValues(device)).toEqual([damagedValue]);
+    expect(listRecoveryValues(device)).toEqual([corruptRecord]);
     expect(device.state).toMatchObject({
       loadStatus: 'ready',
       statistics: buildStatistics(sessions),
@@ -87,10 +87,10 @@ it.each(['', 'null', '[]', '{"data":{}}', '{"formatVersion":0,"data":{}}', '{"fo
 it.each(['ahem:statistics', 'ahem:nudges'])(
   'rebuilds a truncated %s, with a notice and a copy',
   async (key) => {
-    const { device, damagedValue } = await relaunchWithDamage(key, truncateValue);
+    const { device, corruptRecord } = await relaunchWithDamage(key, truncateValue);
 
     expect(device.state).toMatchObject({ hasRecoveryNotice: true, statistics: buildStatistics(sessions) });
-    expect(listRecoveryValues(device)).toEqual([damagedValue]);
+    expect(listRecoveryValues(device)).toEqual([corruptRecord]);
     expect(JSON.parse(device.getStoredValues()[key]!).formatVersion).toBe(1);
   },
 );
@@ -120,12 +120,12 @@ describe('one invalid entry', () => {
   });
 
   it('is still in a recovery key after its own key is written again', async () => {
-    const { device, damagedValue } = await relaunchWithDamage('ahem:goals', damageFirstGoal);
+    const { device, corruptRecord } = await relaunchWithDamage('ahem:goals', damageFirstGoal);
 
     device.actions.addGoal('Practice guitar');
     await device.flushTasks();
 
-    expect(listRecoveryValues(device)).toEqual([damagedValue]);
+    expect(listRecoveryValues(device)).toEqual([corruptRecord]);
   });
 
   it('among the settings resets only that setting', async () => {
@@ -174,7 +174,7 @@ describe('one invalid entry', () => {
   });
 
   it("among a month's sessions is copied before the month is written again", async () => {
-    const { device, damagedValue } = await relaunchWithDamage(
+    const { device, corruptRecord } = await relaunchWithDamage(
       MONTH_KEY,
       editData((data) => (data.sessions[0].status = 'unknown')),
     );
@@ -182,14 +182,14 @@ describe('one invalid entry', () => {
     await device.completeTimer(25);
 
     expect(device.listStoredSessions()).toHaveLength(14);
-    expect(listRecoveryValues(device)).toEqual([damagedValue]);
+    expect(listRecoveryValues(device)).toEqual([corruptRecord]);
     expect(device.state.hasRecoveryNotice).toBe(true);
   });
 });
 
 describe('a truncated month', () => {
   it('is not overwritten while its recovery copy cannot be written', async () => {
-    const { device, damagedValue } = await relaunchWithDamage(MONTH_KEY, truncateValue);
+    const { device, corruptRecord } = await relaunchWithDamage(MONTH_KEY, truncateValue);
     const { storage } = device.services;
     const setItem = storage.setItem.bind(storage);
     jest
@@ -202,7 +202,7 @@ describe('a truncated month', () => {
 
     await device.completeTimer(25);
 
-    expect(device.getStoredValues()[MONTH_KEY]).toBe(damagedValue);
+    expect(device.getStoredValues()[MONTH_KEY]).toBe(corruptRecord);
     expect(takeLoggedErrors()).toContain('Writing user data failed');
   });
 

@@ -1,11 +1,11 @@
-import type { CharacterId } from './characters';
+import type { CharacterId } from '../characters/characters';
+import { completeSession, type RunningSession } from '../sessions/session';
+import { addDays, listDates, type LocalDate } from '../time/localDate';
+import { getLocalDate, getStartOfDate } from '../time/timeZone';
+import type { UserData } from '../userData';
 import { getGridLevel, type GridLevel } from './grid';
-import { addDays, listDates, type LocalDate } from './localDate';
-import { completeSession, type RunningSession } from './session';
 import { creditSessions, type DayStats, getMinutesOnDate } from './statistics';
 import { getCurrentStreak } from './streak';
-import { getLocalDate, getStartOfDate } from './timeZone';
-import type { UserData } from './userData';
 
 const GRID_DATE_COUNT = 35;
 

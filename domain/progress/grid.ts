@@ -8,7 +8,7 @@ import {
   type LocalDate,
   type LocalMonth,
   type Weekday,
-} from './localDate';
+} from '../time/localDate';
 
 export type GridLevel = 0 | 1 | 2 | 3 | 4;
 

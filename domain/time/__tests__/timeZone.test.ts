@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { formatLocalTime, NEW_YORK } from '@/test/support/builders';
 import { PROPERTY_SEED, zonedInstantArbitrary } from '@/test/support/nudgeArbitraries';
 
-import { parseTimeOfDay } from '../settings';
+import { parseTimeOfDay } from '../../settings';
 import { getLocalTime, getStartOfDate, isSupportedTimeZone, resolveLocalTime } from '../timeZone';
 
 describe('getLocalTime', () => {

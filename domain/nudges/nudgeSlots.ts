@@ -1,15 +1,15 @@
-import { computeHash } from './hash';
-import { addDays, listDates, type LocalDate, MINUTES_PER_DAY } from './localDate';
-import { crossesMidnight, getWindowLengthMin, parseTimeOfDay, type Settings } from './settings';
-import { getLocalDate, type LocalTime, resolveLocalTime } from './timeZone';
-import type { UserData } from './userData';
+import { computeHash } from '../hash';
+import { crossesMidnight, getWindowLengthMinutes, parseTimeOfDay, type Settings } from '../settings';
+import { addDays, listDates, type LocalDate, MINUTES_PER_DAY } from '../time/localDate';
+import { getLocalDate, type LocalTime, resolveLocalTime } from '../time/timeZone';
+import type { UserData } from '../userData';
 
 /** Leaves room for the completion alert within the 64 pending requests that iOS holds. */
 export const MAX_PLANNED_NUDGES = 56;
 
 /** Yesterday's window, which may run past midnight, then today's and 6 more. */
 const PLANNED_WINDOW_COUNT = 8;
-const MAX_JITTER_MIN = 10;
+const MAX_JITTER_MINUTES = 10;
 
 export interface NudgeSlot extends LocalTime {
   fireAt: Date;
@@ -17,12 +17,12 @@ export interface NudgeSlot extends LocalTime {
 
 /** Returns the local time of each nudge of the window that starts on `windowDate`. */
 function listWindowTimes(settings: Settings, windowDate: LocalDate): LocalTime[] {
-  const slotLengthMin = getWindowLengthMin(settings) / settings.frequency;
-  const maxJitterMin = Math.min(MAX_JITTER_MIN, slotLengthMin / 3);
+  const slotLengthMinutes = getWindowLengthMinutes(settings) / settings.frequency;
+  const maxJitterMinutes = Math.min(MAX_JITTER_MINUTES, slotLengthMinutes / 3);
   return Array.from({ length: settings.frequency }, (_, slotIndex) => {
-    const centerMinute = parseTimeOfDay(settings.windowStart) + slotLengthMin * (slotIndex + 0.5);
-    const firstMinute = Math.ceil(centerMinute - maxJitterMin);
-    const minuteCount = Math.floor(centerMinute + maxJitterMin) - firstMinute + 1;
+    const centerMinute = parseTimeOfDay(settings.windowStart) + slotLengthMinutes * (slotIndex + 0.5);
+    const firstMinute = Math.ceil(centerMinute - maxJitterMinutes);
+    const minuteCount = Math.floor(centerMinute + maxJitterMinutes) - firstMinute + 1;
     const minute = firstMinute + (computeHash(settings.nudgeSeed, windowDate, slotIndex) % minuteCount);
     return {
       date: addDays(windowDate, Math.floor(minute / MINUTES_PER_DAY)),

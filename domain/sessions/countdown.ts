@@ -1,4 +1,4 @@
-import { MS_PER_MINUTE, MS_PER_SECOND } from './localDate';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '../time/localDate';
 import { type ActiveSession, getRemainingMs } from './session';
 
 /** Returns `mm:ss`, or `h:mm:ss` above 60 minutes. Rounds up, so 00:00 means that the session has ended. */

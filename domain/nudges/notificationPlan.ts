@@ -1,9 +1,9 @@
-import { selectLine } from './characterLines';
-import type { CharacterScript } from './characters';
+import { selectLine } from '../characters/characterLines';
+import type { CharacterScript } from '../characters/characters';
+import type { ActiveSession } from '../sessions/session';
+import type { ScheduledNudge, UserData } from '../userData';
 import { assignLines, listSentNudges } from './nudgeLines';
 import { planNudgeSlots } from './nudgeSlots';
-import type { ActiveSession } from './session';
-import type { ScheduledNudge, UserData } from './userData';
 
 export const NOTIFICATION_KINDS = ['nudge', 'completion'] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];

@@ -6,7 +6,7 @@ import {
   parseLocalTime,
 } from '@/test/support/builders';
 
-import { MS_PER_MINUTE } from '../localDate';
+import { MS_PER_MINUTE } from '../../time/localDate';
 import {
   abandonSession,
   completeSession,
@@ -29,7 +29,7 @@ describe('createSession', () => {
     expect(Date.parse(session.endAt)).toBe(plannedMin * MS_PER_MINUTE);
   });
 
-  it.each([0, 7, 185, -5, 12.5, NaN])('refuses a plannedMin of %d', (plannedMin) => {
+  it.each([0, 7, 185, -5, 12.5, NaN])('rejects a plannedMin of %d', (plannedMin) => {
     expect(() => createSession({ ...IDS, plannedMin }, new Date(0))).toThrow(
       `plannedMin must be a multiple of 5 from 5 to 180; received ${plannedMin}`,
     );

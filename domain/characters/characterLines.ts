@@ -1,7 +1,7 @@
+import { shuffleItems } from '../hash';
+import { type DayStats, findFirstFocusedDate } from '../progress/statistics';
+import { addDays, type LocalDate } from '../time/localDate';
 import type { CharacterScript, Moment, Mood, NudgeTone } from './characters';
-import { shuffleItems } from './hash';
-import { addDays, type LocalDate } from './localDate';
-import { type DayStats, findFirstFocusedDate } from './statistics';
 
 const GOAL_PLACEHOLDER = '{{goal}}';
 

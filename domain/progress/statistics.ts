@@ -1,5 +1,5 @@
-import type { LocalDate } from './localDate';
-import type { FinishedSession } from './session';
+import type { FinishedSession } from '../sessions/session';
+import type { LocalDate } from '../time/localDate';
 
 export interface DayStat {
   minutes: number;

@@ -4,13 +4,13 @@ import { CHARACTER_SCRIPTS } from '@/locales/characters';
 import { buildUserData, NEW_YORK, parseLocalTime } from '@/test/support/builders';
 import { PROPERTY_SEED, settingsArbitrary } from '@/test/support/nudgeArbitraries';
 
-import { CHARACTER_IDS } from '../characters';
-import { countDaysBetween, MS_PER_DAY } from '../localDate';
+import { CHARACTER_IDS } from '../../characters/characters';
+import { parseTimeOfDay, type Settings } from '../../settings';
+import { countDaysBetween, MS_PER_DAY } from '../../time/localDate';
+import type { ScheduledNudge } from '../../userData';
 import { planNotifications } from '../notificationPlan';
 import { assignLines, getTone, listNudgeLines, listSentNudges } from '../nudgeLines';
 import { planNudgeSlots } from '../nudgeSlots';
-import { parseTimeOfDay, type Settings } from '../settings';
-import type { ScheduledNudge } from '../userData';
 
 const START_TIME = parseLocalTime('2027-02-10 08:00');
 

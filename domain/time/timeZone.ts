@@ -13,11 +13,11 @@ export function isSupportedTimeZone(timeZone: string): boolean {
 }
 
 function getOffsetMs(epochMs: number, timeZone: string): number {
-  const offsetMin = tzOffset(timeZone, new Date(epochMs));
-  if (Number.isNaN(offsetMin)) {
+  const offsetMinutes = tzOffset(timeZone, new Date(epochMs));
+  if (Number.isNaN(offsetMinutes)) {
     throw new RangeError(`timeZone must be an IANA name or a UTC offset; received ${timeZone}`);
   }
-  return offsetMin * MS_PER_MINUTE;
+  return offsetMinutes * MS_PER_MINUTE;
 }
 
 export function getLocalTime(instant: Date, timeZone: string): LocalTime {

@@ -6,9 +6,9 @@ import {
   parseLocalTime,
 } from '@/test/support/builders';
 
+import { pauseSession } from '../../sessions/session';
+import type { UserData } from '../../userData';
 import { planNudgeSlots } from '../nudgeSlots';
-import { pauseSession } from '../session';
-import type { UserData } from '../userData';
 
 const EVENING_WINDOW = { windowStart: '20:00', windowEnd: '02:00' };
 const NIGHT_WINDOW = { windowStart: '23:00', windowEnd: '06:00', frequency: 8 } as const;
