@@ -1,72 +1,65 @@
-import { buildCharacterSvg } from '@/theme/characterArt';
-import { INK_COLOR, WHITE_COLOR } from '@/theme/characterArt/shapes';
+import type { Frame } from '@/theme/art';
 import { BRAND_COLORS, DARK_PALETTE, LIGHT_PALETTE } from '@/theme/colors';
 
+import { readArt } from './artSources';
+import { buildSvg, drawCircle, drawRectangle, fitContent, hideElements } from './svg';
+
 /** Android's adaptive icon layers are 108 dp square, so every icon uses that viewBox. */
-const CANVAS_SIZE = 108;
-const CANVAS_CENTER = CANVAS_SIZE / 2;
+const CANVAS: Frame = { x: 0, y: 0, width: 108, height: 108 };
 
-/** The vertical extent of the Default character in its own viewBox, from the crown to the chin. */
-const MASCOT_TOP = 12;
-const MASCOT_BOTTOM = 106;
-const MASCOT_CENTER_X = 60;
+/** Squares around the Default character's nagging pose: its head alone, and the whole figure. */
+const HEAD_FRAME: Frame = { x: 87, y: 57.5, width: 138, height: 138 };
+const FIGURE_FRAME: Frame = { x: 76, y: 50, width: 168, height: 168 };
+const FACIAL_FEATURE_COLOR = '#14232A';
 
-/** Mascot heights in canvas units. */
-const APP_ICON_HEIGHT = 82;
+/** Mascot sizes in canvas units. */
+const APP_ICON_SIZE = 84;
 /** Inside the 66 dp circle that no launcher mask clips. */
-const ADAPTIVE_ICON_HEIGHT = 54;
+const ADAPTIVE_ICON_SIZE = 56;
 /** 22 of a notification icon's 24 dp. */
-const NOTIFICATION_ICON_HEIGHT = 99;
-const SPLASH_HEIGHT = 72;
+const NOTIFICATION_ICON_SIZE = 99;
+const SPLASH_SIZE = 78;
 
-const MASCOT_SVG = buildCharacterSvg('default', 'nagging');
+const MASCOT = readArt('default', 'nagging');
 
-function drawMascot(height: number, mascotSvg: string = MASCOT_SVG): string {
-  const scale = height / (MASCOT_BOTTOM - MASCOT_TOP);
-  const x = CANVAS_CENTER - MASCOT_CENTER_X * scale;
-  const y = CANVAS_CENTER - ((MASCOT_TOP + MASCOT_BOTTOM) / 2) * scale;
-  return `<svg x="${x}" y="${y}" width="${120 * scale}" height="${120 * scale}">${mascotSvg}</svg>`;
+function getCenteredFrame(size: number): Frame {
+  const offset = (CANVAS.width - size) / 2;
+  return { x: offset, y: offset, width: size, height: size };
 }
 
-function drawBackground(fill: string): string {
-  return `<rect width="${CANVAS_SIZE}" height="${CANVAS_SIZE}" fill="${fill}"/>`;
+function drawHead(size: number, mascot: string = MASCOT): string {
+  return hideElements('body', 'accent') + fitContent(mascot, HEAD_FRAME, getCenteredFrame(size));
 }
 
 /** Android reads only the alpha channel of these icons, so the facial features are transparent. */
-function drawSilhouette(height: number): string {
-  const maskSvg = MASCOT_SVG.replace(/#[0-9A-F]{6}/g, (color) =>
-    color === INK_COLOR ? '#000000' : WHITE_COLOR,
+function drawSilhouette(size: number): string {
+  const mask = MASCOT.replace(/#[0-9A-F]{6}/g, (color) =>
+    color === FACIAL_FEATURE_COLOR ? 'black' : 'white',
   );
-  return `<mask id="silhouette">${drawMascot(height, maskSvg)}</mask><g mask="url(#silhouette)">${drawBackground(WHITE_COLOR)}</g>`;
+  return `<mask id="silhouette">${drawHead(size, mask)}</mask><g mask="url(#silhouette)">${drawRectangle(CANVAS, 'white')}</g>`;
 }
 
 function drawGrayscale(content: string): string {
   return `<filter id="grayscale"><feColorMatrix type="saturate" values="0"/></filter><g filter="url(#grayscale)">${content}</g>`;
 }
 
-function drawDisc(fill: string): string {
-  return `<circle cx="${CANVAS_CENTER}" cy="${CANVAS_CENTER}" r="${CANVAS_CENTER}" fill="${fill}"/>`;
-}
-
-function buildIconSvg(...layers: string[]): string {
-  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${CANVAS_SIZE} ${CANVAS_SIZE}">${layers.join('')}</svg>`;
+function buildSplashSvg(wallColor: string): string {
+  return buildSvg(
+    CANVAS,
+    drawCircle(CANVAS, wallColor),
+    fitContent(MASCOT, FIGURE_FRAME, getCenteredFrame(SPLASH_SIZE)),
+  );
 }
 
 /** SVG sources by output file name. */
 export const ICON_SVGS: Record<string, string> = {
-  'app.png': buildIconSvg(drawBackground(BRAND_COLORS.deepTeal), drawMascot(APP_ICON_HEIGHT)),
+  'app.png': buildSvg(CANVAS, drawRectangle(CANVAS, BRAND_COLORS.deepTeal), drawHead(APP_ICON_SIZE)),
   // iOS paints its own background behind the dark icon.
-  'app-dark.png': buildIconSvg(drawMascot(APP_ICON_HEIGHT)),
-  'app-tinted.png': buildIconSvg(drawBackground('#000000'), drawGrayscale(drawMascot(APP_ICON_HEIGHT))),
-  'adaptive-foreground.png': buildIconSvg(drawMascot(ADAPTIVE_ICON_HEIGHT)),
-  'adaptive-monochrome.png': buildIconSvg(drawSilhouette(ADAPTIVE_ICON_HEIGHT)),
-  'notification.png': buildIconSvg(drawSilhouette(NOTIFICATION_ICON_HEIGHT)),
-  'splash-light.png': buildIconSvg(
-    drawDisc(LIGHT_PALETTE.characterSurfaces.default),
-    drawMascot(SPLASH_HEIGHT),
-  ),
-  'splash-dark.png': buildIconSvg(
-    drawDisc(DARK_PALETTE.characterSurfaces.default),
-    drawMascot(SPLASH_HEIGHT),
-  ),
+  'app-dark.png': buildSvg(CANVAS, drawHead(APP_ICON_SIZE)),
+  'app-tinted.png': buildSvg(CANVAS, drawRectangle(CANVAS, 'black'), drawGrayscale(drawHead(APP_ICON_SIZE))),
+  'adaptive-foreground.png': buildSvg(CANVAS, drawHead(ADAPTIVE_ICON_SIZE)),
+  'adaptive-monochrome.png': buildSvg(CANVAS, drawSilhouette(ADAPTIVE_ICON_SIZE)),
+  'notification.png': buildSvg(CANVAS, drawSilhouette(NOTIFICATION_ICON_SIZE)),
+  'splash-light.png': buildSplashSvg(LIGHT_PALETTE.characterSurfaces.default),
+  'splash-dark.png': buildSplashSvg(DARK_PALETTE.characterSurfaces.default),
 };

@@ -1,25 +1,19 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { Resvg } from '@resvg/resvg-js';
-
-import { CHARACTER_IDS, type Mood } from '@/domain/characters/characters';
-import { buildCharacterSvg } from '@/theme/characterArt';
+import { CHARACTER_IDS, MOODS } from '@/domain/characters/characters';
+import { LIGHT_PALETTE } from '@/theme/colors';
 
 import { ICON_SVGS } from './icons';
+import { buildPortraitSvg } from './portraits';
+import { renderPng } from './rasterizer';
 import { buildCompletionSound, buildNudgeSound } from './sounds';
 
 const ASSET_DIRECTORY = path.resolve(__dirname, '../../assets');
 /** Prebuild scales the icons down for each density. */
 const ICON_SIZE_PX = 1024;
-/** iOS widgets cannot draw SVG. 96 pt at 3x. */
-const WIDGET_CHARACTER_SIZE_PX = 288;
-const WIDGET_MOODS: readonly Mood[] = ['nagging', 'proud'];
-
-function renderPng(svg: string, sizePx: number): Uint8Array {
-  const options = { fitTo: { mode: 'width', value: sizePx }, font: { loadSystemFonts: false } } as const;
-  return new Resvg(svg, options).render().asPng();
-}
+/** For widgets, the Live Activity and notifications. 56 pt at 3x. */
+const NATIVE_PORTRAIT_SIZE_PX = 168;
 
 function writeAsset(relativePath: string, content: Uint8Array): void {
   const outputPath = path.join(ASSET_DIRECTORY, relativePath);
@@ -32,9 +26,9 @@ writeAsset('sounds/nudge.wav', buildNudgeSound());
 writeAsset('sounds/completion.wav', buildCompletionSound());
 
 for (const characterId of CHARACTER_IDS) {
-  for (const mood of WIDGET_MOODS) {
-    const svg = buildCharacterSvg(characterId, mood);
-    writeAsset(`characters/${characterId}-${mood}.png`, renderPng(svg, WIDGET_CHARACTER_SIZE_PX));
+  for (const mood of MOODS) {
+    const svg = buildPortraitSvg(characterId, mood, LIGHT_PALETTE.characterSurfaces[characterId]);
+    writeAsset(`characters/${characterId}-${mood}.png`, renderPng(svg, NATIVE_PORTRAIT_SIZE_PX));
   }
 }
 

@@ -8,6 +8,7 @@ export const SKEPTICAL_BROWS = drawStroke('M37 57.5l16 1M67 55q8-7 16-2');
 
 /** Each character has its own nagging face and shares these. */
 export const SHARED_FACES: Record<Exclude<Mood, 'nagging'>, readonly string[]> = {
+  alarmed: [OPEN_EYES],
   watching: [
     OPEN_EYES,
     drawStroke('M38 54l14 2.5M82 54l-14 2.5'), // brows
