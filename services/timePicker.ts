@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { TimeOfDay } from '@/domain/settings';
+import type { TimeOfDay } from '@/domain/time/timeOfDay';
 
 export interface TimePickerProps {
   title: string;

@@ -1,23 +1,35 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
+import { markTimerSeen } from '@/domain/sessions/timer';
 import { INITIAL_USER_DATA } from '@/domain/userData';
 import { createFormatters } from '@/locales/formatters';
 import { readRegionalSettings } from '@/services/regionalSettings';
 import type { Services } from '@/services/services';
+import { addTimeouts } from '@/services/timeouts';
 
 import { createDataActions, type DataActions } from './actions/dataActions';
 import { createGoalActions, type GoalActions } from './actions/goalActions';
+import { createHistoryActions, type HistoryActions } from './actions/historyActions';
 import { createNotificationActions, type NotificationActions } from './actions/notificationActions';
-import { advanceTime, createSessionActions, type SessionActions } from './actions/sessionActions';
+import { createSessionActions, type SessionActions } from './actions/sessionActions';
 import { createSettingsActions, type SettingsActions } from './actions/settingsActions';
-import { readTimeState, refreshPermission, refreshRegionalSettings } from './deviceState';
+import { readTimeState, refreshPermission, refreshRegionalSettings, refreshTime } from './deviceState';
+import { applyElapsedTime } from './elapsedTime';
 import { createWriter } from './persistence/writer';
 import { INITIAL_UI_STATE, type StoreContext, type StoreState } from './storeState';
 import { createSynchronization } from './synchronization/synchronization';
 import { startTicker } from './ticker';
 
-export type Actions = DataActions & GoalActions & NotificationActions & SessionActions & SettingsActions;
+export type Actions = DataActions &
+  GoalActions &
+  HistoryActions &
+  NotificationActions &
+  SessionActions &
+  SettingsActions & {
+    /** Reads the permission again, and repeats each device update that failed. */
+    retrySynchronization(): Promise<void>;
+  };
 
 export interface AppStore {
   services: Services;
@@ -32,16 +44,18 @@ function createInitialState({ clock }: Services): StoreState {
   return {
     ...INITIAL_USER_DATA,
     ...INITIAL_UI_STATE,
-    ...readTimeState(clock),
+    ...readTimeState(clock, INITIAL_USER_DATA.settings.dayStartHour),
     loadStatus: 'loading',
     isForeground: false,
     regionalSettings,
     formatters: createFormatters(regionalSettings),
     permission: null,
+    blockedKinds: [],
   };
 }
 
-export function createAppStore(services: Services): AppStore {
+export function createAppStore(deviceServices: Services): AppStore {
+  const services = addTimeouts(deviceServices);
   const state = createStore<StoreState>(() => createInitialState(services));
   const context: StoreContext = {
     services,
@@ -65,6 +79,11 @@ export function createAppStore(services: Services): AppStore {
     ...createSettingsActions(context, goalActions),
     ...createNotificationActions(context, sessionActions),
     ...createDataActions(context, writer),
+    ...createHistoryActions(context),
+    async retrySynchronization() {
+      await refreshPermission(context);
+      await synchronize();
+    },
   };
 
   let isConnected = false;
@@ -84,12 +103,13 @@ export function createAppStore(services: Services): AppStore {
     const isForeground = services.lifecycle.isForeground();
     state.setState({ isForeground });
     if (state.getState().loadStatus !== 'ready') return;
+    refreshTime(context);
+    state.setState(({ timer, now }) => ({ timer: markTimerSeen(timer, now) }));
     void writer.flush();
     if (!isForeground) return;
-    advanceTime(context);
+    applyElapsedTime(context);
     refreshRegionalSettings(context);
-    await refreshPermission(context);
-    await synchronize();
+    await actions.retrySynchronization();
   }
 
   function connect(): () => void {
@@ -102,7 +122,7 @@ export function createAppStore(services: Services): AppStore {
       isConnected = false;
       unsubscribeFromLifecycle();
       state.setState({ loadStatus: 'loading', isForeground: false });
-      void writer.stop();
+      void writer.flush();
     };
   }
 

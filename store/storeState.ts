@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { NotificationKind } from '@/domain/nudges/notificationPlan';
 import type { LocalDate } from '@/domain/time/localDate';
 import type { RegionalSettings } from '@/domain/time/regionalSettings';
 import type { UserData } from '@/domain/userData';
@@ -7,7 +8,9 @@ import type { Formatters } from '@/locales/formatters';
 import type { NotificationPermission } from '@/services/notifier/notifier';
 import type { Services } from '@/services/services';
 
-export type LoadFailure = 'readFailed' | 'unreadableData' | 'newerFormat';
+import type { RecordName } from './persistence/recordDefinitions';
+
+export type LoadFailure = 'readFailed' | 'unreadableData' | 'newerFormat' | 'eraseUnfinished';
 
 /** The clock as state: React Compiler would memoize a clock read during render. */
 export interface TimeState {
@@ -19,9 +22,11 @@ export interface TimeState {
 
 /** State that is never stored, and that each load resets. */
 interface UiState {
-  hasWriteError: boolean;
-  hasRecoveryNotice: boolean;
-  /** True until the setup sheet's close animation ends. */
+  writeFailure: 'writeFailed' | 'newerFormat' | null;
+  /** What the recovery notice names. */
+  corruptRecordNames: readonly RecordName[];
+  /** The kinds of which a planned notification could not be scheduled. */
+  unscheduledKinds: readonly NotificationKind[];
   isSetupSheetOpen: boolean;
   /** The title typed in the setup sheet. It outlives the sheet, so a swipe loses no text. */
   goalTitleDraft: string;
@@ -30,8 +35,9 @@ interface UiState {
 }
 
 export const INITIAL_UI_STATE: UiState = {
-  hasWriteError: false,
-  hasRecoveryNotice: false,
+  writeFailure: null,
+  corruptRecordNames: [],
+  unscheduledKinds: [],
   isSetupSheetOpen: false,
   goalTitleDraft: '',
   newlyCreditedDate: null,
@@ -44,6 +50,7 @@ export interface StoreState extends UserData, TimeState, UiState {
   formatters: Formatters;
   /** Null until the first read succeeds. */
   permission: NotificationPermission | null;
+  blockedKinds: readonly NotificationKind[];
 }
 
 export interface StoreContext extends Pick<StoreApi<StoreState>, 'getState' | 'setState'> {

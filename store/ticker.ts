@@ -1,6 +1,6 @@
 import { getTickDelayMs } from '@/domain/sessions/countdown';
 
-import { advanceTime } from './actions/sessionActions';
+import { applyElapsedTime } from './elapsedTime';
 import type { StoreContext } from './storeState';
 
 /** Keeps the time in the state current while the app is in the foreground with its data loaded. */
@@ -9,15 +9,15 @@ export function startTicker(context: StoreContext): void {
 
   function scheduleTick(): void {
     clearTimeout(tickTimeout);
-    const { loadStatus, isForeground, focus } = context.getState();
+    const { loadStatus, isForeground, timer } = context.getState();
     if (loadStatus !== 'ready' || !isForeground) return;
-    const delayMs = getTickDelayMs(focus.activeSession, context.services.clock.getNow());
-    tickTimeout = setTimeout(() => advanceTime(context), delayMs);
+    const delayMs = getTickDelayMs(timer.activeSession, context.services.clock.getNow());
+    tickTimeout = setTimeout(() => applyElapsedTime(context), delayMs);
   }
 
   // Each tick replaces `now`, which schedules the next tick.
   context.subscribe(
-    (state) => [state.loadStatus, state.isForeground, state.focus.activeSession, state.now],
+    (state) => [state.loadStatus, state.isForeground, state.timer.activeSession, state.now],
     scheduleTick,
   );
 }

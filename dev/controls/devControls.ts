@@ -1,5 +1,5 @@
 import type { WidgetSnapshot } from '@/domain/progress/widgetTimeline';
-import { getLocalDate } from '@/domain/time/timeZone';
+import { getLocalTime } from '@/domain/time/timeZone';
 import type { NotificationRequest } from '@/services/notifier/notifier';
 import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
 
@@ -36,7 +36,7 @@ export function replaceStoredData(
   seed: string,
 ): Promise<void> {
   const { timeZone } = clock;
-  return loadScenario(storage, name, { today: getLocalDate(clock.getNow(), timeZone), timeZone, seed });
+  return loadScenario(storage, name, { today: getLocalTime(clock.getNow(), timeZone).date, timeZone, seed });
 }
 
 export function createDevControls(services: DevServices): DevControls {

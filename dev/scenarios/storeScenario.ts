@@ -1,10 +1,9 @@
 import type { Goal } from '@/domain/goals/goals';
-import { raiseProgress } from '@/domain/progress/progress';
+import { INITIAL_PROGRESS, raiseProgress } from '@/domain/progress/progress';
 import { buildStatistics } from '@/domain/progress/statistics';
 import type { FinishedSession } from '@/domain/sessions/session';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import { getMonth } from '@/domain/time/localDate';
-import { INITIAL_USER_DATA } from '@/domain/userData';
 import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
 import {
   FOCUS_RECORD,
@@ -28,7 +27,7 @@ export async function storeScenario(
   { goals, sessions, settings }: Scenario,
 ): Promise<void> {
   const statistics = buildStatistics(sessions);
-  const focus = raiseProgress(INITIAL_USER_DATA.focus, statistics.dayStats);
+  const progress = raiseProgress(INITIAL_PROGRESS, statistics.dayStats);
   const sessionsByMonth = new Map<string, FinishedSession[]>();
   for (const session of sessions) {
     const month = getMonth(session.localDate);
@@ -45,9 +44,12 @@ export async function storeScenario(
     writeRecord(storage, GOALS_RECORD, { goals, selectedGoalId: null }),
     writeRecord(storage, STATISTICS_RECORD, statistics),
     writeRecord(storage, FOCUS_RECORD, {
-      ...focus,
-      celebratedRankIndex: focus.rankIndex,
-      lastCompletedAt: sessions.at(-1)?.endAt ?? null,
+      ...FOCUS_RECORD.defaultData,
+      progress: {
+        ...progress,
+        celebratedRankIndex: progress.rankIndex,
+        lastCompletedAt: sessions.at(-1)?.endAt ?? null,
+      },
     }),
     ...Array.from(sessionsByMonth, ([month, monthSessions]) =>
       writeRecord(storage, getMonthRecord(month), { sessions: monthSessions }),

@@ -1,4 +1,4 @@
-import { findWindowError, getWindowLengthMinutes } from '../settings';
+import { findWindowError, getWindowLengthMinutes } from '../nudges/nudgeWindow';
 
 it.each([
   ['09:00', '11:00'],

@@ -1,4 +1,4 @@
-import { shuffleItems } from '../hash';
+import { computeHash, shuffleItems } from '../hash';
 import { type DayStats, findFirstFocusedDate } from '../progress/statistics';
 import { addDays, type LocalDate } from '../time/localDate';
 import type { CharacterScript, Moment, Mood, NudgeTone } from './characters';
@@ -51,4 +51,9 @@ export function selectLine(texts: readonly string[], { seed, lineIndex, goalTitl
   }
   // String.replace would interpret `$&` in the title.
   return text.split(GOAL_PLACEHOLDER).join(goalTitle ?? '');
+}
+
+/** Depends only on `text`, so reordering or deleting other lines changes no id. */
+export function getLineId(text: string): string {
+  return computeHash(text).toString(36);
 }

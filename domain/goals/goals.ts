@@ -1,12 +1,11 @@
-import { countGraphemes } from 'unicode-segmenter/grapheme';
-
-export const MAX_TITLE_LENGTH = 40;
+import { getTitleKey } from './title';
 
 export interface Goal {
   id: string;
   /** Empty once the goal is deleted. */
   title: string;
-  createdAt: string;
+  /** Null if the stored value was corrupt. */
+  createdAt: string | null;
   archived: boolean;
   deleted: boolean;
 }
@@ -17,29 +16,6 @@ export interface GoalList {
 }
 
 export const EMPTY_GOAL_LIST: GoalList = { goals: [], selectedGoalId: null };
-
-export type TitleResult =
-  { status: 'valid'; title: string } | { status: 'empty' } | { status: 'tooLong'; length: number };
-
-/** Matches text made only of white space, zero-width characters, direction marks and fillers. */
-const INVISIBLE_TEXT_PATTERN =
-  /^[\s\u00AD\u061C\u115F\u1160\u200B-\u200F\u202A-\u202E\u2060-\u206F\u3164\uFE00-\uFE0F]*$/;
-
-function normalizeTitle(input: string): string {
-  return input.normalize('NFC').replace(/\s+/g, ' ').trim();
-}
-
-/** Returns the length of the normalized title in grapheme clusters. */
-export function getTitleLength(input: string): number {
-  return countGraphemes(normalizeTitle(input));
-}
-
-export function parseTitle(input: string): TitleResult {
-  if (INVISIBLE_TEXT_PATTERN.test(input)) return { status: 'empty' };
-  const length = getTitleLength(input);
-  if (length > MAX_TITLE_LENGTH) return { status: 'tooLong', length };
-  return { status: 'valid', title: normalizeTitle(input) };
-}
 
 export function listUnarchivedGoals(goals: readonly Goal[]): Goal[] {
   return goals.filter((goal) => !goal.deleted && !goal.archived);
@@ -60,6 +36,11 @@ export function findGoalTitle(goals: readonly Goal[], goalId: string): string | 
   return goals.find((goal) => goal.id === goalId && !goal.deleted)?.title ?? null;
 }
 
+export function findGoalByTitle(goals: readonly Goal[], title: string): Goal | null {
+  const titleKey = getTitleKey(title);
+  return goals.find((goal) => getTitleKey(goal.title) === titleKey) ?? null;
+}
+
 export function selectGoal(goalList: GoalList, goalId: string): GoalList {
   return goalList.selectedGoalId === goalId ? goalList : { ...goalList, selectedGoalId: goalId };
 }
@@ -73,8 +54,15 @@ function updateGoal(goalList: GoalList, goalId: string, changes: Partial<Goal>):
   };
 }
 
+/** Returns true if a goal other than `goalId` has `title`. */
+export function isTitleTaken(goals: readonly Goal[], goalId: string, title: string): boolean {
+  const otherGoals = goals.filter((goal) => goal.id !== goalId);
+  return findGoalByTitle(otherGoals, title) !== null;
+}
+
+/** Changes nothing if another goal has `title`. */
 export function renameGoal(goalList: GoalList, goalId: string, title: string): GoalList {
-  return updateGoal(goalList, goalId, { title });
+  return isTitleTaken(goalList.goals, goalId, title) ? goalList : updateGoal(goalList, goalId, { title });
 }
 
 export function setGoalArchived(goalList: GoalList, goalId: string, archived: boolean): GoalList {
@@ -92,8 +80,8 @@ export function addGoal(
   { id, title }: Pick<Goal, 'id' | 'title'>,
   now: Date,
 ): GoalList & { selectedGoalId: string } {
-  const existingGoal = goalList.goals.find((goal) => goal.title.toLowerCase() === title.toLowerCase());
-  if (existingGoal !== undefined) {
+  const existingGoal = findGoalByTitle(goalList.goals, title);
+  if (existingGoal !== null) {
     return { ...setGoalArchived(goalList, existingGoal.id, false), selectedGoalId: existingGoal.id };
   }
   const goal: Goal = { id, title, createdAt: now.toISOString(), archived: false, deleted: false };
@@ -103,12 +91,10 @@ export function addGoal(
 /** Returns the goals whose title contains `query`, ignoring case, accents and extra spaces. */
 export function searchGoals(goals: readonly Goal[], query: string): Goal[] {
   const foldText = (text: string): string =>
-    text
+    getTitleKey(text)
       .normalize('NFD')
-      .replace(/[\u0300-\u036F]/g, '')
-      .replace(/[‘’]/g, "'")
-      .toLowerCase();
-  const foldedQuery = foldText(normalizeTitle(query));
+      .replace(/[\u0300-\u036F]/g, '');
+  const foldedQuery = foldText(query);
   if (foldedQuery === '') return [...goals];
   return goals.filter((goal) => foldText(goal.title).includes(foldedQuery));
 }

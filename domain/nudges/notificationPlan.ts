@@ -13,6 +13,8 @@ export interface PlannedNotification {
   kind: NotificationKind;
   fireAt: string;
   body: string;
+  /** True for a nudge whose start action resumes the paused session. */
+  isSessionPaused?: boolean;
 }
 
 export interface NotificationPlan {
@@ -26,7 +28,8 @@ interface PlanContext {
   script: CharacterScript;
   now: Date;
   timeZone: string;
-  hasPermission: boolean;
+  /** The kinds that the system lets the app deliver. */
+  allowedKinds: readonly NotificationKind[];
 }
 
 export function getCompletionAlertId(session: Pick<ActiveSession, 'id'>): string {
@@ -43,20 +46,21 @@ function planCompletionAlerts(session: ActiveSession | null, script: CharacterSc
 /** Returns every notification that the device should hold at `now`. */
 export function planNotifications(
   userData: UserData,
-  { script, now, timeZone, hasPermission }: PlanContext,
+  { script, now, timeZone, allowedKinds }: PlanContext,
 ): NotificationPlan {
   const sentNudges = listSentNudges(userData.scheduledNudges, now);
-  if (!hasPermission || !userData.settings.onboarded) {
-    return { notifications: [], scheduledNudges: sentNudges };
-  }
+  if (!userData.settings.onboarded) return { notifications: [], scheduledNudges: sentNudges };
 
-  const notifications = planCompletionAlerts(userData.focus.activeSession, script);
+  const notifications = allowedKinds.includes('completion')
+    ? planCompletionAlerts(userData.timer.activeSession, script)
+    : [];
   const scheduledNudges = [...sentNudges];
-  const slots = planNudgeSlots(userData, now, timeZone);
+  const isSessionPaused = userData.timer.activeSession?.status === 'paused';
+  const slots = allowedKinds.includes('nudge') ? planNudgeSlots(userData, now, timeZone) : [];
   for (const { slot, line } of assignLines(slots, sentNudges, userData.settings, script)) {
     const fireAt = slot.fireAt.toISOString();
     const id = `nudge-${fireAt}`;
-    notifications.push({ id, kind: 'nudge', fireAt, body: line.text });
+    notifications.push({ id, kind: 'nudge', fireAt, body: line.text, isSessionPaused });
     scheduledNudges.push({ notificationId: id, fireAt, lineId: line.id, date: slot.date });
   }
   return { notifications, scheduledNudges };

@@ -1,3 +1,4 @@
+import { getLineId } from '../characters/characterLines';
 import {
   type CharacterId,
   type CharacterScript,
@@ -27,8 +28,8 @@ export function getTone(minuteOfDay: number): NudgeTone {
 export function listNudgeLines(characterId: CharacterId, script: CharacterScript): NudgeLine[] {
   const textsByTone = { ...script.nudges, final: script.finalNudges };
   return [...NUDGE_TONES, 'final' as const].flatMap((tone) =>
-    textsByTone[tone].map((text, lineIndex) => ({
-      id: `${characterId}-${tone}-${lineIndex}`,
+    textsByTone[tone].map((text) => ({
+      id: getLineId(text),
       characterId,
       text,
       tone,
@@ -61,7 +62,7 @@ export function assignLines(
   const shuffledLines = shuffleItems(listNudgeLines(characterId, script), nudgeSeed, (line) => line.id);
   let lineQueue = sortByLastUse(shuffledLines, sentNudges);
   return slots.map((slot) => {
-    const tones = slot === slots.at(-1) ? ['final'] : [getTone(slot.minuteOfDay), 'any'];
+    const tones = slot === slots.at(-1) ? ['final'] : [getTone(slot.localTime.minuteOfDay), 'any'];
     const line = lineQueue.find((candidate) => tones.includes(candidate.tone));
     if (line === undefined) {
       throw new Error(`The script of characterId ${characterId} has no line with tone ${tones.join(' or ')}`);

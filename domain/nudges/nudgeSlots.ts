@@ -1,8 +1,12 @@
 import { computeHash } from '../hash';
-import { crossesMidnight, getWindowLengthMinutes, parseTimeOfDay, type Settings } from '../settings';
+import { projectCompletedSession } from '../sessions/finishSession';
+import type { Settings } from '../settings';
 import { addDays, listDates, type LocalDate, MINUTES_PER_DAY } from '../time/localDate';
-import { getLocalDate, type LocalTime, resolveLocalTime } from '../time/timeZone';
+import { parseTimeOfDay } from '../time/timeOfDay';
+import { getLocalTime, type LocalTime, resolveLocalTime } from '../time/timeZone';
+import { getUserDate } from '../time/userDate';
 import type { UserData } from '../userData';
+import { crossesMidnight, getWindowLengthMinutes } from './nudgeWindow';
 
 /** Leaves room for the completion alert within the 64 pending requests that iOS holds. */
 export const MAX_PLANNED_NUDGES = 56;
@@ -11,8 +15,14 @@ export const MAX_PLANNED_NUDGES = 56;
 const PLANNED_WINDOW_COUNT = 8;
 const MAX_JITTER_MINUTES = 10;
 
-export interface NudgeSlot extends LocalTime {
+export interface NudgeSlot {
   fireAt: Date;
+  /** What the clock shows at `fireAt`. */
+  localTime: LocalTime;
+  /** The date that `fireAt` counts for. */
+  date: LocalDate;
+  /** The end of the previous window if the slot's window crosses midnight, else null. */
+  previousWindowEnd: Date | null;
 }
 
 /** Returns the local time of each nudge of the window that starts on `windowDate`. */
@@ -32,50 +42,39 @@ function listWindowTimes(settings: Settings, windowDate: LocalDate): LocalTime[]
 }
 
 function listWindowSlots(settings: Settings, windowDate: LocalDate, timeZone: string): NudgeSlot[] {
+  const previousWindowEnd = crossesMidnight(settings)
+    ? resolveLocalTime({ date: windowDate, minuteOfDay: parseTimeOfDay(settings.windowEnd) }, timeZone)
+        .instant
+    : null;
   return listWindowTimes(settings, windowDate).flatMap((localTime) => {
-    const { instant, exists } = resolveLocalTime(localTime, timeZone);
-    return exists ? [{ ...localTime, fireAt: instant }] : [];
+    const { instant: fireAt, exists } = resolveLocalTime(localTime, timeZone);
+    const date = getUserDate(fireAt, timeZone, settings.dayStartHour);
+    return exists ? [{ fireAt, localTime, date, previousWindowEnd }] : [];
   });
 }
 
-/**
- * A window that crosses midnight spans two dates, so the focused date alone does not end it.
- * Its slots are dropped from the first completion after the previous window's end.
- */
-function dropSlotsAfterCompletion(
-  slots: NudgeSlot[],
-  previousWindowEnd: Date,
-  completionTimes: readonly Date[],
-): NudgeSlot[] {
-  return slots.filter(
-    (slot) =>
-      !completionTimes.some((completedAt) => completedAt >= previousWindowEnd && completedAt <= slot.fireAt),
-  );
+/** A window that crosses midnight spans two dates, so a completion also quiets its part on the next date. */
+function isAfterOvernightCompletion(
+  { previousWindowEnd, fireAt }: NudgeSlot,
+  completedAt: string | null,
+): boolean {
+  if (previousWindowEnd === null || completedAt === null) return false;
+  return previousWindowEnd <= new Date(completedAt) && new Date(completedAt) <= fireAt;
 }
 
 /** Returns the upcoming nudge times in order. A running session counts as a completion at its `endAt`. */
-export function planNudgeSlots(
-  { settings, focus, statistics }: UserData,
-  now: Date,
-  timeZone: string,
-): NudgeSlot[] {
-  const runningEnd = focus.activeSession?.status === 'running' ? new Date(focus.activeSession.endAt) : null;
-  const runningEndDate = runningEnd && getLocalDate(runningEnd, timeZone);
-  const lastCompletion = focus.lastCompletedAt === null ? null : new Date(focus.lastCompletedAt);
-  const completionTimes = [lastCompletion, runningEnd].filter((time) => time !== null);
+export function planNudgeSlots(userData: UserData, now: Date, timeZone: string): NudgeSlot[] {
+  const { settings, progress, statistics } = userData;
+  const session = projectCompletedSession(userData, timeZone);
+  const completedAt = session?.endAt ?? progress.lastCompletedAt;
 
-  return listDates(addDays(getLocalDate(now, timeZone), -1), PLANNED_WINDOW_COUNT)
-    .flatMap((windowDate) => {
-      const slots = listWindowSlots(settings, windowDate, timeZone);
-      if (!crossesMidnight(settings)) return slots;
-      const previousWindowEnd = { date: windowDate, minuteOfDay: parseTimeOfDay(settings.windowEnd) };
-      return dropSlotsAfterCompletion(
-        slots,
-        resolveLocalTime(previousWindowEnd, timeZone).instant,
-        completionTimes,
-      );
+  return listDates(addDays(getLocalTime(now, timeZone).date, -1), PLANNED_WINDOW_COUNT)
+    .flatMap((windowDate) => listWindowSlots(settings, windowDate, timeZone))
+    .filter((slot, slotIndex, slots) => {
+      const isLastOfDate = slot.date !== slots[slotIndex + 1]?.date;
+      return isLastOfDate || !isAfterOvernightCompletion(slot, completedAt);
     })
     .filter((slot) => slot.fireAt > now && !(slot.date in statistics.dayStats))
-    .filter((slot) => runningEndDate === null || slot.date > runningEndDate)
+    .filter((slot) => session === null || slot.date > session.localDate)
     .slice(0, MAX_PLANNED_NUDGES);
 }

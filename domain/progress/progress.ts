@@ -1,36 +1,31 @@
-import type { FinishedSession } from '../sessions/session';
-import type { FocusState, UserData } from '../userData';
 import { getRankIndex } from './rank';
-import { countFocusedDays, creditSessions, type DayStats } from './statistics';
+import { countFocusedDays, type DayStats } from './statistics';
 import { getLongestStreak } from './streak';
 
-/** Raises the rank and the best streak to what `dayStats` supports. Neither ever falls. */
-export function raiseProgress(focus: FocusState, dayStats: DayStats): FocusState {
-  const rankIndex = Math.max(focus.rankIndex, getRankIndex(countFocusedDays(dayStats)));
-  const bestStreak = Math.max(focus.bestStreak, getLongestStreak(dayStats));
-  const isUnchanged = rankIndex === focus.rankIndex && bestStreak === focus.bestStreak;
-  return isUnchanged ? focus : { ...focus, rankIndex, bestStreak };
+export interface Progress {
+  bestStreak: number;
+  rankIndex: number;
+  /** The highest rank whose Celebration was dismissed. */
+  celebratedRankIndex: number;
+  lastCompletedAt: string | null;
 }
 
-/** Ends the active session as `session`, and credits it if it is completed. */
-export function recordFinishedSession(
-  userData: UserData,
-  session: FinishedSession,
-): Pick<UserData, 'focus' | 'statistics'> {
-  const focus = { ...userData.focus, activeSession: null, journal: [...userData.focus.journal, session] };
-  if (session.status === 'abandoned') return { focus, statistics: userData.statistics };
+export const INITIAL_PROGRESS: Progress = {
+  bestStreak: 0,
+  rankIndex: 0,
+  celebratedRankIndex: 0,
+  lastCompletedAt: null,
+};
 
-  const statistics = creditSessions(userData.statistics, [session]);
-  return {
-    focus: raiseProgress(
-      { ...focus, pendingCompletion: session, lastCompletedAt: session.endAt },
-      statistics.dayStats,
-    ),
-    statistics,
-  };
+/** Raises the rank and the best streak to what `dayStats` supports. Neither ever falls. */
+export function raiseProgress(progress: Progress, dayStats: DayStats): Progress {
+  const rankIndex = Math.max(progress.rankIndex, getRankIndex(countFocusedDays(dayStats)));
+  const bestStreak = Math.max(progress.bestStreak, getLongestStreak(dayStats));
+  const isUnchanged = rankIndex === progress.rankIndex && bestStreak === progress.bestStreak;
+  return isUnchanged ? progress : { ...progress, rankIndex, bestStreak };
 }
 
 /** Returns the index of the next rank whose Celebration has not been dismissed. */
-export function findUncelebratedRankIndex({ rankIndex, celebratedRankIndex }: FocusState): number | null {
+export function findUncelebratedRankIndex({ rankIndex, celebratedRankIndex }: Progress): number | null {
   return celebratedRankIndex < rankIndex ? celebratedRankIndex + 1 : null;
 }

@@ -1,5 +1,4 @@
 import { type LocalDate, MS_PER_MINUTE } from '../time/localDate';
-import { getLocalDate } from '../time/timeZone';
 
 export const PRESET_DURATIONS_MINUTES = [15, 25, 45, 60] as const;
 export const MIN_DURATION_MINUTES = 5;
@@ -76,6 +75,11 @@ export function getRemainingMs(session: ActiveSession, now: Date): number {
   return Math.min(Math.max(remainingMs, 0), session.plannedMin * MS_PER_MINUTE);
 }
 
+/** Rounds up, so 0 means that the session has ended. */
+export function getRemainingMinutes(session: ActiveSession, now: Date): number {
+  return Math.ceil(getRemainingMs(session, now) / MS_PER_MINUTE);
+}
+
 export function hasReachedEnd(session: ActiveSession, now: Date): boolean {
   return session.status === 'running' && getRemainingMs(session, now) === 0;
 }
@@ -95,14 +99,8 @@ export function resumeSession(session: PausedSession, now: Date): RunningSession
   };
 }
 
-/** Credits the session to the date of its `endAt`, however late the app notices the end. */
-export function completeSession(session: RunningSession, timeZone: string): FinishedSession {
-  return {
-    ...session,
-    status: 'completed',
-    creditedMin: session.plannedMin,
-    localDate: getLocalDate(new Date(session.endAt), timeZone),
-  };
+export function completeSession(session: RunningSession, endDate: LocalDate): FinishedSession {
+  return { ...session, status: 'completed', creditedMin: session.plannedMin, localDate: endDate };
 }
 
 export function abandonSession(session: ActiveSession, today: LocalDate): FinishedSession {

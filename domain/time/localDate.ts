@@ -13,16 +13,11 @@ export const MINUTES_PER_DAY = 24 * 60;
 export const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
 export const DAYS_PER_WEEK = 7;
 
-const MIN_DAYS_PER_MONTH = 28;
-
 export function formatUtcDate(epochMs: number): LocalDate {
   return new Date(epochMs).toISOString().slice(0, 10);
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  // A streak takes thousands of steps, and most stay within a month, where they need no `Date`.
-  const day = getDayOfMonth(date) + dayCount;
-  if (day >= 1 && day <= MIN_DAYS_PER_MONTH) return `${date.slice(0, 8)}${day < 10 ? '0' : ''}${day}`;
   return formatUtcDate(Date.parse(date) + dayCount * MS_PER_DAY);
 }
 
@@ -32,10 +27,6 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
 
 export function listDates(startDate: LocalDate, dateCount: number): LocalDate[] {
   return Array.from({ length: dateCount }, (_, dateIndex) => addDays(startDate, dateIndex));
-}
-
-function getDayOfMonth(date: LocalDate): number {
-  return Number(date.slice(8));
 }
 
 export function getMonth(date: LocalDate): LocalMonth {

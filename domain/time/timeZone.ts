@@ -28,10 +28,6 @@ export function getLocalTime(instant: Date, timeZone: string): LocalTime {
   };
 }
 
-export function getLocalDate(instant: Date, timeZone: string): LocalDate {
-  return getLocalTime(instant, timeZone).date;
-}
-
 /**
  * Returns the instant at which clocks in `timeZone` show `localTime`; the first one if they show it twice.
  * If a daylight saving change skips it, `exists` is false and `instant` is later by the skipped duration.
@@ -47,9 +43,4 @@ export function resolveLocalTime(localTime: LocalTime, timeZone: string): { inst
           (candidateMs) => getOffsetMs(wallClockMs - candidateMs, timeZone) === candidateMs,
         );
   return { instant: new Date(wallClockMs - (offsetMs ?? offsetBeforeMs)), exists: offsetMs !== undefined };
-}
-
-/** Returns the first instant of `date` in `timeZone`. */
-export function getStartOfDate(date: LocalDate, timeZone: string): Date {
-  return resolveLocalTime({ date, minuteOfDay: 0 }, timeZone).instant;
 }

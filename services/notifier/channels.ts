@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
-import type { NotificationKind } from '@/domain/nudges/notificationPlan';
+import { NOTIFICATION_KINDS, type NotificationKind } from '@/domain/nudges/notificationPlan';
 import { i18n } from '@/locales/i18n';
 
 /** The `sounds` option of the expo-notifications config plugin bundles these files. */
@@ -53,4 +54,15 @@ export async function createTimerChannel(): Promise<void> {
     enableVibrate: false,
     showBadge: false,
   });
+}
+
+/** A kind is blocked if either of its channels is, so the Sound setting cannot bypass a block. */
+export async function listBlockedKinds(): Promise<NotificationKind[]> {
+  if (Platform.OS !== 'android') return [];
+  const blockedIds = (await Notifications.getNotificationChannelsAsync())
+    .filter((channel) => channel.importance === Notifications.AndroidImportance.NONE)
+    .map((channel) => channel.id);
+  return NOTIFICATION_KINDS.filter((kind) =>
+    [true, false].some((sound) => blockedIds.includes(getChannelId(kind, sound))),
+  );
 }

@@ -8,6 +8,7 @@ import { SOUND_FILES, VIBRATION_PATTERNS } from './channels';
 import type { NotificationRequest } from './notifier';
 
 const NUDGE_CATEGORY_ID = 'nudge';
+const PAUSED_NUDGE_CATEGORY_ID = 'pausedNudge';
 export const QUICK_START_ACTION_ID = 'quickStart';
 
 const kindSchema = z.enum(NOTIFICATION_KINDS);
@@ -19,6 +20,7 @@ const requestSchema = z.object({
   title: z.string(),
   body: z.string(),
   sound: z.boolean(),
+  isSessionPaused: z.optional(z.boolean()),
 });
 
 const KIND_CONTENT: Record<NotificationKind, Notifications.NotificationContentInput> = {
@@ -26,13 +28,16 @@ const KIND_CONTENT: Record<NotificationKind, Notifications.NotificationContentIn
   completion: { interruptionLevel: 'timeSensitive' },
 };
 
+function buildAction(identifier: string, buttonTitle: string): Notifications.NotificationAction {
+  return { identifier, buttonTitle, options: { opensAppToForeground: true } };
+}
+
 export async function registerNudgeActions(): Promise<void> {
   await Notifications.setNotificationCategoryAsync(NUDGE_CATEGORY_ID, [
-    {
-      identifier: QUICK_START_ACTION_ID,
-      buttonTitle: i18n.t('notifications.quickStartAction'),
-      options: { opensAppToForeground: true },
-    },
+    buildAction(QUICK_START_ACTION_ID, i18n.t('notifications.quickStartAction')),
+  ]);
+  await Notifications.setNotificationCategoryAsync(PAUSED_NUDGE_CATEGORY_ID, [
+    buildAction(QUICK_START_ACTION_ID, i18n.t('notifications.resumeAction')),
   ]);
 }
 
@@ -41,6 +46,7 @@ export function buildContent(
 ): Notifications.NotificationContentInput {
   return {
     ...KIND_CONTENT[request.kind],
+    ...(request.isSessionPaused && { categoryIdentifier: PAUSED_NUDGE_CATEGORY_ID }),
     title: request.title,
     body: request.body,
     // An omitted `sound` selects the system default; only false is silent.

@@ -5,7 +5,7 @@ import { MS_PER_SECOND } from '@/domain/time/localDate';
 
 import { deviceLifecycle } from '../lifecycle/deviceLifecycle';
 import { logError } from '../logError';
-import { createAlertChannels, getChannelId } from './channels';
+import { createAlertChannels, getChannelId, listBlockedKinds } from './channels';
 import { buildContent, readKind, readRequest, registerNudgeActions } from './content';
 import { dismissDelivered } from './delivered';
 import type { Notifier } from './notifier';
@@ -45,6 +45,7 @@ export function createExpoNotifier(): Notifier {
 
   return {
     getPermission,
+    listBlockedKinds,
     async requestPermission() {
       // Android 13+ expects a channel to exist before it shows the prompt.
       await ensureConfigured();

@@ -12,12 +12,15 @@ export interface NotificationResponse {
   /** Equal for a replay of one response, and different for each delivered notification. */
   id: string;
   kind: NotificationKind;
-  /** `quickStart` is the "Start 5 min" action of a nudge. */
+  deliveredAt: string;
+  /** `quickStart` is the "Start 5 min" or "Resume" action of a nudge. */
   action: 'open' | 'quickStart';
 }
 
 export interface Notifier {
   getPermission(): Promise<NotificationPermission>;
+  /** Returns the kinds that the user has turned off one by one in the system settings. */
+  listBlockedKinds(): Promise<NotificationKind[]>;
   requestPermission(): Promise<'granted' | 'denied'>;
   openSystemSettings(): Promise<void>;
   /** Replaces a pending request with the same id. Does nothing without permission or for a past `fireAt`. */

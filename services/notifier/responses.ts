@@ -1,4 +1,7 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import { MS_PER_SECOND } from '@/domain/time/localDate';
 
 import { logError } from '../logError';
 import { QUICK_START_ACTION_ID, readKind } from './content';
@@ -18,8 +21,12 @@ export function subscribeToResponses(listener: (response: NotificationResponse) 
         logError(`Dismissing notification ${identifier}`, error),
       );
     }
+    // iOS reports the date in seconds, and Android in milliseconds.
+    const deliveredAt = new Date(
+      notification.date * (Platform.OS === 'ios' ? MS_PER_SECOND : 1),
+    ).toISOString();
     // The delivery date distinguishes notifications that reuse an identifier.
-    listener({ id: `${identifier}@${notification.date}`, kind, action });
+    listener({ id: `${identifier}@${notification.date}`, kind, deliveredAt, action });
   }
 
   const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);

@@ -82,7 +82,7 @@ describe('in the background', () => {
 
     await device.advanceMinutes(30);
 
-    expect(device.state.focus.activeSession?.status).toBe('running');
+    expect(device.state.timer.activeSession?.status).toBe('running');
     expect(await device.listPendingTimes('completion')).toEqual(['2027-02-10 10:25']);
   });
 
@@ -92,10 +92,10 @@ describe('in the background', () => {
     await device.setForeground(false);
 
     await device.relaunchAt('2027-02-10 10:30');
-    expect(device.state.focus.activeSession?.status).toBe('running');
+    expect(device.state.timer.activeSession?.status).toBe('running');
 
     await device.setForeground(true);
-    expect(device.state.focus.pendingCompletion?.status).toBe('completed');
+    expect(device.state.timer.pendingCompletion?.status).toBe('completed');
   });
 });
 
@@ -116,7 +116,7 @@ describe('on disconnect', () => {
     await device.flushTasks();
 
     await device.launch();
-    expect(device.state.focus.activeSession).toMatchObject({ plannedMin: 25 });
+    expect(device.state.timer.activeSession).toMatchObject({ plannedMin: 25 });
   });
 
   it('keeps the last change when the store connects again at once', async () => {
@@ -127,7 +127,7 @@ describe('on disconnect', () => {
     store.connect();
     await device.flushTasks();
 
-    expect(store.state.getState().focus.activeSession).toMatchObject({ plannedMin: 25 });
+    expect(store.state.getState().timer.activeSession).toMatchObject({ plannedMin: 25 });
   });
 
   it('ignores notification responses when its load finishes afterwards', async () => {
@@ -139,7 +139,7 @@ describe('on disconnect', () => {
 
     device.services.notifier.respond(nudge!, 'quickStart');
 
-    expect(store.state.getState().focus.activeSession).toBeNull();
+    expect(store.state.getState().timer.activeSession).toBeNull();
   });
 
   it('leaves no timer, also while writes fail', async () => {

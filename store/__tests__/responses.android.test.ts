@@ -15,7 +15,7 @@ it('opens the setup sheet on a tap', async () => {
 
   notifier.respond(nudge, 'open');
 
-  expect(device.state).toMatchObject({ isSetupSheetOpen: true, focus: { activeSession: null } });
+  expect(device.state).toMatchObject({ isSetupSheetOpen: true, timer: { activeSession: null } });
 });
 
 it('opens the setup sheet on a tap that launches the app', async () => {
@@ -49,7 +49,7 @@ it('opens no sheet on a tap on the completion alert', async () => {
 
   expect(device.state).toMatchObject({
     isSetupSheetOpen: false,
-    focus: { pendingCompletion: { creditedMin: 25 } },
+    timer: { pendingCompletion: { creditedMin: 25 } },
   });
 });
 
@@ -59,7 +59,7 @@ describe('Start 5 min', () => {
 
     notifier.respond(nudge, 'quickStart');
 
-    expect(device.state.focus.activeSession).toMatchObject({ goalId: GOAL_ID, plannedMin: 5 });
+    expect(device.state.timer.activeSession).toMatchObject({ goalId: GOAL_ID, plannedMin: 5 });
   });
 
   it("leaves the setup sheet's preselected duration unchanged", async () => {
@@ -67,7 +67,7 @@ describe('Start 5 min', () => {
 
     notifier.respond(nudge, 'quickStart');
 
-    expect(device.state.focus.lastPlannedMin).toBe(25);
+    expect(device.state.timer.lastPlannedMinutes).toBe(25);
   });
 
   it('dismisses the completion screen of an earlier session', async () => {
@@ -77,7 +77,7 @@ describe('Start 5 min', () => {
 
     device.services.notifier.respond(nudge!, 'quickStart');
 
-    expect(device.state.focus).toMatchObject({ activeSession: { plannedMin: 5 }, pendingCompletion: null });
+    expect(device.state.timer).toMatchObject({ activeSession: { plannedMin: 5 }, pendingCompletion: null });
   });
 
   it('starts a session from a cold start', async () => {
@@ -96,7 +96,7 @@ describe('Start 5 min', () => {
 
     await device.relaunchAt('2027-02-10 16:00');
 
-    expect(device.state.focus.activeSession).toBeNull();
+    expect(device.state.timer.activeSession).toBeNull();
     expect(device.listStoredSessions()).toHaveLength(1);
   });
 
@@ -110,7 +110,7 @@ describe('Start 5 min', () => {
     notifier.respond(nudge, 'quickStart');
     await device.launch();
 
-    expect(device.state.focus.activeSession).toBeNull();
+    expect(device.state.timer.activeSession).toBeNull();
   });
 
   it('opens the setup sheet when there is no goal', async () => {
@@ -118,7 +118,7 @@ describe('Start 5 min', () => {
 
     notifier.respond(nudge, 'quickStart');
 
-    expect(device.state).toMatchObject({ isSetupSheetOpen: true, focus: { activeSession: null } });
+    expect(device.state).toMatchObject({ isSetupSheetOpen: true, timer: { activeSession: null } });
   });
 
   it('starts nothing when the response is replayed after Erase', async () => {
@@ -127,7 +127,7 @@ describe('Start 5 min', () => {
 
     await device.actions.eraseAllData();
 
-    expect(device.state).toMatchObject({ isSetupSheetOpen: false, focus: { activeSession: null } });
+    expect(device.state).toMatchObject({ isSetupSheetOpen: false, timer: { activeSession: null } });
   });
 });
 
@@ -141,7 +141,7 @@ describe.each(['open', 'quickStart'] as const)('the action %s', (action) => {
 
     expect(device.state).toMatchObject({
       isSetupSheetOpen: false,
-      focus: { activeSession: { status, plannedMin: 25 } },
+      timer: { activeSession: { status, plannedMin: 25 } },
     });
   });
 });

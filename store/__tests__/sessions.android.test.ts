@@ -11,7 +11,7 @@ configureDeviceTests();
 const ONE_SESSION_TODAY = { '2027-02-10': { minutes: 25, sessions: 1 } };
 
 function getCountdown({ state }: TestDevice) {
-  return formatCountdown(getRemainingMs(state.focus.activeSession!, state.now));
+  return formatCountdown(getRemainingMs(state.timer.activeSession!, state.now));
 }
 
 function getStreak({ state }: TestDevice) {
@@ -26,7 +26,7 @@ describe('after a kill', () => {
     await device.relaunchAt('2027-02-12 09:00');
 
     expect(device.state.statistics.dayStats).toEqual(ONE_SESSION_TODAY);
-    expect([getStreak(device), device.state.focus.bestStreak]).toEqual([0, 1]);
+    expect([getStreak(device), device.state.progress.bestStreak]).toEqual([0, 1]);
   });
 
   it('continues a running session with one alert', async () => {
@@ -44,11 +44,11 @@ describe('after a kill', () => {
     await device.completeTimer(25);
 
     await device.relaunchAt('2027-02-10 11:00');
-    expect(device.state.focus.pendingCompletion).toMatchObject({ creditedMin: 25 });
+    expect(device.state.timer.pendingCompletion).toMatchObject({ creditedMin: 25 });
 
     device.actions.dismissCompletion();
     await device.relaunchAt('2027-02-10 12:00');
-    expect(device.state.focus.pendingCompletion).toBeNull();
+    expect(device.state.timer.pendingCompletion).toBeNull();
   });
 
   it('shows a Celebration until it is dismissed', async () => {
@@ -56,11 +56,11 @@ describe('after a kill', () => {
     await device.completeTimer(25);
 
     await device.relaunchAt('2027-02-10 11:00');
-    expect(findUncelebratedRankIndex(device.state.focus)).toBe(1);
+    expect(findUncelebratedRankIndex(device.state.progress)).toBe(1);
 
     device.actions.dismissCelebration(1);
     await device.relaunchAt('2027-02-10 12:00');
-    expect(findUncelebratedRankIndex(device.state.focus)).toBeNull();
+    expect(findUncelebratedRankIndex(device.state.progress)).toBeNull();
   });
 
   it('remembers the last duration and goal', async () => {
@@ -70,7 +70,10 @@ describe('after a kill', () => {
 
     await device.relaunchAt('2027-02-10 11:00');
 
-    expect([device.state.goalList.selectedGoalId, device.state.focus.lastPlannedMin]).toEqual(['taxes', 45]);
+    expect([device.state.goalList.selectedGoalId, device.state.timer.lastPlannedMinutes]).toEqual([
+      'taxes',
+      45,
+    ]);
   });
 
   it('keeps the date of a credited session in a new time zone', async () => {
@@ -104,7 +107,7 @@ describe('a running session', () => {
     device.setTime('2027-02-10 10:25:02');
     await jest.advanceTimersByTimeAsync(1000);
 
-    expect(device.state.focus.pendingCompletion).toMatchObject({ status: 'completed' });
+    expect(device.state.timer.pendingCompletion).toMatchObject({ status: 'completed' });
   });
 
   it('is credited once after a double tap on Start, when a tick and a resume both see its end', async () => {
@@ -181,7 +184,7 @@ it('shows no Celebration again after a late dismissal of a lower rank', async ()
 
   device.actions.dismissCelebration(1);
 
-  expect(findUncelebratedRankIndex(device.state.focus)).toBeNull();
+  expect(findUncelebratedRankIndex(device.state.progress)).toBeNull();
 });
 
 it("lists a date's completed sessions in order, also one that is not stored yet", async () => {

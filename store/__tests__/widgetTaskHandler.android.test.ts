@@ -1,6 +1,7 @@
 import { AppRegistry, NativeModules } from 'react-native';
 
 import { createSession } from '@/domain/sessions/session';
+import { IDLE_TIMER } from '@/domain/sessions/timer';
 import { INITIAL_USER_DATA } from '@/domain/userData';
 import { FakeClock } from '@/test/fakes/fakeClock';
 import { FakeStorage } from '@/test/fakes/fakeStorage';
@@ -21,7 +22,10 @@ async function createStorageWithSession() {
     new Date('2027-02-10T14:00-05:00'),
   );
   await writeRecord(storage, SETTINGS_RECORD, { ...INITIAL_USER_DATA.settings, onboarded: true });
-  await writeRecord(storage, FOCUS_RECORD, { ...INITIAL_USER_DATA.focus, activeSession });
+  await writeRecord(storage, FOCUS_RECORD, {
+    ...FOCUS_RECORD.defaultData,
+    timer: { ...IDLE_TIMER, activeSession },
+  });
   return storage;
 }
 

@@ -1,92 +1,114 @@
 import { logError } from '@/services/logError';
 
 import { readTimeState, refreshPermission } from '../deviceState';
-import { finishPendingErase, writeEraseMarker } from '../persistence/erase';
+import { applyElapsedTime } from '../elapsedTime';
+import { finishErase, isErasePending, removeEraseMarker, writeEraseMarker } from '../persistence/erase';
 import { readUserData } from '../persistence/readUserData';
-import { NUDGES_RECORD, STATISTICS_RECORD } from '../persistence/recordDefinitions';
+import type { RecordName } from '../persistence/recordDefinitions';
 import { type CorruptRecord, NewerFormatError } from '../persistence/records';
-import { listRecordsWithoutBackup, writeRecoveryCopies } from '../persistence/recovery';
+import { listRecordsWithoutBackup } from '../persistence/recovery';
 import type { Writer } from '../persistence/writer';
-import { createSerialTask } from '../serialTask';
-import { INITIAL_UI_STATE, type StoreContext } from '../storeState';
-import { advanceTime } from './sessionActions';
+import { INITIAL_UI_STATE, type LoadFailure, type StoreContext } from '../storeState';
 
 export interface DataActions {
   loadData(): Promise<void>;
-  /** Copies unreadable values to recovery keys, and loads the rest. */
+  /** Loads even if a record is unreadable. That record is kept under a recovery key. */
   loadReadableData(): Promise<void>;
   retryWrites(): Promise<void>;
   dismissRecoveryNotice(): void;
-  /** On `failed`, nothing was erased. A later failure shows as `readFailed`, and the next load finishes. */
+  /** On `failed`, nothing was erased. A later failure shows as `eraseUnfinished`, and the next load finishes. */
   eraseAllData(): Promise<'erased' | 'failed'>;
 }
 
-/** The statistics and the nudge plan are rebuilt; continuing without any other value is the user's decision. */
-function needsUserDecision({ key, isUnreadable }: CorruptRecord): boolean {
-  return isUnreadable && key !== STATISTICS_RECORD.key && key !== NUDGES_RECORD.key;
+/** The other records are rebuilt or reset. Continuing without one of these is the user's decision. */
+const IRREPLACEABLE_RECORD_NAMES: readonly RecordName[] = ['goals', 'focus', 'sessions'];
+
+function needsUserDecision({ name, isUnreadable }: CorruptRecord): boolean {
+  return isUnreadable && IRREPLACEABLE_RECORD_NAMES.includes(name);
+}
+
+interface LoadOptions {
+  isDataLossAccepted?: boolean;
+  /** True when the erase marker is known to be stored. */
+  isErasing?: boolean;
 }
 
 export function createDataActions(context: StoreContext, writer: Writer): DataActions {
   const { services, getState, setState } = context;
   const { storage, clock, lifecycle } = services;
-  let isDataLossAccepted = false;
-  let isEraseRequested = false;
 
-  async function readIntoState(): Promise<void> {
-    await writer.stop();
-    await finishPendingErase(services);
-    const [{ userData, storedData, corruptRecords }] = await Promise.all([
+  /** Loads run one after another, so one that is in progress cannot undo an Erase. */
+  let lastTask = Promise.resolve();
+  function enqueueTask(task: () => Promise<void>): Promise<void> {
+    lastTask = lastTask.then(task);
+    return lastTask;
+  }
+
+  async function readIntoState({ isDataLossAccepted }: LoadOptions): Promise<void> {
+    const [{ userData, ...snapshot }] = await Promise.all([
       readUserData(storage),
       refreshPermission(context),
     ]);
-    const recordsWithoutBackup = await listRecordsWithoutBackup(storage, corruptRecords);
-    if (!isDataLossAccepted && recordsWithoutBackup.some(needsUserDecision)) {
+    const unreportedRecords = await listRecordsWithoutBackup(storage, snapshot.corruptRecords);
+    if (!isDataLossAccepted && unreportedRecords.some(needsUserDecision)) {
       setState({ loadStatus: 'unreadableData' });
       return;
     }
-    await writeRecoveryCopies(storage, recordsWithoutBackup);
     setState({
       ...userData,
-      ...readTimeState(clock),
+      ...readTimeState(clock, userData.settings.dayStartHour),
       ...INITIAL_UI_STATE,
-      hasRecoveryNotice: recordsWithoutBackup.length > 0,
+      corruptRecordNames: [...new Set(unreportedRecords.map(({ name }) => name))],
       loadStatus: 'ready',
     });
-    writer.start(storedData);
-    if (lifecycle.isForeground()) advanceTime(context);
+    writer.start(snapshot);
+    if (lifecycle.isForeground()) applyElapsedTime(context);
   }
 
-  const loadData = createSerialTask(async () => {
-    // Erase takes effect here, so that a load that was already in progress cannot undo it.
-    if (isEraseRequested) setState({ loadStatus: 'loading' });
-    isEraseRequested = false;
-    // A second tap on Retry must not replace the loaded state.
-    if (getState().loadStatus === 'ready') return;
+  async function runLoad(options: LoadOptions): Promise<void> {
+    let failure: LoadFailure = options.isErasing ? 'eraseUnfinished' : 'readFailed';
     try {
-      await readIntoState();
+      await writer.stop();
+      if (await isErasePending(storage)) {
+        failure = 'eraseUnfinished';
+        await finishErase(services);
+      }
+      failure = 'readFailed';
+      await readIntoState(options);
     } catch (error) {
       logError('Loading user data', error);
-      setState({ loadStatus: error instanceof NewerFormatError ? 'newerFormat' : 'readFailed' });
+      setState({ loadStatus: error instanceof NewerFormatError ? 'newerFormat' : failure });
     }
-  });
+  }
+
+  function requestLoad(options: LoadOptions): Promise<void> {
+    return enqueueTask(async () => {
+      const { loadStatus } = getState();
+      // A second tap on Retry must not replace the loaded state.
+      if (loadStatus !== 'ready') await runLoad({ ...options, isErasing: loadStatus === 'eraseUnfinished' });
+    });
+  }
 
   return {
-    loadData,
-    loadReadableData() {
-      isDataLossAccepted = true;
-      return loadData();
-    },
+    loadData: () => requestLoad({}),
+    loadReadableData: () => requestLoad({ isDataLossAccepted: true }),
     retryWrites: writer.flush,
-    dismissRecoveryNotice: () => setState({ hasRecoveryNotice: false }),
+    dismissRecoveryNotice: () => setState({ corruptRecordNames: [] }),
     async eraseAllData() {
       try {
         await writeEraseMarker(storage);
       } catch (error) {
         logError('Writing the erase marker', error);
+        // A write that timed out can still take effect.
+        await removeEraseMarker(storage).catch((cause: unknown) =>
+          logError('Removing the erase marker', cause),
+        );
         return 'failed';
       }
-      isEraseRequested = true;
-      await loadData();
+      await enqueueTask(() => {
+        setState({ loadStatus: 'loading' });
+        return runLoad({ isErasing: true });
+      });
       return 'erased';
     },
   };

@@ -1,17 +1,16 @@
 import { randomUUID } from 'expo-crypto';
 
 import { listNudgeTexts, selectLine } from '@/domain/characters/characterLines';
-import { findActiveGoal } from '@/domain/goals/goals';
 import { getTone } from '@/domain/nudges/nudgeLines';
-import { MIN_DURATION_MINUTES } from '@/domain/sessions/session';
 import { CHARACTER_SCRIPTS } from '@/locales/characters';
 import { i18n } from '@/locales/i18n';
 import { logError } from '@/services/logError';
 import type { NotificationResponse } from '@/services/notifier/notifier';
 
+import { getDeliveryStatus } from '../deliveryStatus';
 import { refreshPermission } from '../deviceState';
-import type { StoreContext } from '../storeState';
-import { advanceTime, type SessionActions, updateFocus } from './sessionActions';
+import type { StoreContext, StoreState } from '../storeState';
+import type { SessionActions } from './sessionActions';
 
 const MAX_HANDLED_RESPONSE_IDS = 50;
 
@@ -21,6 +20,14 @@ export interface NotificationActions {
   enableNotifications(): Promise<void>;
   sendTestNudge(): Promise<'sent' | 'denied' | 'failed'>;
   handleNotificationResponse(response: NotificationResponse): void;
+}
+
+/** Erase forgets the handled ids, so a notification from before this onboarding also counts as a replay. */
+function isReplayedResponse({ id, deliveredAt }: NotificationResponse, state: StoreState): boolean {
+  const { onboarded, onboardedAt } = state.settings;
+  if (!onboarded || state.handledResponseIds.includes(id)) return true;
+  // An `onboardedAt` in the future comes from a wrong clock.
+  return onboardedAt !== null && deliveredAt <= onboardedAt && onboardedAt <= state.now.toISOString();
 }
 
 export function createNotificationActions(
@@ -35,20 +42,6 @@ export function createNotificationActions(
     await refreshPermission(context);
   }
 
-  function startFromNudge(): void {
-    const { goalList, focus } = getState();
-    const goal = findActiveGoal(goalList);
-    if (goal === null) {
-      sessionActions.openSetupSheet();
-      return;
-    }
-    setState({ isSetupSheetOpen: false });
-    sessionActions.dismissCompletion();
-    sessionActions.startTimer(goal.id, MIN_DURATION_MINUTES);
-    // The action's fixed length is not the user's choice, so the setup sheet keeps the previous one.
-    updateFocus(context, { lastPlannedMin: focus.lastPlannedMin });
-  }
-
   return {
     requestPermission,
     async enableNotifications() {
@@ -58,8 +51,10 @@ export function createNotificationActions(
         .catch((error: unknown) => logError('Opening system settings', error));
     },
     async sendTestNudge() {
-      const { settings, permission, minuteOfDay } = getState();
-      if (permission !== 'granted') return 'denied';
+      const { settings, minuteOfDay } = getState();
+      const status = getDeliveryStatus(getState(), 'nudge');
+      if (status === 'off') return 'denied';
+      if (status === 'unknown') return 'failed';
       const texts = listNudgeTexts(CHARACTER_SCRIPTS[settings.characterId], getTone(minuteOfDay));
       try {
         await notifier.present({
@@ -75,17 +70,17 @@ export function createNotificationActions(
         return 'failed';
       }
     },
-    handleNotificationResponse({ id, kind, action }) {
-      const { settings, focus } = getState();
-      if (kind !== 'nudge' || !settings.onboarded || focus.handledResponseIds.includes(id)) return;
-      updateFocus(context, {
-        handledResponseIds: [...focus.handledResponseIds, id].slice(-MAX_HANDLED_RESPONSE_IDS),
-      });
-      if (advanceTime(context) !== null) return;
-      if (action === 'quickStart') {
-        startFromNudge();
-      } else {
+    handleNotificationResponse(response) {
+      if (response.kind !== 'nudge' || isReplayedResponse(response, getState())) return;
+      setState(({ handledResponseIds }) => ({
+        handledResponseIds: [...handledResponseIds, response.id].slice(-MAX_HANDLED_RESPONSE_IDS),
+      }));
+      if (response.action === 'open') {
         sessionActions.openSetupSheet();
+      } else if (getState().timer.activeSession?.status === 'paused') {
+        sessionActions.resumeTimer();
+      } else {
+        sessionActions.startShortestTimer();
       }
     },
   };

@@ -1,117 +1,108 @@
 import { randomUUID } from 'expo-crypto';
 
-import { selectGoal } from '@/domain/goals/goals';
-import { recordFinishedSession } from '@/domain/progress/progress';
+import { findActiveGoal, selectGoal } from '@/domain/goals/goals';
+import { recordAbandonedSession } from '@/domain/sessions/finishSession';
 import {
   abandonSession,
-  type ActiveSession,
-  completeSession,
   createSession,
-  type FinishedSession,
-  hasReachedEnd,
-  mergeSessions,
+  MIN_DURATION_MINUTES,
   pauseSession,
   resumeSession,
+  type RunningSession,
 } from '@/domain/sessions/session';
-import { getMonth, type LocalDate } from '@/domain/time/localDate';
-import type { FocusState } from '@/domain/userData';
+import { markTimerSeen, type TimerState, updateEndDate } from '@/domain/sessions/timer';
 
-import { readTimeState } from '../deviceState';
-import { readMonthSessions } from '../persistence/sessionArchive';
+import { applyElapsedTime } from '../elapsedTime';
 import type { StoreContext } from '../storeState';
 
-/** A completion noticed later than this was already announced by its notification. */
-const COMPLETION_SOUND_MAX_DELAY_MS = 5000;
-
 export interface SessionActions {
+  /** Does nothing during a session.  */
   openSetupSheet(): void;
-  handleSetupSheetClosed(): void;
-  /** Does nothing while another session is running or paused. */
+  closeSetupSheet(): void;
+  /** Starts a session and remembers its goal and length. Does nothing during another session. */
   startTimer(goalId: string, plannedMin: number): void;
+  /** Starts the shortest session on the active goal, or opens the setup sheet if there is no goal. */
+  startShortestTimer(): void;
   pauseTimer(): void;
   resumeTimer(): void;
   giveUpTimer(): void;
   dismissCompletion(): void;
   dismissCelebration(rankIndex: number): void;
   clearNewlyCreditedDate(): void;
-  /** Returns the date's completed sessions in order. Rejects when storage fails. */
-  listCompletedSessions(date: LocalDate): Promise<FinishedSession[]>;
-}
-
-export function updateFocus({ setState }: StoreContext, changes: Partial<FocusState>): void {
-  setState((state) => ({ focus: { ...state.focus, ...changes } }));
-}
-
-/**
- * Reads the clock, completes the running session if it has ended, and returns the session that is still
- * active. Call it only in the foreground: elsewhere it would cancel an alert that is about to be delivered.
- */
-export function advanceTime({ services, getState, setState }: StoreContext): ActiveSession | null {
-  const time = readTimeState(services.clock);
-  const state = getState();
-  const session = state.focus.activeSession;
-  if (session?.status !== 'running' || !hasReachedEnd(session, time.now)) {
-    setState(time);
-    return session;
-  }
-
-  setState({ ...time, ...recordFinishedSession(state, completeSession(session, time.timeZone)) });
-  services.feedback.playHaptic('completion');
-  const delayMs = time.now.getTime() - Date.parse(session.endAt);
-  if (state.settings.sound && delayMs <= COMPLETION_SOUND_MAX_DELAY_MS)
-    services.feedback.playCompletionSound();
-  return null;
 }
 
 export function createSessionActions(context: StoreContext): SessionActions {
   const { services, getState, setState } = context;
+
+  function updateTimer(changes: Partial<TimerState>): void {
+    setState(({ timer }) => ({ timer: { ...timer, ...changes } }));
+  }
+
+  function runSession(activeSession: RunningSession): void {
+    const { timer, now, timeZone, settings } = getState();
+    const runningTimer = markTimerSeen({ ...timer, activeSession }, now);
+    setState({ timer: updateEndDate(runningTimer, now, timeZone, settings.dayStartHour) });
+  }
+
+  function startSession(goalId: string, plannedMin: number): void {
+    runSession(createSession({ id: randomUUID(), goalId, plannedMin }, getState().now));
+    updateTimer({ pendingCompletion: null });
+    setState(({ goalList }) => ({ goalList: selectGoal(goalList, goalId), isSetupSheetOpen: false }));
+    services.feedback.playHaptic('start');
+  }
+
+  function openSetupSheet(): void {
+    const { timer } = applyElapsedTime(context);
+    if (timer.activeSession === null) setState({ isSetupSheetOpen: true });
+  }
+
+  function dismissCompletion(): void {
+    const { pendingCompletion } = getState().timer;
+    if (pendingCompletion === null) return;
+    setState({ newlyCreditedDate: pendingCompletion.localDate });
+    updateTimer({ pendingCompletion: null });
+  }
+
   return {
-    openSetupSheet() {
-      if (advanceTime(context) === null) setState({ isSetupSheetOpen: true });
-    },
-    handleSetupSheetClosed: () => setState({ isSetupSheetOpen: false }),
+    openSetupSheet,
+    closeSetupSheet: () => setState({ isSetupSheetOpen: false }),
     startTimer(goalId, plannedMin) {
-      if (advanceTime(context) !== null) return;
-      const activeSession = createSession({ id: randomUUID(), goalId, plannedMin }, getState().now);
-      setState(({ focus, goalList }) => ({
-        focus: { ...focus, activeSession, lastPlannedMin: plannedMin },
-        goalList: selectGoal(goalList, goalId),
-      }));
-      services.feedback.playHaptic('start');
+      const { timer } = applyElapsedTime(context);
+      if (timer.activeSession !== null) return;
+      startSession(goalId, plannedMin);
+      updateTimer({ lastPlannedMinutes: plannedMin });
+    },
+    startShortestTimer() {
+      const { timer, goalList } = applyElapsedTime(context);
+      if (timer.activeSession !== null) return;
+      const goal = findActiveGoal(goalList);
+      if (goal === null) {
+        openSetupSheet();
+      } else {
+        startSession(goal.id, MIN_DURATION_MINUTES);
+      }
     },
     pauseTimer() {
-      const session = advanceTime(context);
-      if (session?.status !== 'running') return;
-      updateFocus(context, { activeSession: pauseSession(session, getState().now) });
+      const { timer, now } = applyElapsedTime(context);
+      if (timer.activeSession?.status !== 'running') return;
+      updateTimer({ activeSession: pauseSession(timer.activeSession, now) });
     },
     resumeTimer() {
-      const session = advanceTime(context);
-      if (session?.status !== 'paused') return;
-      updateFocus(context, { activeSession: resumeSession(session, getState().now) });
+      const { timer, now } = applyElapsedTime(context);
+      if (timer.activeSession?.status === 'paused') runSession(resumeSession(timer.activeSession, now));
     },
     giveUpTimer() {
-      const session = advanceTime(context);
-      if (session === null) return;
-      setState((state) => recordFinishedSession(state, abandonSession(session, state.today)));
+      const state = applyElapsedTime(context);
+      if (state.timer.activeSession === null) return;
+      setState(recordAbandonedSession(state, abandonSession(state.timer.activeSession, state.today)));
     },
-    dismissCompletion() {
-      const { pendingCompletion } = getState().focus;
-      if (pendingCompletion === null) return;
-      setState({ newlyCreditedDate: pendingCompletion.localDate });
-      updateFocus(context, { pendingCompletion: null });
-    },
+    dismissCompletion,
     dismissCelebration(rankIndex) {
-      if (rankIndex > getState().focus.celebratedRankIndex) {
-        updateFocus(context, { celebratedRankIndex: rankIndex });
+      const { progress } = getState();
+      if (rankIndex > progress.celebratedRankIndex) {
+        setState({ progress: { ...progress, celebratedRankIndex: rankIndex } });
       }
     },
     clearNewlyCreditedDate: () => setState({ newlyCreditedDate: null }),
-    async listCompletedSessions(date) {
-      // Taken before the read, because the writer may empty the journal while the read is in progress.
-      const { journal } = getState().focus;
-      return mergeSessions(await readMonthSessions(context, getMonth(date)), journal)
-        .filter((session) => session.status === 'completed' && session.localDate === date)
-        .sort((first, second) => Date.parse(first.startedAt) - Date.parse(second.startedAt));
-    },
   };
 }

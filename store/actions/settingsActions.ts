@@ -1,11 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 
-import { findWindowError, MIN_WINDOW_MINUTES, type Settings } from '@/domain/settings';
+import { findWindowError, MIN_WINDOW_MINUTES } from '@/domain/nudges/nudgeWindow';
+import type { Settings } from '@/domain/settings';
 
+import { refreshTime } from '../deviceState';
 import type { StoreContext } from '../storeState';
 import type { GoalActions } from './goalActions';
 
-export type Preferences = Omit<Settings, 'onboarded' | 'nudgeSeed'>;
+export type Preferences = Omit<Settings, 'onboarded' | 'onboardedAt' | 'nudgeSeed'>;
 
 export interface SettingsActions {
   /** Throws for a window that `findWindowError` rejects. */
@@ -13,10 +15,9 @@ export interface SettingsActions {
   completeOnboarding(goalTitle: string, preferences: Partial<Preferences>): void;
 }
 
-export function createSettingsActions(
-  { getState, setState }: StoreContext,
-  { addGoal }: GoalActions,
-): SettingsActions {
+export function createSettingsActions(context: StoreContext, { addGoal }: GoalActions): SettingsActions {
+  const { services, getState, setState } = context;
+
   function updateSettings(changes: Partial<Settings>): void {
     const settings = { ...getState().settings, ...changes };
     if (findWindowError(settings) !== null) {
@@ -25,13 +26,22 @@ export function createSettingsActions(
       );
     }
     setState({ settings });
+    // `today` depends on `dayStartHour`.
+    refreshTime(context);
   }
 
   return {
     updateSettings,
     completeOnboarding(goalTitle, preferences) {
+      // The system prompt can answer after the user has skipped it.
+      if (getState().settings.onboarded) return;
       addGoal(goalTitle);
-      updateSettings({ ...preferences, onboarded: true, nudgeSeed: randomUUID() });
+      updateSettings({
+        ...preferences,
+        onboarded: true,
+        onboardedAt: services.clock.getNow().toISOString(),
+        nudgeSeed: randomUUID(),
+      });
     },
   };
 }

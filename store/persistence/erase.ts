@@ -11,18 +11,21 @@ export function writeEraseMarker(storage: KeyValueStorage): Promise<void> {
   return storage.setItem(ERASE_MARKER_KEY, 'true');
 }
 
-async function isErasePending(storage: KeyValueStorage): Promise<boolean> {
+export function removeEraseMarker(storage: KeyValueStorage): Promise<void> {
+  return storage.multiRemove([ERASE_MARKER_KEY]);
+}
+
+export async function isErasePending(storage: KeyValueStorage): Promise<boolean> {
   return (await storage.getItem(ERASE_MARKER_KEY)) !== null;
 }
 
 /** The synchronization that follows the load clears the widgets and the lock-screen timer. */
-export async function finishPendingErase({ storage, notifier, cardExporter }: Services): Promise<void> {
-  if (!(await isErasePending(storage))) return;
+export async function finishErase({ storage, notifier, cardExporter }: Services): Promise<void> {
   await notifier.cancelAll().catch((error: unknown) => logError('Cancelling all notifications', error));
   await cardExporter
     .deleteTemporaryImages()
     .catch((error: unknown) => logError('Deleting card images', error));
   const keys = await storage.getAllKeys();
   await storage.multiRemove(keys.filter((key) => key.startsWith(KEY_PREFIX) && key !== ERASE_MARKER_KEY));
-  await storage.multiRemove([ERASE_MARKER_KEY]);
+  await removeEraseMarker(storage);
 }

@@ -1,98 +1,91 @@
-import { raiseProgress } from '@/domain/progress/progress';
+import { type Progress, raiseProgress } from '@/domain/progress/progress';
 import {
   buildStatistics,
   creditSessions,
   type DayStats,
-  EMPTY_STATISTICS,
+  type Statistics,
 } from '@/domain/progress/statistics';
-import { type FinishedSession, mergeSessions } from '@/domain/sessions/session';
-import type { FocusState, UserData } from '@/domain/userData';
+import { mergeSessions } from '@/domain/sessions/session';
+import type { UserData } from '@/domain/userData';
 import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
 
 import {
   FOCUS_RECORD,
-  getMonthRecord,
   GOALS_RECORD,
   NUDGES_RECORD,
   type RecordDefinition,
-  SESSIONS_KEY_PREFIX,
   SETTINGS_RECORD,
   STATISTICS_RECORD,
 } from './recordDefinitions';
-import { type CorruptRecord, readRecord, type ReadResult } from './records';
+import { type CorruptRecord, readRecord } from './records';
+import { listArchivedMonths, readMonthSessions } from './sessionArchive';
 
-export interface UserDataReadResult {
-  userData: UserData;
-  /** What storage holds. A part that is not the same object as in `userData` needs to be written. */
-  storedData: UserData;
+/** What storage held at a read. */
+export interface StorageSnapshot {
+  /** The data of each launch record. A corrupt one has no entry, so the writer replaces it. */
+  dataByKey: Map<string, unknown>;
   corruptRecords: CorruptRecord[];
 }
 
-/** Returns false for a missing or damaged record. */
-function isIntact<Data>(
-  { data, corruptRecord }: ReadResult<Data>,
-  { defaultData }: RecordDefinition<Data>,
-): boolean {
-  return corruptRecord === null && data !== defaultData;
-}
-
-async function readAllMonths(
-  storage: KeyValueStorage,
-): Promise<ReadResult<{ sessions: FinishedSession[] }>[]> {
-  const monthKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(SESSIONS_KEY_PREFIX));
-  return Promise.all(
-    monthKeys.map((key) => readRecord(storage, getMonthRecord(key.slice(SESSIONS_KEY_PREFIX.length)))),
-  );
-}
-
 /** Restores a lost rank and best streak. The user earned the rank earlier, so it gets no second Celebration. */
-function restoreProgress(storedFocus: FocusState, dayStats: DayStats): FocusState {
-  const focus = raiseProgress(storedFocus, dayStats);
-  return focus.celebratedRankIndex < focus.rankIndex
-    ? { ...focus, celebratedRankIndex: focus.rankIndex }
-    : focus;
+function restoreProgress(storedProgress: Progress, dayStats: DayStats): Progress {
+  const progress = raiseProgress(storedProgress, dayStats);
+  return progress.celebratedRankIndex < progress.rankIndex
+    ? { ...progress, celebratedRankIndex: progress.rankIndex }
+    : progress;
 }
 
 /** Reads everything that launch needs, and writes nothing. Rejects when storage fails or the format is newer. */
-export async function readUserData(storage: KeyValueStorage): Promise<UserDataReadResult> {
-  const results = await Promise.all([
-    readRecord(storage, SETTINGS_RECORD),
-    readRecord(storage, GOALS_RECORD),
-    readRecord(storage, FOCUS_RECORD),
-    readRecord(storage, STATISTICS_RECORD),
-    readRecord(storage, NUDGES_RECORD),
-  ]);
-  const [settings, goalList, focus, cache, nudges] = results;
-  const { journal } = focus.data;
-  const { creditedJournalIds = [], ...cachedStatistics } = cache.data;
-  const isCacheIntact = isIntact(cache, STATISTICS_RECORD);
-  const months = isCacheIntact ? [] : await readAllMonths(storage);
-  const statistics = isCacheIntact
-    ? creditSessions(
-        cachedStatistics,
-        journal.filter((session) => !creditedJournalIds.includes(session.id)),
-      )
-    : buildStatistics(
-        mergeSessions(
-          months.flatMap((month) => month.data.sessions),
-          journal,
-        ),
-      );
+export async function readUserData(
+  storage: KeyValueStorage,
+): Promise<StorageSnapshot & { userData: UserData }> {
+  const dataByKey = new Map<string, unknown>();
+  const corruptRecords: CorruptRecord[] = [];
 
-  const storedData: UserData = {
-    settings: settings.data,
+  async function readPart<Data>(
+    definition: RecordDefinition<Data>,
+  ): Promise<{ data: Data; status: 'intact' | 'missing' | 'corrupt' }> {
+    const { data, corruptRecord } = await readRecord(storage, definition);
+    if (corruptRecord !== null) {
+      corruptRecords.push(corruptRecord);
+      return { data, status: 'corrupt' };
+    }
+    dataByKey.set(definition.key, data);
+    return { data, status: data === definition.defaultData ? 'missing' : 'intact' };
+  }
+
+  const [settings, goalList, focus, cache, nudges] = await Promise.all([
+    readPart(SETTINGS_RECORD),
+    readPart(GOALS_RECORD),
+    readPart(FOCUS_RECORD),
+    readPart(STATISTICS_RECORD),
+    readPart(NUDGES_RECORD),
+  ]);
+  const { journal, progress } = focus.data;
+
+  let statistics: Statistics;
+  if (cache.status === 'intact') {
+    const { creditedJournalIds = [], ...cachedStatistics } = cache.data;
+    const uncreditedSessions = journal.filter((session) => !creditedJournalIds.includes(session.id));
+    statistics = creditSessions(cachedStatistics, uncreditedSessions);
+    dataByKey.set(STATISTICS_RECORD.key, cachedStatistics);
+  } else {
+    const archive = await readMonthSessions(storage, await listArchivedMonths(storage));
+    statistics = buildStatistics(mergeSessions(archive.sessions, journal));
+    corruptRecords.push(...archive.corruptRecords);
+  }
+
+  // Onboarding writes its goal first, so missing settings prove a loss only beside a later record.
+  const hasLostSettings =
+    settings.status === 'corrupt' || (settings.status === 'missing' && focus.status !== 'missing');
+  const needsOnboardedFlag = hasLostSettings && goalList.data.goals.length > 0;
+  const userData: UserData = {
+    ...focus.data,
+    ...nudges.data,
+    settings: needsOnboardedFlag ? { ...settings.data, onboarded: true } : settings.data,
     goalList: goalList.data,
-    focus: focus.data,
-    statistics: isCacheIntact ? cachedStatistics : EMPTY_STATISTICS,
-    scheduledNudges: nudges.data.scheduledNudges,
+    statistics,
+    progress: focus.status === 'intact' ? progress : restoreProgress(progress, statistics.dayStats),
   };
-  return {
-    userData: {
-      ...storedData,
-      statistics,
-      focus: isIntact(focus, FOCUS_RECORD) ? focus.data : restoreProgress(focus.data, statistics.dayStats),
-    },
-    storedData,
-    corruptRecords: [...results, ...months].flatMap((result) => result.corruptRecord ?? []),
-  };
+  return { userData, dataByKey, corruptRecords };
 }

@@ -2,24 +2,24 @@ import * as z from 'zod/mini';
 
 import { CHARACTER_IDS } from '@/domain/characters/characters';
 import type { GoalList } from '@/domain/goals/goals';
+import { findWindowError, type NudgeWindow } from '@/domain/nudges/nudgeWindow';
 import { TOP_RANK_INDEX } from '@/domain/progress/rank';
 import type { DayStats, Statistics } from '@/domain/progress/statistics';
 import { type FinishedSession, isValidDuration } from '@/domain/sessions/session';
-import {
-  findWindowError,
-  FREQUENCIES,
-  type NudgeWindow,
-  type Settings,
-  TIME_OF_DAY_PATTERN,
-} from '@/domain/settings';
+import { FREQUENCIES, type Settings } from '@/domain/settings';
 import type { LocalMonth } from '@/domain/time/localDate';
-import { type FocusState, INITIAL_USER_DATA, type UserData } from '@/domain/userData';
+import { TIME_OF_DAY_PATTERN } from '@/domain/time/timeOfDay';
+import { DAY_START_HOURS } from '@/domain/time/userDate';
+import { type FocusData, INITIAL_USER_DATA, selectFocusData, type UserData } from '@/domain/userData';
 
 export const KEY_PREFIX = 'ahem:';
 export const SESSIONS_KEY_PREFIX = `${KEY_PREFIX}sessions:`;
 
+export type RecordName = 'settings' | 'goals' | 'focus' | 'statistics' | 'nudges' | 'sessions';
+
 /** One storage key and the shape of its value. docs/storage.md describes the format. */
 export interface RecordDefinition<Data> {
+  name: RecordName;
   key: string;
   schema: z.ZodMiniType<Data>;
   /** The value of a missing key, and the source of replacements for invalid fields. */
@@ -60,6 +60,7 @@ function isValidWindow(window: NudgeWindow): boolean {
 }
 
 export const SETTINGS_RECORD: RecordDefinition<Settings> = {
+  name: 'settings',
   key: `${KEY_PREFIX}settings`,
   defaultData: INITIAL_USER_DATA.settings,
   schema: z
@@ -69,7 +70,9 @@ export const SETTINGS_RECORD: RecordDefinition<Settings> = {
       windowStart: timeOfDaySchema,
       windowEnd: timeOfDaySchema,
       sound: z.boolean(),
+      dayStartHour: z.literal(DAY_START_HOURS),
       onboarded: z.boolean(),
+      onboardedAt: z.nullable(instantSchema),
       nudgeSeed: z.string(),
     })
     // A repair resets the fields that the issues name, and a window is valid only as a pair.
@@ -80,6 +83,7 @@ export const SETTINGS_RECORD: RecordDefinition<Settings> = {
 };
 
 export const GOALS_RECORD: RecordDefinition<GoalList> = {
+  name: 'goals',
   key: `${KEY_PREFIX}goals`,
   defaultData: INITIAL_USER_DATA.goalList,
   schema: z.object({
@@ -87,7 +91,7 @@ export const GOALS_RECORD: RecordDefinition<GoalList> = {
       z.object({
         id: z.string(),
         title: z.string(),
-        createdAt: instantSchema,
+        createdAt: z.nullable(instantSchema),
         archived: z.boolean(),
         deleted: z.boolean(),
       }),
@@ -96,23 +100,30 @@ export const GOALS_RECORD: RecordDefinition<GoalList> = {
   }),
 };
 
-export const FOCUS_RECORD: RecordDefinition<FocusState> = {
+export const FOCUS_RECORD: RecordDefinition<FocusData> = {
+  name: 'focus',
   key: `${KEY_PREFIX}focus`,
-  defaultData: INITIAL_USER_DATA.focus,
+  defaultData: selectFocusData(INITIAL_USER_DATA),
   schema: z.object({
-    activeSession: z.nullable(activeSessionSchema),
+    timer: z.object({
+      activeSession: z.nullable(activeSessionSchema),
+      endDate: z.nullable(localDateSchema),
+      lastSeenAt: z.nullable(instantSchema),
+      pendingCompletion: z.nullable(finishedSessionSchema),
+      lastPlannedMinutes: durationSchema,
+    }),
     journal: z.array(finishedSessionSchema),
-    pendingCompletion: z.nullable(finishedSessionSchema),
-    lastPlannedMin: durationSchema,
-    lastCompletedAt: z.nullable(instantSchema),
-    bestStreak: countSchema,
-    rankIndex: rankIndexSchema,
-    celebratedRankIndex: rankIndexSchema,
+    progress: z.object({
+      bestStreak: countSchema,
+      rankIndex: rankIndexSchema,
+      celebratedRankIndex: rankIndexSchema,
+      lastCompletedAt: z.nullable(instantSchema),
+    }),
     handledResponseIds: z.array(z.string()),
   }),
 };
 
-interface StoredStatistics extends Statistics {
+export interface StoredStatistics extends Statistics {
   /** The journal's sessions at the time of the write. A launch credits the others. */
   creditedJournalIds?: readonly string[];
 }
@@ -135,6 +146,7 @@ function isDayStats(value: unknown): boolean {
 }
 
 export const STATISTICS_RECORD: RecordDefinition<StoredStatistics> = {
+  name: 'statistics',
   key: `${KEY_PREFIX}statistics`,
   defaultData: INITIAL_USER_DATA.statistics,
   schema: z.object({
@@ -145,6 +157,7 @@ export const STATISTICS_RECORD: RecordDefinition<StoredStatistics> = {
 };
 
 export const NUDGES_RECORD: RecordDefinition<Pick<UserData, 'scheduledNudges'>> = {
+  name: 'nudges',
   key: `${KEY_PREFIX}nudges`,
   defaultData: { scheduledNudges: INITIAL_USER_DATA.scheduledNudges },
   schema: z.object({
@@ -162,5 +175,10 @@ export const NUDGES_RECORD: RecordDefinition<Pick<UserData, 'scheduledNudges'>> 
 const monthSchema = z.object({ sessions: z.array(finishedSessionSchema) });
 
 export function getMonthRecord(month: LocalMonth): RecordDefinition<{ sessions: FinishedSession[] }> {
-  return { key: `${SESSIONS_KEY_PREFIX}${month}`, defaultData: { sessions: [] }, schema: monthSchema };
+  return {
+    name: 'sessions',
+    key: `${SESSIONS_KEY_PREFIX}${month}`,
+    defaultData: { sessions: [] },
+    schema: monthSchema,
+  };
 }

@@ -1,26 +1,35 @@
 import { type FinishedSession, mergeSessions } from '@/domain/sessions/session';
 import { getMonth, type LocalMonth } from '@/domain/time/localDate';
+import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
 
 import type { StoreContext } from '../storeState';
-import { getMonthRecord } from './recordDefinitions';
-import { readRecord, writeRecord } from './records';
-import { listRecordsWithoutBackup, writeRecoveryCopies } from './recovery';
+import { getMonthRecord, SESSIONS_KEY_PREFIX } from './recordDefinitions';
+import { type CorruptRecord, readRecord, writeRecord } from './records';
+import { reportCorruptRecords, writeRecoveryCopies } from './recovery';
 
-/** Returns the month's valid sessions. A damaged record is copied to a recovery key first. */
+export interface ArchiveReadResult {
+  sessions: FinishedSession[];
+  corruptRecords: CorruptRecord[];
+}
+
+export async function listArchivedMonths(storage: KeyValueStorage): Promise<LocalMonth[]> {
+  return (await storage.getAllKeys())
+    .filter((key) => key.startsWith(SESSIONS_KEY_PREFIX))
+    .map((key) => key.slice(SESSIONS_KEY_PREFIX.length));
+}
+
+/** Reads one month at a time, so that no read spends its timeout waiting for the others. */
 export async function readMonthSessions(
-  { services: { storage }, setState }: StoreContext,
-  month: LocalMonth,
-): Promise<FinishedSession[]> {
-  const { data, corruptRecord } = await readRecord(storage, getMonthRecord(month));
-  const recordsWithoutBackup = await listRecordsWithoutBackup(
-    storage,
-    corruptRecord === null ? [] : [corruptRecord],
-  );
-  if (recordsWithoutBackup.length > 0) {
-    await writeRecoveryCopies(storage, recordsWithoutBackup);
-    setState({ hasRecoveryNotice: true });
+  storage: KeyValueStorage,
+  months: readonly LocalMonth[],
+): Promise<ArchiveReadResult> {
+  const result: ArchiveReadResult = { sessions: [], corruptRecords: [] };
+  for (const month of months) {
+    const { data, corruptRecord } = await readRecord(storage, getMonthRecord(month));
+    result.sessions.push(...data.sessions);
+    if (corruptRecord !== null) result.corruptRecords.push(corruptRecord);
   }
-  return data.sessions;
+  return result;
 }
 
 /** Adds each session to its month's record. Repeating the call changes nothing. */
@@ -28,9 +37,14 @@ export async function archiveSessions(
   context: StoreContext,
   sessions: readonly FinishedSession[],
 ): Promise<void> {
+  const { storage } = context.services;
   for (const month of new Set(sessions.map((session) => getMonth(session.localDate)))) {
+    const archive = await readMonthSessions(storage, [month]);
+    await reportCorruptRecords(context, archive.corruptRecords);
+    await writeRecoveryCopies(storage, archive.corruptRecords);
     const newSessions = sessions.filter((session) => getMonth(session.localDate) === month);
-    const mergedSessions = mergeSessions(await readMonthSessions(context, month), newSessions);
-    await writeRecord(context.services.storage, getMonthRecord(month), { sessions: mergedSessions });
+    await writeRecord(storage, getMonthRecord(month), {
+      sessions: mergeSessions(archive.sessions, newSessions),
+    });
   }
 }

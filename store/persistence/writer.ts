@@ -1,103 +1,108 @@
-import type { UserData } from '@/domain/userData';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { INITIAL_USER_DATA, selectFocusData, type UserData } from '@/domain/userData';
 import { logError } from '@/services/logError';
 
 import { createSerialTask } from '../serialTask';
 import type { StoreContext, StoreState } from '../storeState';
+import type { StorageSnapshot } from './readUserData';
 import {
   FOCUS_RECORD,
   GOALS_RECORD,
   NUDGES_RECORD,
+  type RecordDefinition,
   SETTINGS_RECORD,
   STATISTICS_RECORD,
+  type StoredStatistics,
 } from './recordDefinitions';
-import { writeRecord } from './records';
+import { NewerFormatError, writeRecord } from './records';
+import { writeRecoveryCopies } from './recovery';
 import { archiveSessions } from './sessionArchive';
 
 export const WRITE_RETRY_DELAY_MS = 5000;
 
 export interface Writer {
-  /** Starts to store each change of the state. `storedData` is what storage holds now. */
-  start(storedData: UserData): void;
-  /** Writes what differs from storage. A failure sets `hasWriteError` and never rejects. */
+  /** Starts to store each change of the state. */
+  start(snapshot: StorageSnapshot): void;
+  /** Writes what differs from storage. A failure sets `writeFailure` and never rejects. */
   flush(): Promise<void>;
-  /** Resolves after a last attempt to write what differs. No write follows until the next `start`. */
+  /** Resolves when the writes in progress have ended. No write follows until the next `start`. */
   stop(): Promise<void>;
 }
 
-function selectUserData(state: StoreState): UserData[keyof UserData][] {
-  return [state.settings, state.goalList, state.focus, state.statistics, state.scheduledNudges];
+function selectUserData(state: StoreState): unknown[] {
+  return Object.keys(INITIAL_USER_DATA).map((name) => state[name as keyof UserData]);
+}
+
+/** The order makes a kill between any two writes safe; see docs/storage.md. */
+async function writeChanges(
+  context: StoreContext,
+  { dataByKey, corruptRecords }: StorageSnapshot,
+): Promise<void> {
+  const { storage } = context.services;
+  const state = context.getState();
+  const { goalList, settings, journal, statistics, scheduledNudges } = state;
+
+  /** `metadata` is stored with `data`, but a change to it alone causes no write. */
+  async function writeIfChanged<Data>(
+    definition: RecordDefinition<Data>,
+    data: Data,
+    metadata?: Partial<Data>,
+  ): Promise<void> {
+    if (shallow(data, dataByKey.get(definition.key))) return;
+    const replacedRecords = corruptRecords.filter(({ key }) => key === definition.key);
+    await writeRecoveryCopies(storage, replacedRecords);
+    await writeRecord(storage, definition, { ...data, ...metadata });
+    dataByKey.set(definition.key, data);
+  }
+
+  await writeIfChanged(GOALS_RECORD, goalList);
+  await writeIfChanged(SETTINGS_RECORD, settings);
+  await writeIfChanged(FOCUS_RECORD, selectFocusData(state));
+  await archiveSessions(context, journal);
+  await writeIfChanged<StoredStatistics>(STATISTICS_RECORD, statistics, {
+    creditedJournalIds: journal.map(({ id }) => id),
+  });
+  if (journal.length > 0) {
+    context.setState((current) => ({
+      journal: current.journal.filter((session) => !journal.includes(session)),
+    }));
+  }
+  // The user loses nothing with this record, so its failure shows no notice.
+  await writeIfChanged(NUDGES_RECORD, { scheduledNudges }).catch((error: unknown) =>
+    logError('Writing the line history', error),
+  );
 }
 
 export function createWriter(context: StoreContext): Writer {
-  const { services, getState, setState } = context;
+  const { getState, setState } = context;
   /** Null until a read has succeeded, so a failed read never leads to a write. */
-  let storedData: UserData | null = null;
-  let isStopRequested = false;
+  let snapshot: StorageSnapshot | null = null;
   let retryTimeout: ReturnType<typeof setTimeout> | undefined;
 
-  /** The order makes a kill between any two writes safe; see docs/storage.md. */
-  async function writeChanges(stored: UserData): Promise<void> {
-    const { storage } = services;
-    const { goalList, settings, focus, statistics, scheduledNudges } = getState();
-
-    async function writePart<Name extends keyof UserData>(
-      name: Name,
-      value: UserData[Name],
-      write: () => Promise<void>,
-    ): Promise<void> {
-      if (value === stored[name]) return;
-      await write();
-      stored[name] = value;
-    }
-
-    await writePart('goalList', goalList, () => writeRecord(storage, GOALS_RECORD, goalList));
-    await writePart('settings', settings, () => writeRecord(storage, SETTINGS_RECORD, settings));
-    await writePart('focus', focus, () => writeRecord(storage, FOCUS_RECORD, focus));
-    await archiveSessions(context, focus.journal);
-    const creditedJournalIds = focus.journal.map((session) => session.id);
-    await writePart('statistics', statistics, () =>
-      writeRecord(storage, STATISTICS_RECORD, { ...statistics, creditedJournalIds }),
-    );
-    if (focus.journal.length > 0) {
-      setState((state) => ({
-        focus: {
-          ...state.focus,
-          journal: state.focus.journal.filter((session) => !focus.journal.includes(session)),
-        },
-      }));
-    }
-    await writePart('scheduledNudges', scheduledNudges, () =>
-      writeRecord(storage, NUDGES_RECORD, { scheduledNudges }),
-    );
-  }
-
-  const flush = createSerialTask(async (isSuperseded) => {
+  const flush = createSerialTask(async () => {
     clearTimeout(retryTimeout);
-    if (storedData === null) return;
+    if (snapshot === null) return;
     try {
-      await writeChanges(storedData);
-      if (getState().hasWriteError) setState({ hasWriteError: false });
+      await writeChanges(context, snapshot);
+      if (getState().writeFailure !== null) setState({ writeFailure: null });
     } catch (error) {
       logError('Writing user data', error);
-      setState({ hasWriteError: true });
-      if (!isStopRequested && services.lifecycle.isForeground()) {
-        retryTimeout = setTimeout(flush, WRITE_RETRY_DELAY_MS);
-      }
+      setState({ writeFailure: error instanceof NewerFormatError ? 'newerFormat' : 'writeFailed' });
+      if (getState().isForeground) retryTimeout = setTimeout(flush, WRITE_RETRY_DELAY_MS);
     }
-    if (isStopRequested && !isSuperseded()) storedData = null;
   });
 
   context.subscribe(selectUserData, flush);
 
   return {
-    start(initialStoredData) {
-      storedData = { ...initialStoredData };
-      isStopRequested = false;
+    start(initialSnapshot) {
+      snapshot = initialSnapshot;
       void flush();
     },
     flush,
     stop() {
-      isStopRequested = true;
+      snapshot = null;
       return flush();
     },
   };

@@ -16,6 +16,7 @@ export class FakeNotifier implements Notifier {
   promptResult: 'granted' | 'denied' = 'granted';
   /** `schedule` rejects each request for which this returns true. */
   shouldFail: (request: NotificationRequest) => boolean = () => false;
+  blockedKinds: NotificationKind[] = [];
   scheduleCallCount = 0;
   settingsOpenCount = 0;
   delivered: NotificationRequest[] = [];
@@ -31,6 +32,10 @@ export class FakeNotifier implements Notifier {
 
   async getPermission(): Promise<NotificationPermission> {
     return this.permission;
+  }
+
+  async listBlockedKinds(): Promise<NotificationKind[]> {
+    return this.blockedKinds;
   }
 
   async requestPermission(): Promise<'granted' | 'denied'> {
@@ -95,7 +100,12 @@ export class FakeNotifier implements Notifier {
    * again, as on a cold start and as on Android after process death.
    */
   respond(request: NotificationRequest, action: NotificationResponse['action']): void {
-    const response = { id: `${request.id}@${request.fireAt}`, kind: request.kind, action };
+    const response = {
+      id: `${request.id}@${request.fireAt}`,
+      kind: request.kind,
+      deliveredAt: request.fireAt,
+      action,
+    };
     this.removeDelivered(request.id);
     this.lastResponse = response;
     for (const listener of [...this.listeners]) listener(response);

@@ -37,7 +37,7 @@ describe('ten years of 8 sessions a day', () => {
       .map((call) => call.argument)
       .filter((key) => String(key).startsWith('ahem:sessions:'));
     expect(new Set(monthKeys)).toEqual(new Set(['ahem:sessions:2027-02']));
-    expect(device.state).toMatchObject({ hasWriteError: false, focus: { journal: [], bestStreak: 3651 } });
+    expect(device.state).toMatchObject({ writeFailure: null, journal: [], progress: { bestStreak: 3651 } });
   });
 
   it('are enough to rebuild the statistics', async () => {

@@ -61,7 +61,7 @@ describe.each(['ahem:settings', 'ahem:goals', 'ahem:focus'])('truncated JSON in 
     expect(device.state).toMatchObject({
       loadStatus: 'ready',
       statistics: buildStatistics(sessions),
-      focus: { rankIndex: 3, bestStreak: 14, celebratedRankIndex: 3 },
+      progress: { rankIndex: 3, bestStreak: 14, celebratedRankIndex: 3 },
     });
   });
 
@@ -71,7 +71,7 @@ describe.each(['ahem:settings', 'ahem:goals', 'ahem:focus'])('truncated JSON in 
 
     await device.relaunchAt('2027-02-10 11:00');
 
-    expect(device.state).toMatchObject({ loadStatus: 'ready', hasRecoveryNotice: false });
+    expect(device.state).toMatchObject({ loadStatus: 'ready', corruptRecordNames: [] });
   });
 });
 
@@ -105,7 +105,7 @@ it.each(['ahem:statistics', 'ahem:focus'])(
 
     expect(device.state).toMatchObject({
       statistics: buildStatistics(sessions),
-      focus: { rankIndex: 3, bestStreak: 14 },
+      progress: { rankIndex: 3, bestStreak: 14 },
     });
   },
 );
@@ -169,8 +169,8 @@ describe('one invalid entry', () => {
       editData((data) => (data[field] = 99)),
     );
 
-    expect(device.state.focus.rankIndex).toBe(3);
-    expect(findUncelebratedRankIndex(device.state.focus)).toBeNull();
+    expect(device.state.progress.rankIndex).toBe(3);
+    expect(findUncelebratedRankIndex(device.state.progress)).toBeNull();
   });
 
   it("among a month's sessions is copied before the month is written again", async () => {

@@ -7,7 +7,7 @@ configureDeviceTests();
 
 const LAUNCH_KEYS = ['ahem:settings', 'ahem:goals', 'ahem:focus', 'ahem:statistics', 'ahem:nudges'];
 const MONTH_KEY = 'ahem:sessions:2027-02';
-const NEWER_VALUE = JSON.stringify({ formatVersion: 2, data: ['a new shape'] });
+const NEWER_VALUE = JSON.stringify({ formatVersion: 3, data: ['a new shape'] });
 const sessions = buildStreakSessions('2027-02-09', 3);
 
 describe('a failed read at launch', () => {
@@ -71,7 +71,7 @@ describe("a failed read of a month's sessions", () => {
   it('is reported and leads to no write over that month', async () => {
     const device = await completeWithFailedRead();
 
-    expect(device.state.hasWriteError).toBe(true);
+    expect(device.state.writeFailure).toBe('writeFailed');
     expect(device.listStoredSessions()).toEqual(sessions);
   });
 
@@ -122,7 +122,7 @@ describe('a full disk', () => {
 
     expect(takeLoggedErrors()).toHaveLength(2);
     expect(device.state).toMatchObject({
-      hasWriteError: true,
+      writeFailure: 'writeFailed',
       statistics: { minutesByGoalId: { [GOAL_ID]: 100 } },
     });
   });
@@ -137,7 +137,7 @@ describe('a full disk', () => {
       if (event === 'Retry') await device.actions.retryWrites();
       if (event === 'leaving the app') await device.setForeground(false);
 
-      expect(device.state.hasWriteError).toBe(false);
+      expect(device.state.writeFailure).toBeNull();
       expect(device.listStoredSessions()).toHaveLength(4);
     },
   );
@@ -175,7 +175,7 @@ describe('a newer format', () => {
 
     await device.completeTimer(25);
 
-    expect(device.state.hasWriteError).toBe(true);
+    expect(device.state.writeFailure).toBe('writeFailed');
     expect(device.getStoredValues()[MONTH_KEY]).toBe(NEWER_VALUE);
     expect(takeLoggedErrors()).toContain('Writing user data failed');
   });

@@ -22,8 +22,8 @@ describe('data of format 1', () => {
 
     expect(device.state).toMatchObject({
       loadStatus: 'ready',
-      hasRecoveryNotice: false,
-      hasWriteError: false,
+      corruptRecordNames: [],
+      writeFailure: null,
     });
     expect(Object.keys(device.getStoredValues())).toEqual(Object.keys(fixture));
   });
@@ -58,7 +58,7 @@ describe('data of format 1', () => {
   it('keeps the remaining time of the paused session', async () => {
     const { state } = await launchWithFixture();
 
-    expect(formatCountdown(getRemainingMs(state.focus.activeSession!, state.now))).toBe('30:00');
+    expect(formatCountdown(getRemainingMs(state.timer.activeSession!, state.now))).toBe('30:00');
   });
 
   it('keeps the history of the sent nudges', async () => {

@@ -43,17 +43,16 @@ function finishSession(device: TestDevice) {
 }
 
 function expectThirdSessionCreditedOnce(device: TestDevice) {
-  const { statistics, focus } = device.state;
+  const { statistics, progress } = device.state;
   expect(device.listStoredSessions()).toHaveLength(3);
   expect(statistics).toEqual(buildStatistics(device.listStoredSessions()));
   expect(statistics.minutesByGoalId).toEqual({ [GOAL_ID]: 75 });
-  expect(focus).toMatchObject({
-    activeSession: null,
+  expect(device.state).toMatchObject({
+    timer: { activeSession: null, pendingCompletion: { localDate: '2027-02-01' } },
     journal: [],
-    bestStreak: 3,
-    pendingCompletion: { localDate: '2027-02-01' },
+    progress: { bestStreak: 3 },
   });
-  expect(findUncelebratedRankIndex(focus)).toBe(1);
+  expect(findUncelebratedRankIndex(progress)).toBe(1);
 }
 
 it('credits an interrupted completion once, and keeps its completion screen and Celebration', async () => {
@@ -119,7 +118,7 @@ it('stores an interrupted Give up once, or keeps the session running if nothing 
         .listStoredSessions()
         .filter((session) => session.status === 'abandoned');
       expect(abandonedSessions).toHaveLength(isRunning ? 0 : 1);
-      expect(device.state.focus.activeSession !== null).toBe(isRunning);
+      expect(device.state.timer.activeSession !== null).toBe(isRunning);
       expect(await device.listPendingTimes('completion')).toHaveLength(isRunning ? 1 : 0);
       expect(device.state.statistics.minutesByGoalId).toEqual({ [GOAL_ID]: 50 });
     },

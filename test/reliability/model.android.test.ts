@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { planNotifications } from '@/domain/nudges/notificationPlan';
+import { NOTIFICATION_KINDS, planNotifications } from '@/domain/nudges/notificationPlan';
 import { buildStatistics } from '@/domain/progress/statistics';
 import { CHARACTER_SCRIPTS } from '@/locales/characters';
 import { readUserData } from '@/store/persistence/readUserData';
@@ -50,7 +50,7 @@ async function expectPendingToEqualPlan({ services: { clock, notifier }, state }
     script,
     now: clock.getNow(),
     timeZone: clock.timeZone,
-    hasPermission: true,
+    allowedKinds: NOTIFICATION_KINDS,
   });
   expect(await notifier.listPending()).toMatchObject(plan.notifications);
 }
@@ -82,9 +82,9 @@ it('keeps its invariants through random sequences of actions, kills, clock jumps
         for (const [command, microtaskCount] of [...steps, [{ run: dismissScreens }, null] as const]) {
           const { bestStreak } = device.state.focus;
           await command.run(model, device);
-          expect(device.state.focus.bestStreak).toBeGreaterThanOrEqual(bestStreak);
+          expect(device.state.progress.bestStreak).toBeGreaterThanOrEqual(bestStreak);
           // The model's credits only grow, so this also shows that the rank never falls.
-          expect(device.state.focus.rankIndex).toBe(countEarnedRanks(model));
+          expect(device.state.progress.rankIndex).toBe(countEarnedRanks(model));
 
           for (let index = 0; index < (microtaskCount ?? 0); index += 1) await Promise.resolve();
           if (microtaskCount !== null) continue;

@@ -134,7 +134,7 @@ export const commandArbitrary = fc.oneof(
 /** Dismisses the completion screen and each Celebration, and records the Celebrations. */
 export function dismissScreens(model: Model, device: TestDevice): void {
   device.actions.dismissCompletion();
-  const rankIndex = findUncelebratedRankIndex(device.state.focus);
+  const rankIndex = findUncelebratedRankIndex(device.state.progress);
   if (rankIndex === null) return;
   model.celebratedRankIndexes.push(rankIndex);
   device.actions.dismissCelebration(rankIndex);

@@ -1,4 +1,5 @@
 import type { Goal } from '@/domain/goals/goals';
+import { INITIAL_PROGRESS, type Progress } from '@/domain/progress/progress';
 import type { DayStats } from '@/domain/progress/statistics';
 import {
   completeSession,
@@ -6,10 +7,12 @@ import {
   type FinishedSession,
   type RunningSession,
 } from '@/domain/sessions/session';
-import { DEFAULT_SETTINGS, parseTimeOfDay, type Settings } from '@/domain/settings';
+import { IDLE_TIMER, type TimerState } from '@/domain/sessions/timer';
+import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import { addDays, listDates, type LocalDate, MS_PER_MINUTE } from '@/domain/time/localDate';
+import { parseTimeOfDay } from '@/domain/time/timeOfDay';
 import { resolveLocalTime } from '@/domain/time/timeZone';
-import { type FocusState, INITIAL_USER_DATA, type UserData } from '@/domain/userData';
+import { INITIAL_USER_DATA, type UserData } from '@/domain/userData';
 
 export const NEW_YORK = 'America/New_York';
 export const GOAL_ID = 'goal-1';
@@ -52,7 +55,8 @@ export function buildRunningSession(startTime: string, plannedMin = 25, goalId =
 }
 
 export function buildCompletedSession(startTime: string, plannedMin = 25, goalId = GOAL_ID): FinishedSession {
-  return completeSession(buildRunningSession(startTime, plannedMin, goalId), NEW_YORK);
+  const session = buildRunningSession(startTime, plannedMin, goalId);
+  return completeSession(session, formatLocalTime(session.endAt).slice(0, 10));
 }
 
 /** Returns the `dateCount` consecutive dates that end on `endDate`. */
@@ -71,16 +75,23 @@ export function buildDayStats(focusedDates: readonly LocalDate[]): DayStats {
 
 interface UserDataOptions {
   settings?: Partial<Settings>;
-  focus?: Partial<FocusState>;
+  timer?: Partial<TimerState>;
+  progress?: Partial<Progress>;
   focusedDates?: readonly LocalDate[];
 }
 
 /** Returns the data of an onboarded user. */
-export function buildUserData({ settings, focus, focusedDates = [] }: UserDataOptions = {}): UserData {
+export function buildUserData({
+  settings,
+  timer,
+  progress,
+  focusedDates = [],
+}: UserDataOptions = {}): UserData {
   return {
     ...INITIAL_USER_DATA,
     settings: { ...DEFAULT_SETTINGS, onboarded: true, nudgeSeed: 'seed', ...settings },
-    focus: { ...INITIAL_USER_DATA.focus, ...focus },
+    timer: { ...IDLE_TIMER, ...timer },
+    progress: { ...INITIAL_PROGRESS, ...progress },
     statistics: { dayStats: buildDayStats(focusedDates), minutesByGoalId: {} },
   };
 }

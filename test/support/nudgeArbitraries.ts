@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 
 import { CHARACTER_IDS } from '@/domain/characters/characters';
-import { FREQUENCIES, MIN_WINDOW_MINUTES } from '@/domain/settings';
+import { MIN_WINDOW_MINUTES } from '@/domain/nudges/nudgeWindow';
+import { FREQUENCIES } from '@/domain/settings';
 import { MINUTES_PER_DAY } from '@/domain/time/localDate';
 
 export const PROPERTY_SEED = 20270210;

@@ -85,7 +85,7 @@ export class TestDevice {
   /** Starts a session and returns to the app at its end. */
   async completeTimer(plannedMin: number): Promise<void> {
     await this.startTimer(plannedMin);
-    await this.resumeAt(new Date(this.state.focus.activeSession!.endAt));
+    await this.resumeAt(new Date(this.state.timer.activeSession!.endAt));
   }
 
   async listPendingTimes(kind: NotificationKind, date = ''): Promise<string[]> {

@@ -8,11 +8,11 @@ import {
   listArchivedGoals,
   listGoalTotals,
   listUnarchivedGoals,
-  parseTitle,
   renameGoal,
   searchGoals,
   setGoalArchived,
 } from '../goals';
+import { parseTitle } from '../title';
 
 const examGoal = buildGoal({ id: 'exam', title: 'Study for exam' });
 const cafeGoal = buildGoal({ id: 'cafe', title: 'Write Zoë’s café menu' });

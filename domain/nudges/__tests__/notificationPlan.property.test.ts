@@ -10,17 +10,19 @@ import {
 } from '@/test/support/nudgeArbitraries';
 
 import { createSession } from '../../sessions/session';
-import { getWindowLengthMinutes, parseTimeOfDay, type Settings } from '../../settings';
+import type { Settings } from '../../settings';
 import { addDays, listDates, MINUTES_PER_DAY } from '../../time/localDate';
+import { parseTimeOfDay } from '../../time/timeOfDay';
 import type { UserData } from '../../userData';
-import { planNotifications } from '../notificationPlan';
+import { NOTIFICATION_KINDS, planNotifications } from '../notificationPlan';
 import { listNudgeLines } from '../nudgeLines';
+import { getWindowLengthMinutes } from '../nudgeWindow';
 
 const OPTIONS = { seed: PROPERTY_SEED, numRuns: 150 };
 
 function buildPlan(userData: UserData, { now, timeZone }: { now: Date; timeZone: string }) {
   const script = CHARACTER_SCRIPTS[userData.settings.characterId];
-  return planNotifications(userData, { script, now, timeZone, hasPermission: true });
+  return planNotifications(userData, { script, now, timeZone, allowedKinds: NOTIFICATION_KINDS });
 }
 
 /** Returns each planned nudge with its wall clock reading and its position in its window. */
@@ -173,7 +175,7 @@ it('plans at most 56 nudges, so that they and the alert fit the 64 requests of i
 
     expect(listNudges(settings, zonedInstant).length).toBeLessThanOrEqual(56);
     expect(
-      buildPlan(buildUserData({ settings, focus: { activeSession } }), zonedInstant).notifications.length,
+      buildPlan(buildUserData({ settings, timer: { activeSession } }), zonedInstant).notifications.length,
     ).toBeLessThanOrEqual(64);
   });
 });

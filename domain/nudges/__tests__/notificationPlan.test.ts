@@ -3,14 +3,19 @@ import { buildRunningSession, buildUserData, NEW_YORK, parseLocalTime } from '@/
 
 import { pauseSession } from '../../sessions/session';
 import type { UserData } from '../../userData';
-import { planNotifications } from '../notificationPlan';
+import { NOTIFICATION_KINDS, planNotifications } from '../notificationPlan';
 
 const script = CHARACTER_SCRIPTS.default;
-const context = { script, now: parseLocalTime('2027-02-10 10:00'), timeZone: NEW_YORK, hasPermission: true };
+const context = {
+  script,
+  now: parseLocalTime('2027-02-10 10:00'),
+  timeZone: NEW_YORK,
+  allowedKinds: NOTIFICATION_KINDS,
+};
 const runningSession = buildRunningSession('2027-02-10 10:00');
 
 function planAlerts(activeSession: UserData['focus']['activeSession'], now = context.now) {
-  const { notifications } = planNotifications(buildUserData({ focus: { activeSession } }), {
+  const { notifications } = planNotifications(buildUserData({ timer: { activeSession } }), {
     ...context,
     now,
   });
@@ -43,7 +48,7 @@ it('plans nothing before onboarding', () => {
 
 it('keeps only the line history without permission', () => {
   const { scheduledNudges } = planNotifications(buildUserData(), context);
-  const userData = { ...buildUserData({ focus: { activeSession: runningSession } }), scheduledNudges };
+  const userData = { ...buildUserData({ timer: { activeSession: runningSession } }), scheduledNudges };
 
   const plan = planNotifications(userData, {
     ...context,

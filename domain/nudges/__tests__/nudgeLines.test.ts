@@ -5,10 +5,11 @@ import { buildUserData, NEW_YORK, parseLocalTime } from '@/test/support/builders
 import { PROPERTY_SEED, settingsArbitrary } from '@/test/support/nudgeArbitraries';
 
 import { CHARACTER_IDS } from '../../characters/characters';
-import { parseTimeOfDay, type Settings } from '../../settings';
+import type { Settings } from '../../settings';
 import { countDaysBetween, MS_PER_DAY } from '../../time/localDate';
+import { parseTimeOfDay } from '../../time/timeOfDay';
 import type { ScheduledNudge } from '../../userData';
-import { planNotifications } from '../notificationPlan';
+import { NOTIFICATION_KINDS, planNotifications } from '../notificationPlan';
 import { assignLines, getTone, listNudgeLines, listSentNudges } from '../nudgeLines';
 import { planNudgeSlots } from '../nudgeSlots';
 
@@ -20,7 +21,12 @@ function simulateDelivery(settings: Partial<Settings>, intervalsInDays: number[]
   const script = CHARACTER_SCRIPTS[userData.settings.characterId];
   let now = START_TIME;
   return intervalsInDays.flatMap((intervalDays) => {
-    const plan = planNotifications(userData, { script, now, timeZone: NEW_YORK, hasPermission: true });
+    const plan = planNotifications(userData, {
+      script,
+      now,
+      timeZone: NEW_YORK,
+      allowedKinds: NOTIFICATION_KINDS,
+    });
     userData.scheduledNudges = plan.scheduledNudges;
     const plannedNudges = plan.scheduledNudges.slice(-plan.notifications.length);
     now = new Date(now.getTime() + intervalDays * MS_PER_DAY);

@@ -21,8 +21,8 @@ function planTimes(userData: UserData, localTime: string, date = '') {
 
 /** Returns the planned times right after a session that completed at `localTime`. */
 function planTimesAfterCompletion(settings: Partial<UserData['settings']>, localTime: string) {
-  const focus = { lastCompletedAt: parseLocalTime(localTime).toISOString() };
-  return planTimes(buildUserData({ settings, focus, focusedDates: [localTime.slice(0, 10)] }), localTime);
+  const progress = { lastCompletedAt: parseLocalTime(localTime).toISOString() };
+  return planTimes(buildUserData({ settings, progress, focusedDates: [localTime.slice(0, 10)] }), localTime);
 }
 
 it('plans today and the next 6 dates', () => {
@@ -56,14 +56,14 @@ it('varies the minutes from install to install', () => {
 describe('with an active session', () => {
   const fullPlan = planTimes(buildUserData(), '2027-02-10 08:00');
   const planTimesWithSession = (activeSession: UserData['focus']['activeSession']) =>
-    planTimes(buildUserData({ focus: { activeSession } }), '2027-02-10 08:00');
+    planTimes(buildUserData({ timer: { activeSession } }), '2027-02-10 08:00');
 
   it('plans nothing through the date on which a running session ends', () => {
     expect(planTimesWithSession(buildRunningSession('2027-02-10 08:00'))).toEqual(fullPlan.slice(4));
   });
 
   it('also skips the next date when the session ends after midnight', () => {
-    const userData = buildUserData({ focus: { activeSession: buildRunningSession('2027-02-10 23:50') } });
+    const userData = buildUserData({ timer: { activeSession: buildRunningSession('2027-02-10 23:50') } });
 
     expect(planTimes(userData, '2027-02-10 23:50')).toEqual(fullPlan.slice(8));
   });
@@ -89,9 +89,9 @@ describe('in a window that crosses midnight', () => {
   });
 
   it('plans none until Tuesday 20:00 while a session runs on Monday', () => {
-    const focus = { activeSession: buildRunningSession('2027-02-08 21:00') };
+    const timer = { activeSession: buildRunningSession('2027-02-08 21:00') };
 
-    const [firstTime] = planTimes(buildUserData({ settings: EVENING_WINDOW, focus }), '2027-02-08 21:00');
+    const [firstTime] = planTimes(buildUserData({ settings: EVENING_WINDOW, timer }), '2027-02-08 21:00');
 
     expect(firstTime).toMatch(/^2027-02-09 20:/);
   });

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import { completeSession, createSession, pauseSession } from '../../sessions/session';
+import { IDLE_TIMER } from '../../sessions/timer';
 import { addDays, listDates, MS_PER_MINUTE } from '../../time/localDate';
 import { getLocalDate } from '../../time/timeZone';
 import { INITIAL_USER_DATA } from '../../userData';
@@ -23,7 +24,7 @@ function buildUserData({ focusedDates = [], activeSession = null }) {
   return {
     ...INITIAL_USER_DATA,
     settings: { ...INITIAL_USER_DATA.settings, onboarded: true },
-    focus: { ...INITIAL_USER_DATA.focus, activeSession },
+    timer: { ...IDLE_TIMER, activeSession },
     statistics: { dayStats, minutesByGoalId: {} },
   };
 }

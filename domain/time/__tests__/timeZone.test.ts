@@ -3,8 +3,9 @@ import * as fc from 'fast-check';
 import { formatLocalTime, NEW_YORK } from '@/test/support/builders';
 import { PROPERTY_SEED, zonedInstantArbitrary } from '@/test/support/nudgeArbitraries';
 
-import { parseTimeOfDay } from '../../settings';
-import { getLocalTime, getStartOfDate, isSupportedTimeZone, resolveLocalTime } from '../timeZone';
+import { parseTimeOfDay } from '../timeOfDay';
+import { getLocalTime, isSupportedTimeZone, resolveLocalTime } from '../timeZone';
+import { getStartOfDate } from '../userDate';
 
 describe('getLocalTime', () => {
   it('agrees with Intl around offset changes', () => {

@@ -2,6 +2,7 @@ import { NativeModules } from 'react-native';
 
 import { buildWidgetTimeline } from '@/domain/progress/widgetTimeline';
 import { createSession } from '@/domain/sessions/session';
+import { IDLE_TIMER } from '@/domain/sessions/timer';
 import { INITIAL_USER_DATA } from '@/domain/userData';
 import { FakeClock } from '@/test/fakes/fakeClock';
 import { listTexts } from '@/widgets/__tests__/viewTree';
@@ -24,7 +25,7 @@ const SESSION = createSession({ id: 'session', goalId: 'goal', plannedMin: 25 },
 const USER_DATA = {
   ...INITIAL_USER_DATA,
   settings: { ...INITIAL_USER_DATA.settings, onboarded: true },
-  focus: { ...INITIAL_USER_DATA.focus, activeSession: SESSION },
+  timer: { ...IDLE_TIMER, activeSession: SESSION },
 };
 
 function publishAt(now) {

@@ -1,5 +1,6 @@
 import { buildWidgetTimeline } from '@/domain/progress/widgetTimeline';
 import { createSession } from '@/domain/sessions/session';
+import { IDLE_TIMER } from '@/domain/sessions/timer';
 import { INITIAL_USER_DATA } from '@/domain/userData';
 import { FakeClock } from '@/test/fakes/fakeClock';
 
@@ -39,7 +40,7 @@ const USER_DATA = {
   ...INITIAL_USER_DATA,
   settings: { ...INITIAL_USER_DATA.settings, onboarded: true, characterId: 'boss' },
   goalList: { goals: [{ id: 'goal', title: 'Study for exam' }], selectedGoalId: 'goal' },
-  focus: { ...INITIAL_USER_DATA.focus, activeSession: SESSION },
+  timer: { ...IDLE_TIMER, activeSession: SESSION },
 };
 
 async function publish(userData = USER_DATA) {

@@ -1,0 +1,29 @@
+import { projectCompletedSession, recordCompletedSession } from '@/domain/sessions/finishSession';
+
+import { refreshTime } from './deviceState';
+import type { StoreContext, StoreState } from './storeState';
+
+/** A completion noticed later than this was already announced by its notification. */
+const COMPLETION_SOUND_MAX_DELAY_MS = 5000;
+
+function completeEndedSession({ services, getState, setState }: StoreContext): void {
+  const state = getState();
+  const session = projectCompletedSession(state, state.timeZone);
+  if (session === null || state.now < new Date(session.endAt)) return;
+
+  setState(recordCompletedSession(state, session));
+  services.feedback.playHaptic('completion');
+  const delayMs = state.now.getTime() - Date.parse(session.endAt);
+  if (state.settings.sound && delayMs <= COMPLETION_SOUND_MAX_DELAY_MS)
+    services.feedback.playCompletionSound();
+}
+
+/**
+ * Applies everything that the passing of time has caused, and returns the resulting state. Call it only in
+ * the foreground: elsewhere a completion would cancel an alert that is about to be delivered.
+ */
+export function applyElapsedTime(context: StoreContext): StoreState {
+  refreshTime(context);
+  completeEndedSession(context);
+  return context.getState();
+}

@@ -1,0 +1,37 @@
+import { buildWidgetTimeline } from '@/domain/progress/widgetTimeline';
+import type { Services } from '@/services/services';
+
+import type { StoreState } from '../storeState';
+import type { Step } from './step';
+
+/** Returns the steps that update the lock-screen timer, the widgets and the delivered notifications. */
+export function listDisplaySteps(
+  { lockScreenTimer, widgetBridge, notifier }: Services,
+  state: StoreState,
+  now: Date,
+): Step[] {
+  const { timeZone, settings } = state;
+  const { activeSession: session, pendingCompletion } = state.timer;
+  const steps: Step[] = [
+    {
+      name: 'Updating the lock-screen timer',
+      run: () =>
+        session === null
+          ? lockScreenTimer.hide()
+          : lockScreenTimer.show({ session, characterId: settings.characterId, now, timeZone }),
+    },
+    {
+      name: 'Publishing widgets',
+      run: () => widgetBridge.publish(buildWidgetTimeline(state, now, timeZone)),
+    },
+  ];
+  if (session !== null) {
+    steps.push({ name: 'Dismissing nudges', run: () => notifier.dismissDelivered('nudge') });
+  } else if (pendingCompletion === null) {
+    steps.push({
+      name: 'Dismissing completion alerts',
+      run: () => notifier.dismissDelivered('completion'),
+    });
+  }
+  return steps;
+}

@@ -1,0 +1,5 @@
+/** One call to a service. */
+export interface Step {
+  name: string;
+  run(): Promise<void>;
+}
