@@ -4,8 +4,10 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { OverlayHost } from '@/components/ui/OverlayHost';
 import { AppStoreContext } from '@/hooks/useAppStore';
 import { PaletteContext } from '@/hooks/usePalette';
 import { i18n } from '@/locales/i18n';
@@ -31,7 +33,11 @@ export function App({ services }: { services: Services }): ReactElement {
           <PaletteContext value={palette}>
             <AppStoreContext value={store}>
               <StatusBar style="auto" />
-              <AppContent />
+              <KeyboardProvider>
+                <OverlayHost>
+                  <AppContent />
+                </OverlayHost>
+              </KeyboardProvider>
             </AppStoreContext>
           </PaletteContext>
         </I18nextProvider>

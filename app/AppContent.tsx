@@ -4,7 +4,7 @@ import { type ReactElement, useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import { StorageNotices } from '@/components/storage/StorageNotices';
-import { SheetHost } from '@/components/ui/SheetHost';
+import { SetupSheet } from '@/components/timer/SetupSheet';
 import { useActions, useStoreState } from '@/hooks/useAppStore';
 import { FONT_ASSETS } from '@/theme/fonts';
 
@@ -14,7 +14,7 @@ import { LoadErrorScreen } from './screens/LoadErrorScreen';
 
 /** Keeps the splash screen up until the fonts and the stored data have loaded. */
 export function AppContent(): ReactElement | null {
-  const { handleSetupSheetClosed } = useActions();
+  const { closeSetupSheet } = useActions();
   const loadStatus = useStoreState((state) => state.loadStatus);
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isLoading = loadStatus === 'loading' || (!areFontsLoaded && fontError === null);
@@ -26,12 +26,11 @@ export function AppContent(): ReactElement | null {
   if (isLoading) return null;
   if (loadStatus !== 'ready') return <LoadErrorScreen failure={loadStatus} />;
   return (
-    <ErrorBoundary FallbackComponent={CrashScreen} onReset={handleSetupSheetClosed}>
-      <SheetHost>
-        <StorageNotices>
-          <RootNavigator />
-        </StorageNotices>
-      </SheetHost>
+    <ErrorBoundary FallbackComponent={CrashScreen} onReset={closeSetupSheet}>
+      <StorageNotices>
+        <RootNavigator />
+      </StorageNotices>
+      <SetupSheet />
     </ErrorBoundary>
   );
 }

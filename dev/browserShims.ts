@@ -1,4 +1,4 @@
-import { AccessibilityInfo, Dimensions, Linking, TextInput } from 'react-native';
+import { AccessibilityInfo, Dimensions, Linking } from 'react-native';
 
 import type { PreviewOptions } from './previewOptions';
 
@@ -6,8 +6,7 @@ import type { PreviewOptions } from './previewOptions';
 export function installBrowserShims({ fontScale = 1, screenReader }: PreviewOptions): void {
   // A browser cannot tell, and react-native-web always answers true.
   AccessibilityInfo.isScreenReaderEnabled = async () => screenReader !== 'off';
-  // BottomSheetTextInput calls this on blur.
-  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
   Object.assign(Linking, {
     openSettings: async () => console.info('A phone would open the system settings.'),
   });
@@ -15,12 +14,7 @@ export function installBrowserShims({ fontScale = 1, screenReader }: PreviewOpti
   const styleRules =
     'div:has(+ input[role=switch]) { background-color: white !important } input { outline: none }';
   document.head.append(Object.assign(document.createElement('style'), { textContent: styleRules }));
-  // In a browser gesture-handler's Pressable fires only for the role `button` or with this attribute.
-  for (const eventName of ['pointerdown', 'focusin']) {
-    const markRadio = ({ target }: Event): void =>
-      (target as Element).closest('[role=radio]')?.setAttribute('rnghtext', '');
-    document.addEventListener(eventName, markRadio, { capture: true });
-  }
+
   // Layouts that depend on the text size read this. The screenshot test enlarges the text itself.
   const getDimensions = Dimensions.get;
   Dimensions.get = (name) => ({ ...getDimensions(name), fontScale });

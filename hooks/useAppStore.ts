@@ -30,3 +30,8 @@ export function useServices(): Services {
 export function useFormatters(): Formatters {
   return useStoreState((state) => state.formatters);
 }
+
+/** Returns a function that reads the current state, for an event handler that has awaited an action. */
+export function useStateReader(): () => StoreState {
+  return useAppStore().state.getState;
+}

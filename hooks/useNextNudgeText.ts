@@ -1,22 +1,24 @@
 import { useTranslation } from 'react-i18next';
 
 import { addDays } from '@/domain/time/localDate';
+import { getDeliveryStatus } from '@/store/deliveryStatus';
 
 import { useFormatters, useStoreState } from './useAppStore';
 
-/** Returns when the next nudge comes, or why there is none. */
-export function useNextNudgeText(): string {
+/** Returns when the next nudge comes, or why there is none. Null when the app cannot tell. */
+export function useNextNudgeText(): string | null {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatters();
   const today = useStoreState((state) => state.today);
   const timeZone = useStoreState((state) => state.timeZone);
-  const hasPermission = useStoreState((state) => state.permission === 'granted');
+  const status = useStoreState((state) => getDeliveryStatus(state, 'nudge'));
   const isTodayDone = useStoreState((state) => state.today in state.statistics.dayStats);
   const nextNudge = useStoreState(({ scheduledNudges, now }) =>
     scheduledNudges.find((nudge) => Date.parse(nudge.fireAt) > now.getTime()),
   );
 
-  if (!hasPermission) return t('settings.nextNudge.permissionOff');
+  if (status === 'off') return t('settings.nextNudge.permissionOff');
+  if (status !== 'on') return null;
   if (nextNudge === undefined) return t('settings.nextNudge.nonePlanned');
   const time = formatTime(new Date(nextNudge.fireAt), timeZone);
   if (nextNudge.date === today) return t('settings.nextNudge.today', { time });

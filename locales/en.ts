@@ -1,4 +1,8 @@
+import { goalText } from './goalText';
 import { notificationText } from './notificationText';
+import { shareText } from './shareText';
+import { statsText } from './statsText';
+import { storageText } from './storageText';
 import { widgetText } from './widgetText';
 
 export const en = {
@@ -9,7 +13,10 @@ export const en = {
     close: 'Close',
     dismiss: 'Dismiss',
     done: 'Done',
+    save: 'Save',
+    turnOn: 'Turn on',
     retry: 'Retry',
+    retryFailed: 'That didn’t work either. Give it a moment, then try again.',
     startNow: 'Start now',
     shareCard: 'Share card',
   },
@@ -113,6 +120,8 @@ export const en = {
     giveUpTitle: 'Give up?',
     giveUpMessage: 'This session will count for 0 minutes.',
     keepGoing: 'Keep going',
+    alertOff: 'No alert will come at the end: notifications are off.',
+    alertFailed: 'No alert will come at the end: Ahem couldn’t set it.',
   },
   completion: {
     title: 'Session complete',
@@ -125,76 +134,9 @@ export const en = {
     subtitle: 'New rank · {{focusedDays}}',
     announcement: 'New rank: {{rank}}',
   },
-  stats: {
-    emptyTitle: 'Nothing to brag about yet',
-    emptyMessage: 'Finish one session and today gets its first square.',
-    noFocus: 'No focus',
-    previousDay: 'Previous day',
-    nextDay: 'Next day',
-    sessionsFailed: 'Ahem couldn’t read this day’s sessions.',
-    less: 'Less',
-    more: 'More',
-    legend: 'Squares show time focused: none, under 25 minutes, under 1 hour, under 2 hours, 2 hours or more',
-    byGoal: 'Time by goal',
-    showMore: 'Show more',
-    ladder: 'Ranks',
-    currentRank: 'You are here',
-    rankReached: 'Reached',
-  },
-  share: {
-    title: 'Your card',
-    privacy: 'Your goals are never on the card.',
-    description:
-      'Progress card: {{rank}}, {{focusedDays}}, current streak {{currentStreak}}, best streak {{bestStreak}}',
-    share: 'Share',
-    save: 'Save image',
-    openSettings: 'Open Settings',
-    outcomes: {
-      saved: 'Saved to your photos.',
-      denied: 'Ahem isn’t allowed to add photos. Allow it in Settings, or use Share.',
-      captureFailed: 'Ahem couldn’t create the image. Please try again.',
-      shareFailed: 'The share sheet didn’t open. Please try again.',
-      saveFailed: 'Ahem couldn’t save the image. Check your free space and try again.',
-    },
-  },
-  goals: {
-    deleted: '(deleted goal)',
-    titleLabel: 'Goal',
-    titlePlaceholder: 'The thing you avoid',
-    titleLength: '{{length}}/{{maxLength}}',
-    titleEmpty: 'Give your goal a name.',
-    titleTooLong: 'That’s {{length}} characters. Keep it to {{maxLength}}.',
-    suggestions: {
-      study: 'Study for exam',
-      paperwork: 'Do taxes',
-      tidy: 'Tidy up',
-      write: 'Write a page',
-    },
-    suggestionsHeading: 'Or admit to one of these',
-    emptyTitle: 'Add your first goal',
-    emptyMessage: 'Name the thing you keep putting off. You know the one.',
-    allArchived: 'Every goal is archived. Restore one, or add a new one.',
-    activeNote: 'Tap the goal you want to work on next.',
-    add: 'Add goal',
-    addTitle: 'New goal',
-    addConfirm: 'Add',
-    active: 'Active',
-    archived: 'Archived',
-    noTime: 'Not started yet',
-    focusedTime: '{{duration}} focused',
-    options: 'Options for {{title}}',
-    rename: 'Rename',
-    renameTitle: 'Rename goal',
-    renameConfirm: 'Save',
-    archive: 'Archive',
-    restore: 'Restore',
-    delete: 'Delete',
-    deleteTitle: 'Delete “{{title}}”?',
-    deleteMessage: 'Its sessions still count, and show as “(deleted goal)”. This can’t be undone.',
-    pickerTitle: 'Choose a goal',
-    search: 'Search goals',
-    noMatches: 'No goal matches that. Try fewer letters.',
-  },
+  stats: statsText,
+  share: shareText,
+  goals: goalText,
   schedule: {
     frequency: 'Nudges a day',
     frequencyNames: { quiet: 'Quiet', normal: 'Normal', flood: 'Flood' },
@@ -207,7 +149,9 @@ export const en = {
       sameTime: 'The start and the end can’t be the same time.',
       tooShort: 'The window must be at least 2 hours long.',
     },
-    windowKept: 'Nudges stay between {{start}} and {{end}}.',
+    windowLength: 'A window of {{duration}}',
+    hours: 'Nudge hours',
+    range: '{{start}} – {{end}}',
   },
   settings: {
     characterHeading: 'Character',
@@ -219,12 +163,20 @@ export const en = {
       tomorrow: 'Next nudge tomorrow at {{time}}.',
       later: 'Next nudge on {{date}} at {{time}}.',
       todayDone: 'Today is done, so it stays quiet.',
+      failed: 'Ahem couldn’t schedule your nudges, so some won’t come.',
+      unknown: 'Ahem couldn’t check whether notifications are on.',
       permissionOff: 'No nudges while notifications are off.',
       nonePlanned: 'No nudges are due: the coming days already count as focused.',
     },
     notificationsHeading: 'Notifications',
     permission: 'Permission',
-    permissionStates: { granted: 'Allowed', denied: 'Off · Open Settings', undetermined: 'Off · Turn on' },
+    permissionStates: {
+      granted: 'Allowed',
+      denied: 'Off · Open Settings',
+      undetermined: 'Off · Turn on',
+      partial: 'Partly off · Open Settings',
+      unknown: 'Unknown · Open Settings',
+    },
     sound: 'Sound',
     testNudge: 'Send a test nudge',
     testNudgeOutcomes: {
@@ -250,25 +202,7 @@ export const en = {
     confirm: 'Erase',
     failed: 'Nothing was erased, because Ahem couldn’t write to storage. Free up some space and try again.',
   },
-  storage: {
-    writeFailed: 'Your latest changes aren’t saved yet. Your phone may be out of space.',
-    recovered: 'Some saved data was damaged. Ahem set a copy aside and kept everything else.',
-    keepRest: 'Continue with the rest',
-    readFailed: {
-      title: 'Can’t open your data',
-      message:
-        'Your phone’s storage didn’t respond. Your history is untouched. Try again, or restart your phone.',
-    },
-    unreadableData: {
-      title: 'Some data is damaged',
-      message:
-        'Part of your saved data can’t be read. If you continue, Ahem sets a copy of it aside and opens the rest.',
-    },
-    newerFormat: {
-      title: 'Ahem needs an update',
-      message: 'Your data was saved by a newer version of Ahem. It’s untouched. Update the app to open it.',
-    },
-  },
+  storage: storageText,
   crash: {
     title: 'Well, that’s embarrassing',
     message: 'This screen ran into a problem. Your history is safe, and any timer is still going.',

@@ -1,6 +1,6 @@
-import { parseTimeOfDay, type TimeOfDay } from '@/domain/settings';
 import { type LocalDate, type LocalMonth, MS_PER_MINUTE } from '@/domain/time/localDate';
 import type { RegionalSettings } from '@/domain/time/regionalSettings';
+import { parseTimeOfDay, type TimeOfDay } from '@/domain/time/timeOfDay';
 import { getLocalTime } from '@/domain/time/timeZone';
 
 import { i18n } from './i18n';
@@ -43,14 +43,8 @@ export function createFormatters({ languageTag, uses24hourClock }: RegionalSetti
   });
   const dateFormats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
 
-  // A translation is slow, and the labels of a grid repeat a few counts many times.
-  const countTexts: Record<string, string> = {};
-
   function formatCount(count: number, unit: CountUnit): string {
-    return (countTexts[`${count} ${unit}`] ??= i18n.t(`units.${unit}`, {
-      count,
-      number: numberFormat.format(count),
-    }));
+    return i18n.t(`units.${unit}`, { count, number: numberFormat.format(count) });
   }
 
   return {

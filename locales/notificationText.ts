@@ -1,5 +1,6 @@
 export const notificationText = {
   quickStartAction: 'Start 5 min',
+  resumeAction: 'Resume',
   // Android lists these in the app's notification settings.
   channels: {
     nudge: {

@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { useTouchGuard } from '@/components/ui/TouchGuard';
 import { findUncelebratedRankIndex } from '@/domain/progress/progress';
 import { useStoreState } from '@/hooks/useAppStore';
 import { usePalette } from '@/hooks/usePalette';
@@ -24,9 +25,9 @@ const Stack = createNativeStackNavigator<RootParams>();
  */
 function useBaseScreen(): { key: string; element: ReactElement } {
   const isOnboarded = useStoreState((state) => state.settings.onboarded);
-  const activeSession = useStoreState((state) => (state.isSetupSheetOpen ? null : state.focus.activeSession));
-  const completedSession = useStoreState((state) => state.focus.pendingCompletion);
-  const rankIndex = useStoreState((state) => findUncelebratedRankIndex(state.focus));
+  const activeSession = useStoreState((state) => state.timer.activeSession);
+  const completedSession = useStoreState((state) => state.timer.pendingCompletion);
+  const rankIndex = useStoreState((state) => findUncelebratedRankIndex(state.progress));
 
   if (!isOnboarded) {
     return { key: 'onboarding', element: <Stack.Screen name="Onboarding" component={OnboardingScreen} /> };
@@ -56,6 +57,11 @@ function useBaseScreen(): { key: string; element: ReactElement } {
   return { key: 'tabs', element: <Stack.Screen name="Tabs" component={TabNavigator} /> };
 }
 
+function GuardedScreen({ children }: { children: ReactElement }): ReactElement {
+  useTouchGuard();
+  return children;
+}
+
 export function RootNavigator(): ReactElement {
   const palette = usePalette();
 
@@ -66,6 +72,7 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator
+        screenLayout={({ children }) => <GuardedScreen>{children}</GuardedScreen>}
         screenOptions={{ headerShown: false, animation: 'fade', animationDuration: DURATION_MS.normal }}
       >
         <Stack.Group navigationKey={baseScreen.key}>

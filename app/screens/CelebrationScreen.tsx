@@ -43,13 +43,13 @@ export function CelebrationScreen({ rankIndex }: { rankIndex: number }): ReactEl
 
   const footer = (
     <>
+      <Button kind="plain" label={t('common.close')} onPress={closeCelebration} />
       <Button
         kind="inverse"
         glyph={ExportIcon}
         label={t('common.shareCard')}
         onPress={() => navigation.navigate('Share')}
       />
-      <Button kind="plain" label={t('common.close')} onPress={closeCelebration} />
     </>
   );
 

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
@@ -13,7 +13,8 @@ import { PlusIcon } from '@/components/ui/icons';
 import { Screen, SCREEN_CONTENT_STYLE } from '@/components/ui/Screen';
 import { SectionHeading, SectionNote } from '@/components/ui/Section';
 import { TitleBar } from '@/components/ui/TitleBar';
-import { type Goal, listArchivedGoals } from '@/domain/goals/goals';
+import { showToast } from '@/components/ui/Toast';
+import { findGoalByTitle, type Goal, listArchivedGoals } from '@/domain/goals/goals';
 import { useActions, useStoreState } from '@/hooks/useAppStore';
 import { useActiveGoal, useUnarchivedGoals } from '@/hooks/useGoals';
 import { SPACING } from '@/theme/layout';
@@ -26,8 +27,23 @@ export function GoalsScreen(): ReactElement {
   const activeGoalId = useActiveGoal()?.id;
   const [isAdding, setIsAdding] = useState(false);
   const [editedGoal, setEditedGoal] = useState<Goal | null>(null);
-  const goals = [...unarchivedGoals, ...archivedGoals];
+  const [addedGoalId, setAddedGoalId] = useState<string | null>(null);
+  const listRef = useRef<FlatList<Goal>>(null);
+  // The goal just added comes first, where the list can scroll to it without measuring the other rows.
+  const goals = [
+    ...unarchivedGoals.filter((goal) => goal.id === addedGoalId),
+    ...unarchivedGoals.filter((goal) => goal.id !== addedGoalId),
+    ...archivedGoals,
+  ];
   const note = unarchivedGoals.length > 0 ? t('goals.activeNote') : t('goals.allArchived');
+
+  function addAndRevealGoal(title: string): void {
+    const existingGoal = findGoalByTitle(goals, title);
+    if (existingGoal !== null)
+      showToast({ kind: 'success', message: t('goals.alreadyExists', { title: existingGoal.title }) });
+    setAddedGoalId(addGoal(title));
+    listRef.current?.scrollToOffset({ offset: 0 });
+  }
 
   function handleRowPress(goal: Goal): void {
     if (goal.archived) {
@@ -70,6 +86,7 @@ export function GoalsScreen(): ReactElement {
   return (
     <Screen header={header} isScrollable={false}>
       <FlatList
+        ref={listRef}
         data={goals}
         keyExtractor={(goal) => goal.id}
         renderItem={renderGoal}
@@ -83,7 +100,7 @@ export function GoalsScreen(): ReactElement {
         <GoalTitleDialog
           heading={t('goals.addTitle')}
           confirmLabel={t('goals.addConfirm')}
-          onConfirm={addGoal}
+          onConfirm={addAndRevealGoal}
           onClose={() => setIsAdding(false)}
         />
       )}

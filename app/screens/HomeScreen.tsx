@@ -10,6 +10,7 @@ import { TodayMetrics } from '@/components/home/TodayMetrics';
 import { RankCard } from '@/components/rank/RankCard';
 import { StartNowButton } from '@/components/timer/StartNowButton';
 import { Screen } from '@/components/ui/Screen';
+import { blockTouches } from '@/components/ui/TouchGuard';
 import { getHomeMoment } from '@/domain/characters/characterLines';
 import { useActions, useStoreState } from '@/hooks/useAppStore';
 import { useActiveGoal } from '@/hooks/useGoals';
@@ -25,6 +26,11 @@ export function HomeScreen({ navigation }: BottomTabScreenProps<TabParams, 'Home
   // Home mounts anew after each session. It animates a new credit once.
   const [highlightedDate] = useState(useStoreState((state) => state.newlyCreditedDate));
   useEffect(clearNewlyCreditedDate, [clearNewlyCreditedDate]);
+
+  function showStats(): void {
+    blockTouches();
+    navigation.navigate('Stats');
+  }
 
   const footer = (
     <>
@@ -43,7 +49,7 @@ export function HomeScreen({ navigation }: BottomTabScreenProps<TabParams, 'Home
       />
       <TodayMetrics isHighlighted={highlightedDate === today} />
       <RankCard />
-      <RecentWeeksCard highlightedDate={highlightedDate} onPress={() => navigation.navigate('Stats')} />
+      <RecentWeeksCard highlightedDate={highlightedDate} onPress={showStats} />
       <AdSlot />
     </Screen>
   );

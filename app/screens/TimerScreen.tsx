@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { CharacterSpeech } from '@/components/character/CharacterSpeech';
 import { GoalHeading } from '@/components/goals/GoalHeading';
+import { DeliveryNotice } from '@/components/notifications/DeliveryNotice';
 import { Countdown } from '@/components/timer/Countdown';
 import { GiveUpDialog } from '@/components/timer/GiveUpDialog';
 import { Glow } from '@/components/timer/Glow';
@@ -52,6 +53,12 @@ export function TimerScreen({ session }: { session: ActiveSession }): ReactEleme
       <Countdown session={session} size={Math.min(MAX_RING_SIZE, contentWidth, windowHeight * 0.37)}>
         <SessionStatus session={session} />
       </Countdown>
+      {!isPaused && (
+        <DeliveryNotice
+          kind="completion"
+          messages={{ off: t('timer.alertOff'), failed: t('timer.alertFailed') }}
+        />
+      )}
       <CharacterSpeech moment={session.status} seed={session.id} goalTitle={goalTitle} />
       {isConfirmingGiveUp && (
         <GiveUpDialog

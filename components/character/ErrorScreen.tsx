@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Screen } from '@/components/ui/Screen';
+import { useTouchGuard } from '@/components/ui/TouchGuard';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { CharacterMessage } from './CharacterMessage';
@@ -15,6 +16,7 @@ interface ErrorScreenProps {
 
 export function ErrorScreen({ title, message, children }: ErrorScreenProps): ReactElement {
   useAnnouncement(`${title}. ${message}`);
+  useTouchGuard();
   return (
     <Screen footer={children} contentStyle={styles.content}>
       <CharacterMessage mood="disappointed" title={title} message={message} />

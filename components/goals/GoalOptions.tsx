@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
@@ -7,13 +7,11 @@ import { Dialog } from '@/components/ui/Dialog';
 import { ArchiveIcon, ArrowCounterClockwiseIcon, PencilSimpleIcon, TrashIcon } from '@/components/ui/icons';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
-import { Sheet } from '@/components/ui/Sheet';
+import { Sheet, type SheetControls } from '@/components/ui/Sheet';
 import type { Goal } from '@/domain/goals/goals';
 import { useActions } from '@/hooks/useAppStore';
 
 import { GoalTitleDialog } from './GoalTitleDialog';
-
-type GoalOption = 'rename' | 'archive' | 'delete';
 
 interface GoalOptionsProps {
   goal: Goal;
@@ -24,12 +22,12 @@ interface GoalOptionsProps {
 export function GoalOptions({ goal, onDone }: GoalOptionsProps): ReactElement {
   const { t } = useTranslation();
   const { renameGoal, setGoalArchived, deleteGoal } = useActions();
-  const [chosenOption, setChosenOption] = useState<GoalOption | null>(null);
-  const [isSheetClosed, setIsSheetClosed] = useState(false);
+  const [dialog, setDialog] = useState<'rename' | 'delete' | null>(null);
+  const sheetRef = useRef<SheetControls>(null);
 
   function toggleArchived(): void {
     setGoalArchived(goal.id, !goal.archived);
-    setChosenOption('archive');
+    sheetRef.current?.close();
   }
 
   function confirmDelete(): void {
@@ -37,19 +35,19 @@ export function GoalOptions({ goal, onDone }: GoalOptionsProps): ReactElement {
     onDone();
   }
 
-  if (isSheetClosed && chosenOption === 'rename') {
+  if (dialog === 'rename') {
     return (
       <GoalTitleDialog
         heading={t('goals.renameTitle')}
-        confirmLabel={t('goals.renameConfirm')}
-        initialTitle={goal.title}
+        confirmLabel={t('common.save')}
+        renamedGoal={goal}
         onConfirm={(title) => renameGoal(goal.id, title)}
         onClose={onDone}
       />
     );
   }
 
-  if (isSheetClosed) {
+  if (dialog === 'delete') {
     return (
       <Dialog
         title={t('goals.deleteTitle', { title: goal.title })}
@@ -60,22 +58,13 @@ export function GoalOptions({ goal, onDone }: GoalOptionsProps): ReactElement {
     );
   }
 
-  const hasDialog = chosenOption === 'rename' || chosenOption === 'delete';
   return (
-    <Sheet
-      label={goal.title}
-      isClosing={chosenOption !== null}
-      onClosed={hasDialog ? () => setIsSheetClosed(true) : onDone}
-    >
+    <Sheet ref={sheetRef} label={goal.title} onClose={onDone}>
       <AppText variant="heading" role="heading">
         {goal.title}
       </AppText>
       <ListCard>
-        <ListRow
-          glyph={PencilSimpleIcon}
-          label={t('goals.rename')}
-          onPress={() => setChosenOption('rename')}
-        />
+        <ListRow glyph={PencilSimpleIcon} label={t('goals.rename')} onPress={() => setDialog('rename')} />
         <ListRow
           glyph={goal.archived ? ArrowCounterClockwiseIcon : ArchiveIcon}
           label={goal.archived ? t('goals.restore') : t('goals.archive')}
@@ -86,7 +75,7 @@ export function GoalOptions({ goal, onDone }: GoalOptionsProps): ReactElement {
           glyph={TrashIcon}
           label={t('goals.delete')}
           isDestructive
-          onPress={() => setChosenOption('delete')}
+          onPress={() => setDialog('delete')}
         />
       </ListCard>
     </Sheet>

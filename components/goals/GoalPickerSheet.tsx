@@ -1,11 +1,11 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
-import { Sheet } from '@/components/ui/Sheet';
+import { Sheet, type SheetControls } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { type Goal, searchGoals } from '@/domain/goals/goals';
 import { useActions } from '@/hooks/useAppStore';
@@ -53,18 +53,17 @@ function SearchableGoals({ goals, renderGoal }: SearchableGoalsProps): ReactElem
 }
 
 /** Chooses the active goal. */
-export function GoalPickerSheet({ onClosed }: { onClosed(): void }): ReactElement {
+export function GoalPickerSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const { selectGoal } = useActions();
   const goals = useUnarchivedGoals();
   const activeGoalId = useActiveGoal()?.id;
-  const [isClosing, setIsClosing] = useState(false);
+  const sheetRef = useRef<SheetControls>(null);
   const isLongList = goals.length > MAX_SHORT_LIST_LENGTH;
 
   function handleSelect(goal: Goal): void {
-    Keyboard.dismiss();
     selectGoal(goal.id);
-    setIsClosing(true);
+    sheetRef.current?.close();
   }
 
   function renderGoal(goal: Goal): ReactElement {
@@ -72,7 +71,7 @@ export function GoalPickerSheet({ onClosed }: { onClosed(): void }): ReactElemen
   }
 
   return (
-    <Sheet label={t('goals.pickerTitle')} isClosing={isClosing} onClosed={onClosed} hasList={isLongList}>
+    <Sheet ref={sheetRef} label={t('goals.pickerTitle')} onClose={onClose} hasList={isLongList}>
       <AppText variant="heading" role="heading" style={styles.title}>
         {t('goals.pickerTitle')}
       </AppText>

@@ -1,7 +1,9 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import type { TextFieldControls } from '@/components/ui/TextField';
+import type { Goal } from '@/domain/goals/goals';
 import { useTitleValidation } from '@/hooks/useTitleValidation';
 
 import { GoalTitleField } from './GoalTitleField';
@@ -9,7 +11,7 @@ import { GoalTitleField } from './GoalTitleField';
 interface GoalTitleDialogProps {
   heading: string;
   confirmLabel: string;
-  initialTitle?: string;
+  renamedGoal?: Goal;
   onConfirm(title: string): void;
   onClose(): void;
 }
@@ -17,12 +19,13 @@ interface GoalTitleDialogProps {
 export function GoalTitleDialog({
   heading,
   confirmLabel,
-  initialTitle = '',
+  renamedGoal,
   onConfirm,
   onClose,
 }: GoalTitleDialogProps): ReactElement {
-  const [input, setInput] = useState(initialTitle);
-  const { error, validateTitle } = useTitleValidation(input);
+  const [input, setInput] = useState(renamedGoal?.title ?? '');
+  const fieldRef = useRef<TextFieldControls>(null);
+  const { error, validateTitle } = useTitleValidation(input, renamedGoal?.id);
 
   function submitTitle(): void {
     const title = validateTitle();
@@ -34,11 +37,12 @@ export function GoalTitleDialog({
   return (
     <Dialog
       title={heading}
+      fieldRef={fieldRef}
       onCancel={onClose}
       confirmButton={<Button label={confirmLabel} onPress={submitTitle} />}
     >
       <GoalTitleField
-        autoFocus
+        ref={fieldRef}
         value={input}
         onChangeText={setInput}
         error={error}

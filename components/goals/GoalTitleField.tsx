@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
-import { getTitleLength, MAX_TITLE_LENGTH } from '@/domain/goals/goals';
+import { MAX_TITLE_LENGTH, parseTitle } from '@/domain/goals/title';
 import { useFormatters } from '@/hooks/useAppStore';
 
 type GoalTitleFieldProps = Omit<TextFieldProps, 'label' | 'detail'> & { value: string };
@@ -15,7 +15,7 @@ export function GoalTitleField(props: GoalTitleFieldProps): ReactElement {
     <TextField
       label={t('goals.titleLabel')}
       detail={t('goals.titleLength', {
-        length: formatNumber(getTitleLength(props.value)),
+        length: formatNumber(parseTitle(props.value).length),
         maxLength: formatNumber(MAX_TITLE_LENGTH),
       })}
       placeholder={t('goals.titlePlaceholder')}

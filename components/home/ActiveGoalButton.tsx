@@ -27,7 +27,7 @@ export function ActiveGoalButton({ title }: { title: string }): ReactElement {
         </AppText>
         <Icon glyph={CaretDownIcon} color="mutedText" size={ICON_SIZE.sm} />
       </PressTarget>
-      {isPickerOpen && <GoalPickerSheet onClosed={() => setIsPickerOpen(false)} />}
+      {isPickerOpen && <GoalPickerSheet onClose={() => setIsPickerOpen(false)} />}
     </>
   );
 }

@@ -8,14 +8,15 @@ import { BellSlashIcon, CaretRightIcon } from '@/components/ui/icons';
 import { PressTarget } from '@/components/ui/PressTarget';
 import { useActions, useStoreState } from '@/hooks/useAppStore';
 import { usePalette } from '@/hooks/usePalette';
+import { getDeliveryStatus } from '@/store/deliveryStatus';
 import { ICON_SIZE, RADIUS, SPACING } from '@/theme/layout';
 
 export function PermissionBanner(): ReactElement | null {
   const { t } = useTranslation();
   const palette = usePalette();
   const { enableNotifications } = useActions();
-  const permission = useStoreState((state) => state.permission);
-  if (permission === 'granted' || permission === null) return null;
+  const areNudgesOff = useStoreState((state) => getDeliveryStatus(state, 'nudge') === 'off');
+  if (!areNudgesOff) return null;
 
   return (
     <PressTarget

@@ -16,7 +16,7 @@ export function StreakMetrics({ isHighlighted, isOnShareCard = false }: StreakMe
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const currentStreak = useCurrentStreak();
-  const bestStreak = useStoreState((state) => state.focus.bestStreak);
+  const bestStreak = useStoreState((state) => state.progress.bestStreak);
   return (
     <>
       <Metric

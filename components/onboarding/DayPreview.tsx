@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { CharacterFigure } from '@/components/character/CharacterFigure';
 import { AppText } from '@/components/ui/AppText';
 import { Entrance } from '@/components/ui/Entrance';
-import { getWindowLengthMinutes } from '@/domain/settings';
+import { getWindowLengthMinutes } from '@/domain/nudges/nudgeWindow';
 import { useFormatters } from '@/hooks/useAppStore';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { usePalette } from '@/hooks/usePalette';

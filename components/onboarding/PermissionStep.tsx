@@ -41,18 +41,13 @@ export function PermissionStep({
 
   const footer = (
     <>
+      <Button kind="plain" label={t('onboarding.permission.skip')} onPress={onNext} />
       <Button
         label={t('onboarding.permission.allow')}
         glyph={BellRingingIcon}
         isGlyphFilled
         isDisabled={isRequesting}
         onPress={allowNotifications}
-      />
-      <Button
-        kind="plain"
-        label={t('onboarding.permission.skip')}
-        isDisabled={isRequesting}
-        onPress={onNext}
       />
     </>
   );

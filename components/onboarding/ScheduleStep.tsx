@@ -6,7 +6,7 @@ import { WindowErrorNotice } from '@/components/settings/WindowErrorNotice';
 import { WindowPicker } from '@/components/settings/WindowPicker';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
-import { findWindowError } from '@/domain/settings';
+import { findWindowError } from '@/domain/nudges/nudgeWindow';
 import type { Preferences } from '@/store/actions/settingsActions';
 
 import { DayPreview } from './DayPreview';

@@ -7,6 +7,7 @@ import { Entrance } from '@/components/ui/Entrance';
 import { CaretLeftIcon } from '@/components/ui/icons';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Screen } from '@/components/ui/Screen';
+import { useTouchGuard } from '@/components/ui/TouchGuard';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePalette } from '@/hooks/usePalette';
@@ -40,6 +41,7 @@ export function StepFrame({
   const canGoBack = stepNumber > 1;
   useAndroidBack(onBack, canGoBack);
   useAnnouncement(title);
+  useTouchGuard();
 
   const header = (
     <View style={styles.header}>

@@ -18,7 +18,7 @@ export function RankCard(): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const { formatNumber } = useFormatters();
-  const rankIndex = useStoreState((state) => state.focus.rankIndex);
+  const rankIndex = useStoreState((state) => state.progress.rankIndex);
   const focusedDays = useFocusedDayCount();
   const rank = getRank(rankIndex);
   const threshold = findNextRank(rankIndex)?.minFocusedDays;

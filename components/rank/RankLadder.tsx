@@ -59,7 +59,7 @@ function LadderStep({ rank, status }: { rank: Rank; status: StepStatus }): React
 }
 
 export function RankLadder(): ReactElement {
-  const currentRankIndex = useStoreState((state) => state.focus.rankIndex);
+  const currentRankIndex = useStoreState((state) => state.progress.rankIndex);
   return (
     <Card style={styles.card}>
       {RANKS.map((rank, rankIndex) => (

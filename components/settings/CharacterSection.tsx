@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CharacterCard } from '@/components/character/CharacterCard';
@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { CaretRightIcon } from '@/components/ui/icons';
 import { Section } from '@/components/ui/Section';
-import { Sheet } from '@/components/ui/Sheet';
+import { Sheet, type SheetControls } from '@/components/ui/Sheet';
 import type { CharacterId } from '@/domain/characters/characters';
 import { useActions, useStoreState } from '@/hooks/useAppStore';
 import { ICON_SIZE } from '@/theme/layout';
@@ -16,11 +16,12 @@ export function CharacterSection(): ReactElement {
   const { t } = useTranslation();
   const { updateSettings } = useActions();
   const characterId = useStoreState((state) => state.settings.characterId);
-  const [sheetStatus, setSheetStatus] = useState<'closed' | 'open' | 'closing'>('closed');
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const sheetRef = useRef<SheetControls>(null);
 
   function selectCharacter(selectedId: CharacterId): void {
     updateSettings({ characterId: selectedId });
-    setSheetStatus('closing');
+    sheetRef.current?.close();
   }
 
   return (
@@ -29,15 +30,11 @@ export function CharacterSection(): ReactElement {
         characterId={characterId}
         label={t('settings.changeCharacter', { name: t(`characters.${characterId}`) })}
         hint={t('settings.changeCharacterHint')}
-        onPress={() => setSheetStatus('open')}
+        onPress={() => setIsPickerOpen(true)}
         accessory={<Icon glyph={CaretRightIcon} color="mutedText" size={ICON_SIZE.sm} />}
       />
-      {sheetStatus !== 'closed' && (
-        <Sheet
-          label={t('characterPicker.title')}
-          isClosing={sheetStatus === 'closing'}
-          onClosed={() => setSheetStatus('closed')}
-        >
+      {isPickerOpen && (
+        <Sheet ref={sheetRef} label={t('characterPicker.title')} onClose={() => setIsPickerOpen(false)}>
           <AppText variant="heading" role="heading">
             {t('characterPicker.title')}
           </AppText>

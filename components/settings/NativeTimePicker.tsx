@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import type { TimeOfDay } from '@/domain/settings';
+import type { TimeOfDay } from '@/domain/time/timeOfDay';
 import { useStoreState } from '@/hooks/useAppStore';
 import { logError } from '@/services/logError';
 import type { TimePickerProps } from '@/services/timePicker';

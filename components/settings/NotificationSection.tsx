@@ -1,21 +1,37 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BellIcon, BellSlashIcon, PaperPlaneTiltIcon, SpeakerHighIcon } from '@/components/ui/icons';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow, SwitchRow } from '@/components/ui/ListRow';
-import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
+import { showToast } from '@/components/ui/Toast';
 import { useActions, useStoreState } from '@/hooks/useAppStore';
+import type { NotificationPermission } from '@/services/notifier/notifier';
+import type { StoreState } from '@/store/storeState';
+
+function getPermissionState({
+  permission,
+  blockedKinds,
+}: StoreState): NotificationPermission | 'partial' | 'unknown' {
+  return permission === 'granted' && blockedKinds.length > 0 ? 'partial' : (permission ?? 'unknown');
+}
 
 export function NotificationSection(): ReactElement {
   const { t } = useTranslation();
   const { enableNotifications, sendTestNudge, updateSettings } = useActions();
-  const permission = useStoreState((state) => state.permission ?? 'undetermined');
+  const permission = useStoreState(getPermissionState);
   const sound = useStoreState((state) => state.settings.sound);
-  const [testOutcome, setTestOutcome] = useState<'sent' | 'denied' | 'failed' | null>(null);
+
   const isGranted = permission === 'granted';
-  const isOutcomeCurrent = (testOutcome === 'denied') !== isGranted;
+
+  async function sendAndReport(): Promise<void> {
+    const outcome = await sendTestNudge();
+    showToast({
+      kind: outcome === 'sent' ? 'success' : 'warning',
+      message: t(`settings.testNudgeOutcomes.${outcome}`),
+    });
+  }
 
   return (
     <Section title={t('settings.notificationsHeading')}>
@@ -37,15 +53,9 @@ export function NotificationSection(): ReactElement {
           glyph={PaperPlaneTiltIcon}
           label={t('settings.testNudge')}
           hasCaret={false}
-          onPress={() => sendTestNudge().then(setTestOutcome)}
+          onPress={sendAndReport}
         />
       </ListCard>
-      {testOutcome !== null && isOutcomeCurrent && (
-        <Notice
-          kind={testOutcome === 'sent' ? 'success' : 'warning'}
-          message={t(`settings.testNudgeOutcomes.${testOutcome}`)}
-        />
-      )}
     </Section>
   );
 }

@@ -1,14 +1,16 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DeliveryNotice } from '@/components/notifications/DeliveryNotice';
+import { SunIcon } from '@/components/ui/icons';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
 import { Section, SectionNote } from '@/components/ui/Section';
-import { findWindowError, type NudgeWindow } from '@/domain/settings';
 import { useActions, useFormatters, useStoreState } from '@/hooks/useAppStore';
 import { useNextNudgeText } from '@/hooks/useNextNudgeText';
 
 import { FrequencyPicker } from './FrequencyPicker';
-import { WindowErrorNotice } from './WindowErrorNotice';
-import { WindowPicker } from './WindowPicker';
+import { NudgeHoursSheet } from './NudgeHoursSheet';
 
 export function NudgeSection(): ReactElement {
   const { t } = useTranslation();
@@ -16,26 +18,28 @@ export function NudgeSection(): ReactElement {
   const { formatTimeOfDay } = useFormatters();
   const settings = useStoreState((state) => state.settings);
   const nextNudgeText = useNextNudgeText();
-  const [invalidWindow, setInvalidWindow] = useState<NudgeWindow | null>(null);
-
-  function changeWindow(window: NudgeWindow): void {
-    const isValid = findWindowError(window) === null;
-    setInvalidWindow(isValid ? null : window);
-    if (isValid) updateSettings(window);
-  }
+  const [isEditingHours, setIsEditingHours] = useState(false);
 
   return (
     <Section title={t('settings.nudgesHeading')}>
       <FrequencyPicker value={settings.frequency} onChange={(frequency) => updateSettings({ frequency })} />
-      <WindowPicker value={invalidWindow ?? settings} onChange={changeWindow} />
-      <WindowErrorNotice
-        window={invalidWindow ?? settings}
-        detail={t('schedule.windowKept', {
-          start: formatTimeOfDay(settings.windowStart),
-          end: formatTimeOfDay(settings.windowEnd),
-        })}
+      <ListCard>
+        <ListRow
+          glyph={SunIcon}
+          label={t('schedule.hours')}
+          value={t('schedule.range', {
+            start: formatTimeOfDay(settings.windowStart),
+            end: formatTimeOfDay(settings.windowEnd),
+          })}
+          onPress={() => setIsEditingHours(true)}
+        />
+      </ListCard>
+      <DeliveryNotice
+        kind="nudge"
+        messages={{ failed: t('settings.nextNudge.failed'), unknown: t('settings.nextNudge.unknown') }}
       />
-      <SectionNote text={nextNudgeText} />
+      {nextNudgeText !== null && <SectionNote text={nextNudgeText} />}
+      {isEditingHours && <NudgeHoursSheet onClose={() => setIsEditingHours(false)} />}
     </Section>
   );
 }

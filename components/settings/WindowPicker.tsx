@@ -4,8 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { MoonIcon, SunIcon } from '@/components/ui/icons';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
-
-import { crossesMidnight, findWindowError, type NudgeWindow, type TimeOfDay } from '@/domain/settings';
+import { SectionNote } from '@/components/ui/Section';
+import {
+  crossesMidnight,
+  findWindowError,
+  getWindowLengthMinutes,
+  type NudgeWindow,
+} from '@/domain/nudges/nudgeWindow';
+import type { TimeOfDay } from '@/domain/time/timeOfDay';
 import { useFormatters, useServices } from '@/hooks/useAppStore';
 
 interface WindowPickerProps {
@@ -17,10 +23,11 @@ interface WindowPickerProps {
 export function WindowPicker({ value, onChange }: WindowPickerProps): ReactElement {
   const { t } = useTranslation();
   const { TimePicker } = useServices();
-  const { formatTimeOfDay } = useFormatters();
+  const { formatDuration, formatTimeOfDay } = useFormatters();
   const [editedField, setEditedField] = useState<keyof NudgeWindow | null>(null);
   const { windowStart, windowEnd } = value;
-  const valueColor = findWindowError(value) === null ? 'secondaryText' : 'error';
+  const isValid = findWindowError(value) === null;
+  const valueColor = isValid ? 'secondaryText' : 'error';
   const endText = formatTimeOfDay(windowEnd);
 
   function confirmTime(field: keyof NudgeWindow, time: TimeOfDay): void {
@@ -46,6 +53,11 @@ export function WindowPicker({ value, onChange }: WindowPickerProps): ReactEleme
           onPress={() => setEditedField('windowEnd')}
         />
       </ListCard>
+      {isValid && (
+        <SectionNote
+          text={t('schedule.windowLength', { duration: formatDuration(getWindowLengthMinutes(value)) })}
+        />
+      )}
       {editedField !== null && (
         <TimePicker
           title={t(`schedule.pickerTitles.${editedField}`)}

@@ -18,8 +18,8 @@ export function CardPreview(): ReactElement {
   const palette = usePalette();
   const { formatCount } = useFormatters();
   const { contentWidth, windowHeight } = useLayoutMetrics();
-  const rank = getRank(useStoreState((state) => state.focus.rankIndex));
-  const bestStreak = useStoreState((state) => state.focus.bestStreak);
+  const rank = getRank(useStoreState((state) => state.progress.rankIndex));
+  const bestStreak = useStoreState((state) => state.progress.bestStreak);
   const currentStreak = useCurrentStreak();
   const focusedDays = useFocusedDayCount();
   const description = t('share.description', {

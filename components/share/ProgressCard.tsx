@@ -32,7 +32,7 @@ interface ProgressCardProps {
 export function ProgressCard({ ref, width }: ProgressCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatCount } = useFormatters();
-  const rank = getRank(useStoreState((state) => state.focus.rankIndex));
+  const rank = getRank(useStoreState((state) => state.progress.rankIndex));
   const focusedDays = useFocusedDayCount();
 
   return (

@@ -1,11 +1,11 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Notice } from '@/components/ui/Notice';
-import { ScreenOffsetContext } from '@/components/ui/screenOffsetContext';
-import { useActions, useStoreState } from '@/hooks/useAppStore';
+import { showToast } from '@/components/ui/Toast';
+import { useActions, useStateReader, useStoreState } from '@/hooks/useAppStore';
 import { CONTENT_WIDTH_LIMIT, SCREEN_PADDING, SPACING } from '@/theme/layout';
 
 /** Shows storage problems above whichever screen is open. */
@@ -13,35 +13,46 @@ export function StorageNotices({ children }: { children: ReactNode }): ReactElem
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { retryWrites, dismissRecoveryNotice } = useActions();
-  const hasWriteError = useStoreState((state) => state.hasWriteError);
-  const hasRecoveryNotice = useStoreState((state) => state.hasRecoveryNotice);
-  const [noticeBottom, setNoticeBottom] = useState(0);
-  const hasNotice = hasWriteError || hasRecoveryNotice;
+  const readState = useStateReader();
+  const writeFailure = useStoreState((state) => state.writeFailure);
+  const corruptRecordNames = useStoreState((state) => state.corruptRecordNames);
+  const hasNotice = writeFailure !== null || corruptRecordNames.length > 0;
+
+  async function retryAndReport(): Promise<void> {
+    await retryWrites();
+    if (readState().writeFailure !== null) showToast({ kind: 'error', message: t('common.retryFailed') });
+  }
 
   return (
     <>
       {hasNotice && (
         <ScrollView
           alwaysBounceVertical={false}
-          onLayout={({ nativeEvent: { layout } }) => setNoticeBottom(layout.y + layout.height)}
+
           style={[styles.notices, { marginTop: insets.top + SPACING.sm }]}
         >
-          {hasWriteError ? (
+          {writeFailure !== null ? (
             <Notice
               kind="error"
-              message={t('storage.writeFailed')}
-              action={{ label: t('common.retry'), onPress: retryWrites }}
+              message={t(`storage.writeFailures.${writeFailure}`)}
+              action={
+                writeFailure === 'writeFailed'
+                  ? { label: t('common.retry'), onPress: retryAndReport }
+                  : undefined
+              }
             />
           ) : (
             <Notice
               kind="warning"
-              message={t('storage.recovered')}
+              message={corruptRecordNames.map((name) => t(`storage.recovered.${name}`)).join(' ')}
               action={{ label: t('common.dismiss'), onPress: dismissRecoveryNotice }}
             />
           )}
         </ScrollView>
       )}
-      <ScreenOffsetContext value={hasNotice ? noticeBottom : 0}>{children}</ScreenOffsetContext>
+      <SafeAreaInsetsContext value={hasNotice ? { ...insets, top: 0 } : insets}>
+        {children}
+      </SafeAreaInsetsContext>
     </>
   );
 }

@@ -38,7 +38,7 @@ export function GoalChips({ activeGoal, onAddGoal }: GoalChipsProps): ReactEleme
         <Chip glyph={ListBulletsIcon} label={t('setup.allGoals')} onPress={() => setIsPickerOpen(true)} />
       )}
       <Chip glyph={PlusIcon} label={t('setup.newGoal')} onPress={onAddGoal} />
-      {isPickerOpen && <GoalPickerSheet onClosed={() => setIsPickerOpen(false)} />}
+      {isPickerOpen && <GoalPickerSheet onClose={() => setIsPickerOpen(false)} />}
     </ChipGroup>
   );
 }

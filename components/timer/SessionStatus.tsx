@@ -3,23 +3,32 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
-import { BellIcon, PauseIcon } from '@/components/ui/icons';
+import { type Glyph, Icon } from '@/components/ui/Icon';
+import { BellIcon, BellSlashIcon, PauseIcon, TimerIcon } from '@/components/ui/icons';
 import type { ActiveSession } from '@/domain/sessions/session';
 import { useFormatters, useStoreState } from '@/hooks/useAppStore';
+import { type DeliveryStatus, getDeliveryStatus } from '@/store/deliveryStatus';
 import { ICON_SIZE, SPACING } from '@/theme/layout';
+
+const ALERT_GLYPHS: Record<DeliveryStatus, Glyph> = {
+  on: BellIcon,
+  off: BellSlashIcon,
+  failed: BellSlashIcon,
+  unknown: TimerIcon,
+};
 
 /** The end time of a running session, or "Paused". */
 export function SessionStatus({ session }: { session: ActiveSession }): ReactElement {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const timeZone = useStoreState((state) => state.timeZone);
+  const alertStatus = useStoreState((state) => getDeliveryStatus(state, 'completion'));
   const time = formatTime(new Date(session.endAt), timeZone);
   const { glyph, color, text, label } =
     session.status === 'paused'
       ? ({ glyph: PauseIcon, color: 'warning', text: t('timer.paused'), label: t('timer.paused') } as const)
       : ({
-          glyph: BellIcon,
+          glyph: ALERT_GLYPHS[alertStatus],
           color: 'secondaryText',
           text: time,
           label: t('timer.endsAt', { time }),

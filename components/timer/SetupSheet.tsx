@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { GoalTitleField } from '@/components/goals/GoalTitleField';
 import { AppText } from '@/components/ui/AppText';
@@ -11,7 +12,6 @@ import { Sheet } from '@/components/ui/Sheet';
 import { MS_PER_MINUTE } from '@/domain/time/localDate';
 import { useActions, useStoreState } from '@/hooks/useAppStore';
 import { useActiveGoal } from '@/hooks/useGoals';
-import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useTitleValidation } from '@/hooks/useTitleValidation';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/layout';
 
@@ -35,16 +35,17 @@ function SetupForm(): ReactElement {
   const { addGoal, startTimer, setGoalTitleDraft } = useActions();
   const activeGoal = useActiveGoal();
   const titleDraft = useStoreState((state) => state.goalTitleDraft);
-  const [plannedMin, setPlannedMin] = useState(useStoreState((state) => state.focus.lastPlannedMin));
-  const [isAddingGoal, setIsAddingGoal] = useState(titleDraft !== '');
-  const { error, validateTitle } = useTitleValidation(titleDraft);
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const [plannedMin, setPlannedMin] = useState(useStoreState((state) => state.timer.lastPlannedMinutes));
+  const [isAddingGoal, setIsAddingGoal] = useState(false);
+  const { error, validateTitle, clearError } = useTitleValidation(titleDraft);
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const selectedGoal = isAddingGoal ? null : activeGoal;
 
   function closeTitleField(): void {
     Keyboard.dismiss();
     setGoalTitleDraft('');
     setIsAddingGoal(false);
+    clearError();
   }
 
   /** Returns the new goal's id, or null if the title is invalid. */
@@ -99,15 +100,14 @@ function SetupForm(): ReactElement {
   );
 }
 
-/** The session starts at the tap on Start; the timer screen follows when the sheet has closed. */
 export function SetupSheet(): ReactElement | null {
   const { t } = useTranslation();
-  const { handleSetupSheetClosed } = useActions();
+  const { closeSetupSheet } = useActions();
   const isOpen = useStoreState((state) => state.isSetupSheetOpen);
-  const hasStarted = useStoreState((state) => state.focus.activeSession !== null);
+
   if (!isOpen) return null;
   return (
-    <Sheet label={t('setup.title')} isClosing={hasStarted} onClosed={handleSetupSheetClosed}>
+    <Sheet label={t('setup.title')} onClose={closeSetupSheet}>
       <SetupForm />
     </Sheet>
   );

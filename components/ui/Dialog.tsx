@@ -1,9 +1,9 @@
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, type RefObject, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { usePalette } from '@/hooks/usePalette';
 import { RADIUS, SCREEN_PADDING, SPACING } from '@/theme/layout';
 
@@ -11,6 +11,9 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { Card } from './Card';
+import { useOverlay } from './OverlayHost';
+import type { TextFieldControls } from './TextField';
+import { TouchGuard } from './TouchGuard';
 
 interface DialogProps {
   title: string;
@@ -20,6 +23,8 @@ interface DialogProps {
   /** Also called for Android's Back. A tap outside does nothing, so it cannot discard typed text. */
   onCancel(): void;
   confirmButton: ReactElement;
+  /** Focused once the dialog is shown. Earlier, Android raises no keyboard, because the window has no focus. */
+  fieldRef?: RefObject<TextFieldControls | null>;
   children?: ReactNode;
 }
 
@@ -30,6 +35,7 @@ export function Dialog({
   preferredCancelLabel,
   onCancel,
   confirmButton,
+  fieldRef,
   children,
 }: DialogProps): ReactElement {
   const { t } = useTranslation();
@@ -37,17 +43,15 @@ export function Dialog({
   const insets = useSafeAreaInsets();
   const scrollRef = useRef<ScrollView>(null);
 
-  const isKeyboardVisible = useIsKeyboardVisible();
-  const [scrollHeight, setScrollHeight] = useState(0);
-
-  // The keyboard shrinks the dialog: before it is visible on iOS, and after on Android. A text field is last.
-  useEffect(() => {
-    if (isKeyboardVisible) scrollRef.current?.scrollToEnd();
-  }, [isKeyboardVisible, scrollHeight]);
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const { isCovered } = useOverlay('dialog');
 
   return (
     <Modal
+      // A modal has its own window, above every sheet.
+      visible={!isCovered}
       transparent
+      onShow={() => fieldRef?.current?.focus()}
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
@@ -59,7 +63,9 @@ export function Dialog({
           <Card style={styles.dialog} onAccessibilityEscape={onCancel}>
             <ScrollView
               ref={scrollRef}
-              onLayout={(event) => setScrollHeight(event.nativeEvent.layout.height)}
+
+              // The keyboard shrinks the dialog, and a text field is its last item.
+              onLayout={() => isKeyboardVisible && scrollRef.current?.scrollToEnd({ animated: false })}
               keyboardShouldPersistTaps="handled"
               alwaysBounceVertical={false}
               style={styles.scrollArea}
@@ -73,17 +79,21 @@ export function Dialog({
               </View>
               {children}
             </ScrollView>
-            <ButtonRow>
-              <Button
-                kind={preferredCancelLabel ? 'primary' : 'secondary'}
-                label={preferredCancelLabel ?? t('common.cancel')}
-                onPress={onCancel}
-              />
-              {confirmButton}
-            </ButtonRow>
+            {preferredCancelLabel === undefined ? (
+              <ButtonRow>
+                <Button kind="secondary" label={t('common.cancel')} onPress={onCancel} />
+                {confirmButton}
+              </ButtonRow>
+            ) : (
+              <View style={styles.stackedButtons}>
+                {confirmButton}
+                <Button label={preferredCancelLabel} onPress={onCancel} />
+              </View>
+            )}
           </Card>
         </View>
       </KeyboardAvoidingView>
+      <TouchGuard />
     </Modal>
   );
 }
@@ -108,4 +118,5 @@ const styles = StyleSheet.create({
   scrollArea: { flexGrow: 0 },
   content: { gap: SPACING.lg },
   texts: { gap: SPACING.xs },
+  stackedButtons: { gap: SPACING.sm },
 });

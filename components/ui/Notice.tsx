@@ -17,7 +17,7 @@ const APPEARANCES = {
   error: { glyph: WarningIcon, color: 'error', surface: 'errorSurface' },
 } as const;
 
-interface NoticeProps {
+export interface NoticeProps {
   kind: keyof typeof APPEARANCES;
   message: string;
   action?: { label: string; onPress(): void };

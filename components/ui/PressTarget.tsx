@@ -1,19 +1,10 @@
-import { type ComponentType, type ReactElement, type ReactNode, use } from 'react';
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { Pressable as GesturePressable } from 'react-native-gesture-handler';
-import Animated, {
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withSpring,
-  withTiming,
-} from 'react-native-reanimated';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { DURATION_MS, RELEASE_SPRING } from '@/theme/motion';
+import { SPACING } from '@/theme/layout';
 
-import { InsideSheetContext } from './sheetContext';
-
-const SHRINK_RATIOS = { large: 0.02, small: 0.06 } as const;
+/** Half of the smallest gap between two controls, so that touch areas never overlap. */
+const HIT_SLOP = SPACING.xs;
 
 export interface PressTargetProps {
   label: string;
@@ -24,48 +15,56 @@ export interface PressTargetProps {
   /** For the roles `tab` and `button`. */
   isSelected?: boolean;
   isDisabled?: boolean;
-  size?: keyof typeof SHRINK_RATIOS;
+  /** A small control shrinks by a larger fraction, so that its press is as visible. */
+  size?: 'large' | 'small';
   onPress(): void;
   /** Positions the touch area, which never moves. */
   layoutStyle?: StyleProp<ViewStyle>;
   /** Draws the surface, which reacts to a press. */
   style?: StyleProp<ViewStyle>;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
-/** The base of every control. Only the inner view is animated: release builds drop taps on a moving touch area. */
-export function PressTarget(props: PressTargetProps): ReactElement {
-  const { label, hint, role = 'button', isChecked, isSelected, isDisabled = false, size = 'large' } = props;
-  const Touchable = use(InsideSheetContext) ? (GesturePressable as ComponentType<PressableProps>) : Pressable;
-  const shrinkRatio = useReducedMotion() ? 0 : SHRINK_RATIOS[size];
-  const pressProgress = useSharedValue(0);
-  const restingOpacity = isDisabled ? 0.4 : 1;
-  const pressStyle = useAnimatedStyle(() => ({
-    opacity: restingOpacity * (1 - 0.2 * Math.max(pressProgress.get(), 0)),
-    transform: [{ scale: 1 - shrinkRatio * pressProgress.get() }],
-  }));
-
+/** The base of every control. Only the inner view moves: release builds drop taps on a moving touch area. */
+export function PressTarget({
+  label,
+  hint,
+  role = 'button',
+  isChecked,
+  isSelected,
+  isDisabled = false,
+  size = 'large',
+  onPress,
+  layoutStyle,
+  style,
+  children,
+}: PressTargetProps): ReactElement {
+  const pressedStyle = size === 'large' ? styles.pressedLarge : styles.pressedSmall;
   return (
-    <Touchable
-      // gesture-handler's native button reads only the accessibility* props.
-      accessibilityRole={role}
+    <Pressable
+      role={role}
       accessibilityLabel={label}
       accessibilityHint={hint}
-      accessibilityState={{ checked: isChecked, selected: isSelected, disabled: isDisabled }}
+      accessibilityState={{ selected: isSelected }}
       aria-checked={isChecked}
       aria-selected={role === 'tab' ? isSelected : undefined}
-      aria-disabled={isDisabled}
       disabled={isDisabled}
-      onPress={() => props.onPress()}
-      onPressIn={() => pressProgress.set(withTiming(1, { duration: DURATION_MS.fast / 2 }))}
-      onPressOut={() => pressProgress.set(withSpring(0, RELEASE_SPRING))}
-      style={props.layoutStyle}
+      hitSlop={HIT_SLOP}
+      onPress={() => onPress()}
+      style={layoutStyle}
     >
-      <Animated.View style={[styles.surface, props.style, pressStyle]}>{props.children}</Animated.View>
-    </Touchable>
+      {({ pressed }) => (
+        <View style={[styles.surface, style, pressed && pressedStyle, isDisabled && styles.disabled]}>
+          {children}
+        </View>
+      )}
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
   surface: { pointerEvents: 'none' },
+  pressedLarge: { opacity: 0.8, transform: [{ scale: 0.98 }] },
+  pressedSmall: { opacity: 0.8, transform: [{ scale: 0.94 }] },
+  disabled: { opacity: 0.4 },
 });

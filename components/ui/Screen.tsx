@@ -1,20 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactElement, type ReactNode, use } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  type StyleProp,
-  StyleSheet,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette } from '@/hooks/usePalette';
 import { CONTENT_WIDTH_LIMIT, SCREEN_PADDING, SPACING } from '@/theme/layout';
 
 import { EdgeFade } from './EdgeFade';
-import { ScreenOffsetContext } from './screenOffsetContext';
 
 interface ScreenProps {
   /** Drawn behind everything, edge to edge. */
@@ -35,9 +28,9 @@ export function Screen(props: ScreenProps): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
-  const offset = use(ScreenOffsetContext);
+
   const padding = {
-    paddingTop: Math.max(insets.top - offset, 0),
+    paddingTop: insets.top,
     paddingBottom: hasTabBar ? 0 : insets.bottom,
   };
 
@@ -48,13 +41,8 @@ export function Screen(props: ScreenProps): ReactElement {
           {backdrop}
         </View>
       )}
-      {/* Android draws edge to edge and does not resize the window, so both platforms need the padding. */}
-      <KeyboardAvoidingView
-        behavior="padding"
-        enabled={!hasTabBar}
-        keyboardVerticalOffset={offset}
-        style={styles.fill}
-      >
+
+      <KeyboardAvoidingView behavior="padding" enabled={!hasTabBar} automaticOffset style={styles.fill}>
         {header !== undefined && <View style={[styles.column, styles.header]}>{header}</View>}
         <View style={styles.fill}>
           {isScrollable ? (

@@ -1,11 +1,12 @@
-import {
+import BottomSheet, {
   type BottomSheetBackgroundProps,
-  BottomSheetModal,
   BottomSheetScrollView,
   useBottomSheetTimingConfigs,
 } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Portal } from '@gorhom/portal';
+import { type ReactElement, type ReactNode, type Ref, useImperativeHandle, useRef } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBack } from '@/hooks/useAndroidBack';
@@ -13,18 +14,22 @@ import { usePalette } from '@/hooks/usePalette';
 import { CONTENT_WIDTH_LIMIT, RADIUS, SCREEN_PADDING, SPACING } from '@/theme/layout';
 import { DURATION_MS } from '@/theme/motion';
 
-import { InsideSheetContext } from './sheetContext';
-import { useSheetRegistration } from './SheetHost';
+import { useOverlay } from './OverlayHost';
 import { SheetScrim } from './SheetScrim';
+import { blockTouches } from './TouchGuard';
 
-const LIST_SNAP_POINTS = ['85%'];
+const LIST_SNAP_POINTS = ['90%'];
+
+export interface SheetControls {
+  /** Starts the close animation. */
+  close(): void;
+}
 
 interface SheetProps {
+  ref?: Ref<SheetControls>;
   label: string;
-  /** Set to true to slide the sheet away. */
-  isClosing: boolean;
-  /** Called once the sheet has had the time to slide away, whoever closed it. Unmount the sheet and navigate then. */
-  onClosed(): void;
+  /** Called after the close animation ends. The parent unmounts the sheet then, or at any earlier time. */
+  onClose(): void;
   /** True when `children` holds its own `BottomSheetFlatList`; the sheet then has a fixed height. */
   hasList?: boolean;
   children: ReactNode;
@@ -40,76 +45,73 @@ function SheetHandle(): ReactElement {
   return <View style={[styles.handle, { backgroundColor: palette.controlBorder }]} />;
 }
 
-/** A bottom sheet that opens when it mounts. */
-export function Sheet({ label, isClosing, onClosed, hasList = false, children }: SheetProps): ReactElement {
-  const modalRef = useRef<BottomSheetModal>(null);
+/** A bottom sheet that is open for as long as it is mounted. */
+export function Sheet({ ref, label, onClose, hasList = false, children }: SheetProps): ReactElement {
+  const sheetRef = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const animationConfigs = useBottomSheetTimingConfigs({ duration: DURATION_MS.normal });
-  const [isCloseRequested, setIsCloseRequested] = useState(false);
-  const closeSheet = (): void => setIsCloseRequested(true);
-  const shouldClose = isClosing || isCloseRequested;
-  // The library keeps the callbacks that it had before the dismissal, so its event goes through state.
-  const [isClosed, setIsClosed] = useState(false);
-  const reportClosed = useEffectEvent(onClosed);
+  const { isCovered } = useOverlay('sheet');
 
-  const { isCovered } = useSheetRegistration();
-  useAndroidBack(closeSheet);
-  useEffect(() => {
-    if (!shouldClose) return modalRef.current?.present();
-    modalRef.current?.dismiss({ duration: DURATION_MS.sheetExit });
-    // The library never calls onDismiss for a sheet that is dismissed before it starts to open.
-    const timeout = setTimeout(() => setIsClosed(true), DURATION_MS.sheetExit);
-    return () => clearTimeout(timeout);
-  }, [shouldClose]);
-  useEffect(() => {
-    if (isClosed) reportClosed();
-  }, [isClosed]);
+  function closeSheet(): void {
+    blockTouches();
+    Keyboard.dismiss();
+    sheetRef.current?.forceClose({ duration: DURATION_MS.sheetExit });
+  }
+
+  useImperativeHandle(ref, () => ({ close: closeSheet }));
+  // Back can come before the first layout, when the library ignores a request to close.
+  useAndroidBack(onClose);
 
   const content = (
     <View
       role="dialog"
       aria-label={label}
       aria-modal
-      aria-hidden={isCovered}
       onAccessibilityEscape={closeSheet}
       style={[styles.content, hasList && styles.fill]}
     >
-      <InsideSheetContext value>{children}</InsideSheetContext>
+      {children}
     </View>
   );
 
   return (
-    <BottomSheetModal
-      ref={modalRef}
-      // By default the sheet is one accessibility element, which hides its controls.
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      animationConfigs={animationConfigs}
-      backdropComponent={SheetScrim}
-      backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
-      enableDynamicSizing={!hasList}
-      snapPoints={hasList ? LIST_SNAP_POINTS : undefined}
-      enableBlurKeyboardOnGesture
-      keyboardBlurBehavior="restore"
-      stackBehavior="push"
-      topInset={insets.top + SPACING.lg}
-      style={{ marginHorizontal: Math.max(width - CONTENT_WIDTH_LIMIT, 0) / 2 }}
-      onDismiss={() => setIsClosed(true)}
-    >
-      {hasList ? (
-        content
-      ) : (
-        <BottomSheetScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.md }}
-        >
-          {content}
-        </BottomSheetScrollView>
-      )}
-    </BottomSheetModal>
+    <Portal>
+      <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+        <View aria-hidden={isCovered} style={styles.fill}>
+          <BottomSheet
+            ref={sheetRef}
+            // By default the sheet is one accessibility element, which hides its controls.
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            // A tap that moves by less than this stays a tap.
+            activeOffsetY={[-SPACING.md, SPACING.md]}
+            animationConfigs={animationConfigs}
+            backdropComponent={SheetScrim}
+            backgroundComponent={SheetBackground}
+            handleComponent={SheetHandle}
+            enableDynamicSizing={!hasList}
+            snapPoints={hasList ? LIST_SNAP_POINTS : undefined}
+            enablePanDownToClose
+            topInset={insets.top + SPACING.lg}
+            style={{ marginHorizontal: Math.max(width - CONTENT_WIDTH_LIMIT, 0) / 2 }}
+            onClose={onClose}
+          >
+            {hasList ? (
+              content
+            ) : (
+              <BottomSheetScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.md }}
+              >
+                {content}
+              </BottomSheetScrollView>
+            )}
+          </BottomSheet>
+        </View>
+      </KeyboardAvoidingView>
+    </Portal>
   );
 }
 

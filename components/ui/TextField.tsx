@@ -1,5 +1,4 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { type ReactElement, use, useState } from 'react';
+import { type ReactElement, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -8,9 +7,11 @@ import { RADIUS, SPACING } from '@/theme/layout';
 import { MAX_FONT_SCALES, TEXT_STYLES } from '@/theme/typography';
 
 import { AppText } from './AppText';
-import { InsideSheetContext } from './sheetContext';
+
+export type TextFieldControls = TextInput;
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+  ref?: Ref<TextFieldControls>;
   label: string;
   /** Short text opposite the label, such as a character count. */
   detail?: string;
@@ -19,7 +20,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'
 
 export function TextField({ label, detail, error = null, ...inputProps }: TextFieldProps): ReactElement {
   const palette = usePalette();
-  const Input = use(InsideSheetContext) ? BottomSheetTextInput : TextInput;
+
   const [isFocused, setIsFocused] = useState(false);
   const restingBorderColor = isFocused ? palette.primary : palette.controlBorder;
   const borderColor = error === null ? restingBorderColor : palette.error;
@@ -37,7 +38,7 @@ export function TextField({ label, detail, error = null, ...inputProps }: TextFi
           </AppText>
         )}
       </View>
-      <Input
+      <TextInput
         aria-label={label}
         maxFontSizeMultiplier={MAX_FONT_SCALES.bodyStrong}
         placeholderTextColor={palette.mutedText}

@@ -1,9 +1,9 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { TextField } from '@/components/ui/TextField';
-import { TIME_OF_DAY_PATTERN } from '@/domain/settings';
+import { TextField, type TextFieldControls } from '@/components/ui/TextField';
+import { TIME_OF_DAY_PATTERN } from '@/domain/time/timeOfDay';
 import type { TimePickerProps } from '@/services/timePicker';
 
 import { isFailing } from './failures';
@@ -11,6 +11,7 @@ import { isFailing } from './failures';
 /** Stands in for the native picker, which renders nothing in a browser or in Jest. */
 export function TypedTimePicker({ title, initialTime, onConfirm, onCancel }: TimePickerProps): ReactElement {
   const [input, setInput] = useState(initialTime);
+  const fieldRef = useRef<TextFieldControls>(null);
   const [error, setError] = useState<string | null>(null);
   if (isFailing('render')) throw new Error('Rendering TypedTimePicker failed: render is on');
 
@@ -24,10 +25,15 @@ export function TypedTimePicker({ title, initialTime, onConfirm, onCancel }: Tim
   }
 
   return (
-    <Dialog title={title} onCancel={onCancel} confirmButton={<Button label="Done" onPress={confirmTime} />}>
+    <Dialog
+      title={title}
+      fieldRef={fieldRef}
+      onCancel={onCancel}
+      confirmButton={<Button label="Done" onPress={confirmTime} />}
+    >
       <TextField
         label="Time (24-hour)"
-        autoFocus
+        ref={fieldRef}
         selectTextOnFocus
         value={input}
         onChangeText={setInput}

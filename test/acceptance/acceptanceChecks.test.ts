@@ -89,7 +89,9 @@ it('check 5: frequency 4 and the window 09:00–21:00 schedule 4 nudges a day in
   await openTab('Settings');
 
   await chooseOption('Normal, 4 a day');
+  await pressButton(/^Nudge hours/);
   await pickTime('Until', '21:00');
+  await pressButton('Save');
 
   const nudgeTimes = await device.listPendingTimes('nudge');
   expect(nudgeTimes.map((time) => time.slice(0, 10))).toEqual(

@@ -18,7 +18,7 @@ type DeviceOptions = Parameters<typeof createOnboardedDevice>[0];
 const WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 const [DEFAULT_CALENDAR] = getCalendars();
 const FRAME_MS = 20;
-const SHEET_ANIMATION_MS = 340;
+const SHEET_ANIMATION_MS = 380;
 
 const measuredViews = new WeakSet<object>();
 

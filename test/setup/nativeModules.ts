@@ -13,3 +13,7 @@ jest.mock('expo-localization', () => ({
 }));
 // The test renderer has no native view tags, and the sheet warns when its scroll view has none.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);

@@ -1,0 +1,16 @@
+export const statsText = {
+  emptyTitle: 'Nothing to brag about yet',
+  emptyMessage: 'Finish one session and today gets its first square.',
+  noFocus: 'No focus',
+  previousDay: 'Previous day',
+  nextDay: 'Next day',
+  sessionsFailed: 'Ahem couldn’t read this day’s sessions.',
+  less: 'Less',
+  more: 'More',
+  legend: 'Squares show time focused: none, under 25 minutes, under 1 hour, under 2 hours, 2 hours or more',
+  byGoal: 'Time by goal',
+  showMore: 'Show more',
+  ladder: 'Ranks',
+  currentRank: 'You are here',
+  rankReached: 'Reached',
+} as const;
