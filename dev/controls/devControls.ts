@@ -12,7 +12,9 @@ export interface DevControls {
   setNow(iso: string): void;
   setTimeZone(timeZone: string): void;
   setFailure: typeof setFailure;
-  listPendingNotifications(): Promise<Omit<NotificationRequest, 'sound'>[]>;
+  listPendingNotifications(): Promise<
+    Pick<NotificationRequest, 'id' | 'kind' | 'fireAt' | 'title' | 'body'>[]
+  >;
   getWidgetSnapshot(iso: string): WidgetSnapshot | null;
   /** Returns the data URI of each card that reached the fake share sheet. */
   listSharedImages(): string[];

@@ -1,18 +1,29 @@
 import { selectLine } from '../characters/characterLines';
-import type { CharacterScript } from '../characters/characters';
+import type { CharacterScript, Mood } from '../characters/characters';
 import type { ActiveSession } from '../sessions/session';
+import type { LocalDate } from '../time/localDate';
 import type { ScheduledNudge, UserData } from '../userData';
 import { assignLines, listSentNudges } from './nudgeLines';
 import { planNudgeSlots } from './nudgeSlots';
+import type { NudgeWindow } from './nudgeWindow';
 
 export const NOTIFICATION_KINDS = ['nudge', 'completion'] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
-export interface PlannedNotification {
+/** The wall clock reading at which a notification fires in any time zone, and the window that contains it. */
+export interface LocalSchedule extends NudgeWindow {
+  localDate: LocalDate;
+  minuteOfDay: number;
+}
+
+/** Has all the fields of `LocalSchedule` or none. With none, it fires at `fireAt` in any time zone. */
+export interface PlannedNotification extends Partial<LocalSchedule> {
   id: string;
   kind: NotificationKind;
   fireAt: string;
   body: string;
+  /** The mood of the portrait that the notification shows. */
+  mood: Mood;
   /** True for a nudge whose start action resumes the paused session. */
   isSessionPaused?: boolean;
 }
@@ -40,7 +51,9 @@ export function getCompletionAlertId(session: Pick<ActiveSession, 'id'>): string
 function planCompletionAlerts(session: ActiveSession | null, script: CharacterScript): PlannedNotification[] {
   if (session?.status !== 'running') return [];
   const body = selectLine(script.completionAlerts, { seed: session.id, lineIndex: 0, goalTitle: null });
-  return [{ id: getCompletionAlertId(session), kind: 'completion', fireAt: session.endAt, body }];
+  return [
+    { id: getCompletionAlertId(session), kind: 'completion', fireAt: session.endAt, body, mood: 'proud' },
+  ];
 }
 
 /** Returns every notification that the device should hold at `now`. */
@@ -60,7 +73,21 @@ export function planNotifications(
   for (const { slot, line } of assignLines(slots, sentNudges, userData.settings, script)) {
     const fireAt = slot.fireAt.toISOString();
     const id = `nudge-${fireAt}`;
-    notifications.push({ id, kind: 'nudge', fireAt, body: line.text, isSessionPaused });
+    const localSchedule: LocalSchedule = {
+      localDate: slot.localTime.date,
+      minuteOfDay: slot.localTime.minuteOfDay,
+      windowStart: userData.settings.windowStart,
+      windowEnd: userData.settings.windowEnd,
+    };
+    notifications.push({
+      id,
+      kind: 'nudge',
+      fireAt,
+      body: line.text,
+      mood: 'nagging',
+      isSessionPaused,
+      ...localSchedule,
+    });
     scheduledNudges.push({ notificationId: id, fireAt, lineId: line.id, date: slot.date });
   }
   return { notifications, scheduledNudges };

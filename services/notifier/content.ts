@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import * as z from 'zod/mini';
 
+import { CHARACTER_IDS, MOODS } from '@/domain/characters/characters';
 import { NOTIFICATION_KINDS, type NotificationKind } from '@/domain/nudges/notificationPlan';
 import { i18n } from '@/locales/i18n';
 
@@ -13,14 +14,16 @@ export const QUICK_START_ACTION_ID = 'quickStart';
 
 const kindSchema = z.enum(NOTIFICATION_KINDS);
 
-const requestSchema = z.object({
+/** Loose, so that the optional fields of a request survive too. */
+const requestSchema = z.looseObject({
   id: z.string(),
   kind: kindSchema,
   fireAt: z.string(),
   title: z.string(),
   body: z.string(),
+  characterId: z.enum(CHARACTER_IDS),
+  mood: z.enum(MOODS),
   sound: z.boolean(),
-  isSessionPaused: z.optional(z.boolean()),
 });
 
 const KIND_CONTENT: Record<NotificationKind, Notifications.NotificationContentInput> = {

@@ -1,3 +1,4 @@
+import type { CharacterId } from '@/domain/characters/characters';
 import type { NotificationKind, PlannedNotification } from '@/domain/nudges/notificationPlan';
 
 /** `undetermined` means that `requestPermission` can still show the system prompt. */
@@ -5,6 +6,7 @@ export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 export interface NotificationRequest extends PlannedNotification {
   title: string;
+  characterId: CharacterId;
   sound: boolean;
 }
 

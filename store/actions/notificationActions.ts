@@ -62,6 +62,8 @@ export function createNotificationActions(
           kind: 'nudge',
           title: i18n.t(`characters.${settings.characterId}`),
           body: selectLine(texts, { seed: randomUUID(), lineIndex: 0, goalTitle: null }),
+          characterId: settings.characterId,
+          mood: 'nagging',
           sound: settings.sound,
         });
         return 'sent';

@@ -46,7 +46,7 @@ function buildRequests(
   { characterId, sound }: Settings,
 ): NotificationRequest[] {
   const title = i18n.t(`characters.${characterId}`);
-  return notifications.map((notification) => ({ ...notification, title, sound }));
+  return notifications.map((notification) => ({ ...notification, title, characterId, sound }));
 }
 
 function areNudgesEqual(first: readonly ScheduledNudge[], second: readonly ScheduledNudge[]): boolean {

@@ -2,6 +2,7 @@ import { CHARACTER_SCRIPTS } from '@/locales/characters';
 import { buildRunningSession, buildUserData, NEW_YORK, parseLocalTime } from '@/test/support/builders';
 
 import { pauseSession } from '../../sessions/session';
+import { getLocalTime } from '../../time/timeZone';
 import type { UserData } from '../../userData';
 import { NOTIFICATION_KINDS, planNotifications } from '../notificationPlan';
 
@@ -14,7 +15,7 @@ const context = {
 };
 const runningSession = buildRunningSession('2027-02-10 10:00');
 
-function planAlerts(activeSession: UserData['focus']['activeSession'], now = context.now) {
+function planAlerts(activeSession: UserData['timer']['activeSession'], now = context.now) {
   const { notifications } = planNotifications(buildUserData({ timer: { activeSession } }), {
     ...context,
     now,
@@ -24,6 +25,24 @@ function planAlerts(activeSession: UserData['focus']['activeSession'], now = con
 
 it('plans one alert at the end of a running session', () => {
   expect(planAlerts(runningSession)).toEqual([expect.objectContaining({ fireAt: runningSession.endAt })]);
+});
+
+it('gives the alert no local schedule, so that a time zone change does not move it', () => {
+  expect(planAlerts(runningSession)[0]).not.toHaveProperty('minuteOfDay');
+});
+
+it('gives a nudge the wall clock reading of its fireAt, also before the day start', () => {
+  const userData = buildUserData({ settings: { windowStart: '01:00', windowEnd: '03:00', dayStartHour: 4 } });
+
+  const [nudge] = planNotifications(userData, context).notifications;
+
+  const { minuteOfDay } = getLocalTime(new Date(nudge.fireAt), NEW_YORK);
+  expect(nudge).toMatchObject({
+    localDate: '2027-02-11',
+    minuteOfDay,
+    windowStart: '01:00',
+    windowEnd: '03:00',
+  });
 });
 
 it('keeps the alert after endAt, so that a late delivery is not cancelled', () => {
@@ -53,7 +72,7 @@ it('keeps only the line history without permission', () => {
   const plan = planNotifications(userData, {
     ...context,
     now: parseLocalTime('2027-02-10 23:00'),
-    hasPermission: false,
+    allowedKinds: [],
   });
 
   expect(plan).toEqual({ notifications: [], scheduledNudges: scheduledNudges.slice(0, 4) });

@@ -8,6 +8,8 @@ export const NUDGE: NotificationRequest = {
   title: 'Cold Boss',
   body: 'I was told there would be progress.',
   sound: true,
+  characterId: 'boss',
+  mood: 'nagging',
 };
 
 export const COMPLETION_ALERT: NotificationRequest = {
@@ -17,6 +19,8 @@ export const COMPLETION_ALERT: NotificationRequest = {
   title: 'Cold Boss',
   body: 'Adequate.',
   sound: true,
+  characterId: 'boss',
+  mood: 'nagging',
 };
 
 /** Starts each test at 10:00 in New York, in the foreground, with permission and no notifications. */
