@@ -9,12 +9,14 @@ import { useFormatters, useStoreState } from '@/hooks/useAppStore';
 
 import { CELL_GAP } from './cellGeometry';
 import { DayTargets } from './DayTargets';
-import { MonthDrawing } from './MonthDrawing';
+import { GridDrawing } from './GridDrawing';
+import { CellOutline } from './CellOutline';
 
 export const MONTH_LABEL_HEIGHT = 22;
 
 interface MonthBlockProps {
   gridMonth: GridMonth;
+  firstUseDate: LocalDate;
   cellSize: number;
   /** Null when the selected date is in another block, so that a selection renders two blocks at most. */
   selectedDate: LocalDate | null;
@@ -24,7 +26,7 @@ interface MonthBlockProps {
 
 /** One item of the year grid. Memoized by hand, because a list renders its items outside React Compiler's cache. */
 export const MonthBlock = memo(function MonthBlock(props: MonthBlockProps): ReactElement {
-  const { gridMonth, cellSize, selectedDate, isScreenReaderEnabled, onSelectDate } = props;
+  const { gridMonth, firstUseDate, cellSize, selectedDate, isScreenReaderEnabled, onSelectDate } = props;
   const { formatDate } = useFormatters();
   const today = useStoreState((state) => state.today);
   const [pressedDate, setPressedDate] = useState<LocalDate | null>(null);
@@ -45,7 +47,13 @@ export const MonthBlock = memo(function MonthBlock(props: MonthBlockProps): Reac
       <AppText aria-hidden variant="caption" color="mutedText" allowFontScaling={false} style={styles.label}>
         {formatDate(gridMonth.month, 'month')}
       </AppText>
-      <MonthDrawing dates={dates} cellSize={cellSize} selectedDate={selectedDate} pressedDate={pressedDate} />
+      <GridDrawing dates={dates} firstUseDate={firstUseDate} cellSize={cellSize} gap={CELL_GAP} />
+      {pressedDate !== null && (
+        <CellOutline cellIndex={dates.indexOf(pressedDate)} cellSize={cellSize} color="controlBorder" />
+      )}
+      {selectedDate !== null && (
+        <CellOutline cellIndex={dates.indexOf(selectedDate)} cellSize={cellSize} color="text" />
+      )}
       {isScreenReaderEnabled ? (
         <DayTargets dates={dates} step={step} selectedDate={selectedDate} onSelectDate={onSelectDate} />
       ) : (

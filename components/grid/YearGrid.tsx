@@ -12,6 +12,7 @@ import {
   type LocalDate,
 } from '@/domain/time/localDate';
 import { useStoreState } from '@/hooks/useAppStore';
+import { useFirstUseDate } from '@/hooks/useFirstUseDate';
 import { useIsScreenReaderEnabled } from '@/hooks/useIsScreenReaderEnabled';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 
@@ -48,6 +49,7 @@ export function YearGrid({
   const today = useStoreState((state) => state.today);
   const firstWeekday = useStoreState((state) => state.regionalSettings.firstWeekday);
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
+  const firstUseDate = useFirstUseDate();
   const listRef = useRef<FlatList<GridMonth>>(null);
   const firstVisibleColumnRef = useRef(0);
 
@@ -95,6 +97,7 @@ export function YearGrid({
         renderItem={({ item }) => (
           <MonthBlock
             gridMonth={item}
+            firstUseDate={firstUseDate}
             cellSize={cellSize}
             selectedDate={item.month === selectedMonth ? selectedDate : null}
             isScreenReaderEnabled={isScreenReaderEnabled}

@@ -4,7 +4,7 @@ import { createSession, type FinishedSession, PRESET_DURATIONS_MINUTES } from '@
 import { addDays, listDates, type LocalDate, MS_PER_MINUTE } from '@/domain/time/localDate';
 import { resolveLocalTime } from '@/domain/time/timeZone';
 
-const FIRST_SESSION_MINUTE = 8 * 60;
+export const FIRST_SESSION_MINUTE = 8 * 60;
 const SESSION_INTERVAL_MINUTES = 100;
 
 export interface HistoryOptions {

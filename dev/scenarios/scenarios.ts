@@ -1,9 +1,10 @@
 import type { Goal } from '@/domain/goals/goals';
 import { computeHash } from '@/domain/hash';
 import type { LocalDate } from '@/domain/time/localDate';
+import { resolveLocalTime } from '@/domain/time/timeZone';
 import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
 
-import { createGoals, generateHistory } from './generateHistory';
+import { createGoals, FIRST_SESSION_MINUTE, generateHistory } from './generateHistory';
 import { type Scenario, storeScenario } from './storeScenario';
 
 export interface ScenarioOptions {
@@ -77,6 +78,14 @@ export type ScenarioName = keyof typeof SCENARIO_BUILDERS;
 
 export const SCENARIO_NAMES = Object.keys(SCENARIO_BUILDERS) as ScenarioName[];
 
+/** Dates each goal at the start of the history, or this morning when there is none. */
+function setGoalCreationTimes(scenario: Scenario, { today, timeZone }: ScenarioOptions): Scenario {
+  const createdAt =
+    scenario.sessions[0]?.startedAt ??
+    resolveLocalTime({ date: today, minuteOfDay: FIRST_SESSION_MINUTE }, timeZone).instant.toISOString();
+  return { ...scenario, goals: scenario.goals.map((goal) => ({ ...goal, createdAt })) };
+}
+
 /** Replaces everything in `storage` with the named scenario. */
 export async function loadScenario(
   storage: KeyValueStorage,
@@ -85,5 +94,5 @@ export async function loadScenario(
 ): Promise<void> {
   const scenario = SCENARIO_BUILDERS[name](options);
   await storage.multiRemove(await storage.getAllKeys());
-  if (scenario !== null) await storeScenario(storage, scenario);
+  if (scenario !== null) await storeScenario(storage, setGoalCreationTimes(scenario, options));
 }

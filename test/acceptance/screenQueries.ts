@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { Path } from 'react-native-svg';
 import type { ReactTestInstance } from 'react-test-renderer';
 
+import { GridDrawing } from '@/components/grid/GridDrawing';
 import type { Moment } from '@/domain/characters/characters';
 import { GRID_LEVELS } from '@/domain/progress/grid';
 import { defaultScript } from '@/locales/characters/default';
@@ -23,13 +25,35 @@ export function listMomentLines(moment: Moment, goalTitle = 'Study for exam'): s
   return defaultScript.moments[moment].map((line) => line.replace('{{goal}}', () => goalTitle));
 }
 
-/** Returns the level of each cell of the 12-week grid in `container`, oldest first. */
-export function listGridLevels(container: ReactTestInstance, palette = LIGHT_PALETTE): number[] {
+/** Returns the sum of the `left` and of the `top` styles from `view` up to `container`. */
+function getOffset(view: ReactTestInstance, container: ReactTestInstance): { x: number; y: number } {
+  if (view === container) return { x: 0, y: 0 };
+  const { x, y } = getOffset(view.parent!, container);
+  const style = typeof view.type === 'string' ? StyleSheet.flatten(view.props.style) : undefined;
+  return { x: x + (style?.left ?? 0), y: y + (style?.top ?? 0) };
+}
+
+/** Returns each cell that the SVG paths of the grid in `container` fill, oldest first. */
+export function listGridCells(container: ReactTestInstance, palette = LIGHT_PALETTE) {
   const colors = GRID_LEVELS.map((level) => palette.gridLevels[level]);
   return container
-    .findAll((view) => typeof view.type === 'string')
-    .map((view) => colors.indexOf(StyleSheet.flatten(view.props.style)?.backgroundColor))
-    .filter((level) => level >= 0);
+    .findAllByType(GridDrawing)
+    .flatMap((drawing) => drawing.findAllByType(Path))
+    .filter((path) => path.props.fill !== 'none')
+    .flatMap((path) => {
+      const offset = getOffset(path, container);
+      return Array.from((path.props.d as string).matchAll(/M([\d.]+) ([\d.]+)/g), ([, x, y]) => ({
+        x: Math.round(offset.x + Number(x)),
+        y: Math.round(offset.y + Number(y)),
+        level: colors.indexOf(path.props.fill),
+        isFaint: path.props.fillOpacity < 1,
+      }));
+    })
+    .sort((first, second) => first.x - second.x || first.y - second.y);
+}
+
+export function listGridLevels(container: ReactTestInstance, palette = LIGHT_PALETTE): number[] {
+  return listGridCells(container, palette).map((cell) => cell.level);
 }
 
 export const listHomeGridLevels = () => listGridLevels(getButton(/^Last 12 weeks/));
