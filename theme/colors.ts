@@ -1,9 +1,13 @@
 import type { CharacterId } from '@/domain/characters/characters';
 import type { GridLevel } from '@/domain/progress/grid';
+import type { RankId } from '@/domain/progress/rank';
 
 export type Gradient = readonly [string, string];
 
+export type ColorScheme = 'light' | 'dark';
+
 export interface Palette {
+  scheme: ColorScheme;
   background: string;
   card: string;
   mutedSurface: string;
@@ -27,12 +31,16 @@ export interface Palette {
   errorSurface: string;
   scrim: string;
   gridLevels: Record<GridLevel, string>;
+  /** The wall of each character's room. */
   characterSurfaces: Record<CharacterId, string>;
+  /** The name tag and the countdown ring. At least 4.5:1 against the character's wall. */
+  characterAccents: Record<CharacterId, string>;
+  onCharacterAccent: string;
 }
 
 /** The name of a palette entry that is a single color. */
 export type ColorName = {
-  [Name in keyof Palette]: Palette[Name] extends string ? Name : never;
+  [Name in keyof Palette]: string extends Palette[Name] ? Name : never;
 }[keyof Palette];
 
 const ACCENT_COLORS = {
@@ -43,6 +51,7 @@ const ACCENT_COLORS = {
 
 export const LIGHT_PALETTE: Palette = {
   ...ACCENT_COLORS,
+  scheme: 'light',
   background: '#F6F7F8',
   card: '#FFFFFF',
   mutedSurface: '#ECEEF0',
@@ -69,10 +78,20 @@ export const LIGHT_PALETTE: Palette = {
     sister: '#EDE3FB',
     ceo: '#FDEFD0',
   },
+  characterAccents: {
+    default: '#0E747E',
+    tsundere: '#B82A60',
+    sergeant: '#52661F',
+    boss: '#35549A',
+    sister: '#6B3FBB',
+    ceo: '#8A5200',
+  },
+  onCharacterAccent: '#FFFFFF',
 };
 
 export const DARK_PALETTE: Palette = {
   ...ACCENT_COLORS,
+  scheme: 'dark',
   background: '#0E1113',
   card: '#171C1F',
   mutedSurface: '#22282D',
@@ -93,13 +112,35 @@ export const DARK_PALETTE: Palette = {
   gridLevels: { 0: '#242B30', 1: '#124B52', 2: '#157C86', 3: '#2FB0BB', 4: '#8BE8EE' },
   characterSurfaces: {
     default: '#12383D',
-    tsundere: '#43202E',
-    sergeant: '#2B351A',
-    boss: '#1D2C44',
-    sister: '#31234A',
-    ceo: '#40300F',
+    tsundere: '#3A1A28',
+    sergeant: '#252F17',
+    boss: '#18243A',
+    sister: '#2C2044',
+    ceo: '#33260F',
   },
+  characterAccents: {
+    default: '#4CC7D1',
+    tsundere: '#FF9DBF',
+    sergeant: '#BCD67F',
+    boss: '#9DBDF2',
+    sister: '#C4A6F7',
+    ceo: '#F8C65C',
+  },
+  onCharacterAccent: '#0E1113',
 };
+
+/** Each rank's badge and progress bar, from light to dark. The same in both themes. */
+export const RANK_GRADIENTS: Record<RankId, Gradient> = {
+  terminalProcrastinator: ['#C9CFD4', '#98A2AB'],
+  threeDayQuitter: ['#F0B37E', '#C9783C'],
+  justStarter: ['#8EDDA8', '#3BAA72'],
+  enteringOrbit: ['#8FD3F7', '#3D96DB'],
+  actionMuscle: ['#FFA3BF', '#E8557F'],
+  routineMonster: ['#C9ABFA', '#8B5FE0'],
+  actionItself: ['#FFE07A', '#F0962E'],
+};
+
+export const RANK_GLYPH_COLOR = '#1D2330';
 
 /** The deep teal of the app icon, the Celebration and the share card. The same in both themes. */
 export const BRAND_COLORS = {

@@ -1,6 +1,8 @@
 import { colord, extend } from 'colord';
 import a11yPlugin from 'colord/plugins/a11y';
 
+import { CHARACTER_IDS } from '@/domain/characters/characters';
+
 import {
   BRAND_COLORS,
   BRAND_PALETTE,
@@ -8,6 +10,8 @@ import {
   DARK_PALETTE,
   LIGHT_PALETTE,
   type Palette,
+  RANK_GLYPH_COLOR,
+  RANK_GRADIENTS,
 } from '../colors';
 
 extend([a11yPlugin]);
@@ -62,17 +66,32 @@ describe.each<[string, Palette]>([
     expect(getLowestRatio(palette.onPrimary, palette.primaryGradient)).toBeGreaterThanOrEqual(MIN_TEXT_RATIO);
   });
 
-  it("has readable secondary text on each character's surface", () => {
+  it.each<ColorName>(['text', 'secondaryText'])("has readable %s on each character's wall", (color) => {
     const surfaces = Object.values(palette.characterSurfaces);
 
-    expect(getLowestRatio(palette.secondaryText, surfaces)).toBeGreaterThanOrEqual(MIN_TEXT_RATIO);
+    expect(getLowestRatio(palette[color], surfaces)).toBeGreaterThanOrEqual(MIN_TEXT_RATIO);
   });
 
-  it('has a visible icon across the rank badge', () => {
-    const surfaces = [BRAND_COLORS.highlight, ...palette.accentGradient];
+  it.each(CHARACTER_IDS)('has a readable accent for %s on its wall and on a card', (characterId) => {
+    const surfaces = [palette.characterSurfaces[characterId], palette.card];
+    const ratio = getLowestRatio(palette.characterAccents[characterId], surfaces);
 
-    expect(getLowestRatio(palette.onAccent, surfaces)).toBeGreaterThanOrEqual(MIN_GRAPHIC_RATIO);
+    expect(ratio).toBeGreaterThanOrEqual(MIN_TEXT_RATIO);
   });
+
+  it("has a readable name tag on each character's accent", () => {
+    const surfaces = Object.values(palette.characterAccents);
+
+    expect(getLowestRatio(palette.onCharacterAccent, surfaces)).toBeGreaterThanOrEqual(MIN_TEXT_RATIO);
+  });
+
+  it('has a visible glyph on an unreached rank badge', () => {
+    expect(getLowestRatio(palette.mutedText, [palette.border])).toBeGreaterThanOrEqual(MIN_GRAPHIC_RATIO);
+  });
+});
+
+it.each(Object.entries(RANK_GRADIENTS))('has a visible glyph across the %s badge', (_, gradient) => {
+  expect(getLowestRatio(RANK_GLYPH_COLOR, gradient)).toBeGreaterThanOrEqual(MIN_GRAPHIC_RATIO);
 });
 
 describe('brand palette', () => {
