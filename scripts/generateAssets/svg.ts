@@ -30,3 +30,13 @@ export function fitContent(content: string, sourceFrame: Frame, targetFrame: Fra
 export function hideElements(...ids: string[]): string {
   return `<style>${ids.map((id) => `#${id} { display: none }`).join(' ')}</style>`;
 }
+
+/** Builds a style sheet that overrides the `display="none"` attribute of the element with the given id. */
+export function showElement(id: string): string {
+  return `<style>#${id} { display: inline }</style>`;
+}
+
+/** Reflects `content` in the vertical line at `axisX`. */
+export function mirrorContent(content: string, axisX: number): string {
+  return `<g transform="translate(${2 * axisX} 0) scale(-1 1)">${content}</g>`;
+}
