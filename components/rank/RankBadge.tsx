@@ -1,70 +1,39 @@
-import { type ReactElement, useId } from 'react';
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Polygon, Stop } from 'react-native-svg';
 
-import { type Glyph, Icon } from '@/components/ui/Icon';
-import {
-  BarbellIcon,
-  CouchIcon,
-  FlameIcon,
-  HourglassMediumIcon,
-  LightningIcon,
-  PlanetIcon,
-  PlantIcon,
-} from '@/components/ui/icons';
+import { ART_IMAGE_PROPS } from '@/components/scene/artImageProps';
 import type { RankId } from '@/domain/progress/rank';
 import { usePalette } from '@/hooks/usePalette';
-import { BRAND_COLORS } from '@/theme/colors';
+import { BADGE_FRAME, BADGE_HEXAGON_HEIGHT } from '@/theme/art';
+import { BADGES } from '@/theme/generated/badges';
 
-const GLYPHS: Record<RankId, Glyph> = {
-  terminalProcrastinator: CouchIcon,
-  threeDayQuitter: HourglassMediumIcon,
-  justStarter: PlantIcon,
-  enteringOrbit: PlanetIcon,
-  actionMuscle: BarbellIcon,
-  routineMonster: FlameIcon,
-  actionItself: LightningIcon,
-};
-
-const OUTER_HEXAGON = '50,6 88,28 88,72 50,94 12,72 12,28';
-const INNER_HEXAGON = '50,13 82,31.5 82,68.5 50,87 18,68.5 18,31.5';
+/** The width of every badge's box divided by `size`. It includes the wings. */
+export const RANK_BADGE_ASPECT_RATIO = BADGE_FRAME.width / BADGE_HEXAGON_HEIGHT;
 
 interface RankBadgeProps {
   rankId: RankId;
+  /** The height of the hexagon and of the box. The top rank's crown extends above it by 15%. */
   size: number;
   isReached?: boolean;
 }
 
 export function RankBadge({ rankId, size, isReached = true }: RankBadgeProps): ReactElement {
-  const palette = usePalette();
-  const gradientId = useId();
-  const fill = isReached ? `url(#${gradientId})` : palette.border;
+  const { scheme } = usePalette();
+  const { reached, unreached } = BADGES[rankId];
+  const width = size * RANK_BADGE_ASPECT_RATIO;
+  const imageHeight = (size * BADGE_FRAME.height) / BADGE_HEXAGON_HEIGHT;
   return (
-    <View aria-hidden style={[styles.badge, { width: size, height: size }]}>
-      <Svg width={size} height={size} viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
-            <Stop offset="0" stopColor={BRAND_COLORS.highlight} />
-            <Stop offset="0.45" stopColor={palette.accentGradient[0]} />
-            <Stop offset="1" stopColor={palette.accentGradient[1]} />
-          </LinearGradient>
-        </Defs>
-        {/* The round stroke softens the corners. */}
-        <Polygon points={OUTER_HEXAGON} fill={fill} stroke={fill} strokeWidth={10} strokeLinejoin="round" />
-        <Polygon
-          points={INNER_HEXAGON}
-          fill="none"
-          stroke="white"
-          strokeOpacity={isReached ? 0.55 : 0.15}
-          strokeWidth={2}
-          strokeLinejoin="round"
-        />
-      </Svg>
-      <Icon glyph={GLYPHS[rankId]} color={isReached ? 'onAccent' : 'mutedText'} size={size * 0.46} isFilled />
+    <View aria-hidden style={{ width, height: size }}>
+      <Image
+        {...ART_IMAGE_PROPS}
+        source={isReached ? reached : unreached[scheme]}
+        style={[styles.image, { width, height: imageHeight }]}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: { alignItems: 'center', justifyContent: 'center' },
+  image: { position: 'absolute', bottom: 0 },
 });
