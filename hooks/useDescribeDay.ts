@@ -5,7 +5,7 @@ import type { LocalDate } from '@/domain/time/localDate';
 import { useFormatters, useStoreState } from './useAppStore';
 
 interface DayDescription {
-  /** Such as "145 min · 2 sessions". */
+  /** Such as "2 h 25 min · 2 sessions". */
   summary: string;
   /** The full date and the summary, for screen readers. */
   label: string;
@@ -13,7 +13,7 @@ interface DayDescription {
 
 export function useDescribeDay(): (date: LocalDate) => DayDescription {
   const { t } = useTranslation();
-  const { formatCount, formatDate } = useFormatters();
+  const { formatCount, formatDate, formatDuration } = useFormatters();
   const dayStats = useStoreState((state) => state.statistics.dayStats);
   const noFocusText = t('stats.noFocus');
   return (date) => {
@@ -21,7 +21,7 @@ export function useDescribeDay(): (date: LocalDate) => DayDescription {
     const summary =
       dayStat === undefined
         ? noFocusText
-        : `${formatCount(dayStat.minutes, 'shortMinutes')} · ${formatCount(dayStat.sessions, 'sessions')}`;
+        : `${formatDuration(dayStat.minutes)} · ${formatCount(dayStat.sessions, 'sessions')}`;
     return { summary, label: `${formatDate(date, 'full')}: ${summary}` };
   };
 }

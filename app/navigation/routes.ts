@@ -2,7 +2,8 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 export type TabParams = {
   Home: undefined;
-  Stats: undefined;
+  /** `showsToday` resets the scroll positions and the selected day. */
+  Stats: { showsToday: boolean } | undefined;
   Goals: undefined;
   Settings: undefined;
 };

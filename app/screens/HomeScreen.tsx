@@ -29,7 +29,7 @@ export function HomeScreen({ navigation }: BottomTabScreenProps<TabParams, 'Home
 
   function showStats(): void {
     blockTouches();
-    navigation.navigate('Stats');
+    navigation.navigate('Stats', { showsToday: true });
   }
 
   const footer = (

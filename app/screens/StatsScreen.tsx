@@ -1,5 +1,6 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useDeferredValue } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CharacterMessage } from '@/components/character/CharacterMessage';
@@ -15,7 +16,9 @@ import { Section } from '@/components/ui/Section';
 import { TitleBar } from '@/components/ui/TitleBar';
 import { useFocusedDayCount } from '@/hooks/useProgress';
 
-export function StatsScreen(): ReactElement {
+import type { TabParams } from '../navigation/routes';
+
+function StatsContent(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasHistory = useFocusedDayCount() > 0;
@@ -55,4 +58,11 @@ export function StatsScreen(): ReactElement {
       )}
     </Screen>
   );
+}
+
+/** Each navigation with `showsToday` has a new `params` object, and mounts the content anew. */
+export function StatsScreen({ route: { params } }: BottomTabScreenProps<TabParams, 'Stats'>): ReactElement {
+  const [lastReset, setLastReset] = useState({ params, key: 0 });
+  if (params?.showsToday && params !== lastReset.params) setLastReset({ params, key: lastReset.key + 1 });
+  return <StatsContent key={lastReset.key} />;
 }

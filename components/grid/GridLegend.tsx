@@ -26,6 +26,6 @@ export function GridLegend(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: SPACING.xs },
+  legend: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   swatch: { width: SPACING.md, height: SPACING.md, borderRadius: SPACING.xs },
 });

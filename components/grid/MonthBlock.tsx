@@ -1,18 +1,16 @@
 import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { type Point, PointTarget } from '@/components/ui/PointTarget';
 import { type GridMonth, listWeekDates } from '@/domain/progress/grid';
 import { DAYS_PER_WEEK, type LocalDate } from '@/domain/time/localDate';
-import { useFormatters, useStoreState } from '@/hooks/useAppStore';
+import { useStoreState } from '@/hooks/useAppStore';
 
 import { CELL_GAP } from './cellGeometry';
+import { CellOutline } from './CellOutline';
 import { DayTargets } from './DayTargets';
 import { GridDrawing } from './GridDrawing';
-import { CellOutline } from './CellOutline';
-
-export const MONTH_LABEL_HEIGHT = 22;
+import { MONTH_LABEL_HEIGHT } from './MonthLabels';
 
 interface MonthBlockProps {
   gridMonth: GridMonth;
@@ -24,14 +22,18 @@ interface MonthBlockProps {
   onSelectDate(date: LocalDate): void;
 }
 
-/** One item of the year grid. Memoized by hand, because a list renders its items outside React Compiler's cache. */
+/** One month of the year grid. Memoized by hand, because React Compiler does not cache the items of a list. */
 export const MonthBlock = memo(function MonthBlock(props: MonthBlockProps): ReactElement {
   const { gridMonth, firstUseDate, cellSize, selectedDate, isScreenReaderEnabled, onSelectDate } = props;
-  const { formatDate } = useFormatters();
   const today = useStoreState((state) => state.today);
-  const [pressedDate, setPressedDate] = useState<LocalDate | null>(null);
   const dates = gridMonth.weekStarts.flatMap((weekStart) => listWeekDates(weekStart, today));
+  const [pressedDate, setPressedDate] = useState<LocalDate | null>(null);
   const step = cellSize + CELL_GAP;
+  const frame = {
+    left: gridMonth.firstColumn * step + CELL_GAP,
+    width: gridMonth.weekStarts.length * step,
+    height: DAYS_PER_WEEK * step,
+  };
 
   function findDateAt({ x, y }: Point): LocalDate | null {
     return dates[Math.floor(x / step) * DAYS_PER_WEEK + Math.floor(y / step)] ?? null;
@@ -43,10 +45,7 @@ export const MonthBlock = memo(function MonthBlock(props: MonthBlockProps): Reac
   }
 
   return (
-    <View style={[styles.cells, { width: gridMonth.weekStarts.length * step, height: DAYS_PER_WEEK * step }]}>
-      <AppText aria-hidden variant="caption" color="mutedText" allowFontScaling={false} style={styles.label}>
-        {formatDate(gridMonth.month, 'month')}
-      </AppText>
+    <View style={[styles.block, frame]}>
       <GridDrawing dates={dates} firstUseDate={firstUseDate} cellSize={cellSize} gap={CELL_GAP} />
       {pressedDate !== null && (
         <CellOutline cellIndex={dates.indexOf(pressedDate)} cellSize={cellSize} color="controlBorder" />
@@ -68,6 +67,5 @@ export const MonthBlock = memo(function MonthBlock(props: MonthBlockProps): Reac
 });
 
 const styles = StyleSheet.create({
-  cells: { marginTop: MONTH_LABEL_HEIGHT },
-  label: { position: 'absolute', top: -MONTH_LABEL_HEIGHT, left: 0, width: 60, maxWidth: 60 },
+  block: { position: 'absolute', top: MONTH_LABEL_HEIGHT },
 });

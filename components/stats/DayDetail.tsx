@@ -28,7 +28,6 @@ export function DayDetail({ date, startDate, onSelectDate }: DayDetailProps): Re
   const describeDay = useDescribeDay();
   const { summary, label } = describeDay(date);
   const today = useStoreState((state) => state.today);
-  const dayStat = useStoreState((state) => state.statistics.dayStats[date]);
   useChangeAnnouncement(label);
 
   return (
@@ -57,7 +56,7 @@ export function DayDetail({ date, startDate, onSelectDate }: DayDetailProps): Re
           />
         </View>
       </View>
-      {dayStat !== undefined && <DaySessions date={date} sessionCount={dayStat.sessions} />}
+      <DaySessions date={date} />
     </View>
   );
 }

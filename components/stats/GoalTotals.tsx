@@ -17,7 +17,7 @@ const PAGE_ROW_COUNT = 20;
 export function GoalTotals(): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { formatCount } = useFormatters();
+  const { formatDuration } = useFormatters();
   const goals = useStoreState((state) => state.goalList.goals);
   const minutesByGoalId = useStoreState((state) => state.statistics.minutesByGoalId);
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
@@ -32,7 +32,7 @@ export function GoalTotals(): ReactElement {
             <AppText color={goal === null ? 'mutedText' : 'text'}>
               {goal?.title ?? t('goals.deleted')}
             </AppText>
-            <AppText variant="label">{formatCount(minutes, 'shortMinutes')}</AppText>
+            <AppText variant="label">{formatDuration(minutes)}</AppText>
           </View>
           <ProgressBar fraction={minutes / maxMinutes} colors={palette.primaryGradient} />
         </View>

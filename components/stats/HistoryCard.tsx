@@ -8,19 +8,23 @@ import { getGridStartDate } from '@/domain/progress/grid';
 import { findFirstFocusedDate } from '@/domain/progress/statistics';
 import { getYear, type LocalDate } from '@/domain/time/localDate';
 import { useStoreState } from '@/hooks/useAppStore';
-import { SPACING } from '@/theme/layout';
+import { MIN_TOUCH_SIZE, SPACING } from '@/theme/layout';
 
 import { DayDetail } from './DayDetail';
+import { TodayButton } from './TodayButton';
 import { YearChips } from './YearChips';
+
+function useFirstFocusedDate(): LocalDate | null {
+  return findFirstFocusedDate(useStoreState((state) => state.statistics.dayStats));
+}
 
 /** The year grid with the selected day's detail. The selection follows today until the user picks a day. */
 export function HistoryCard(): ReactElement {
   const today = useStoreState((state) => state.today);
-  const dayStats = useStoreState((state) => state.statistics.dayStats);
   const [pickedDate, setPickedDate] = useState<LocalDate | null>(null);
   const [scrolledYear, setScrolledYear] = useState<number | null>(null);
   const gridRef = useRef<YearGridHandle>(null);
-  const firstFocusedDate = findFirstFocusedDate(dayStats);
+  const firstFocusedDate = useFirstFocusedDate();
   const startDate = getGridStartDate(today, firstFocusedDate);
   const hasOverYearOfHistory = startDate === firstFocusedDate;
   const selectedDate = pickedDate !== null && pickedDate < today ? pickedDate : today;
@@ -28,7 +32,6 @@ export function HistoryCard(): ReactElement {
   function showYear(year: number): void {
     const lastDate = year === getYear(today) ? today : `${year}-12-31`;
     setPickedDate(lastDate);
-    setScrolledYear(year);
     gridRef.current?.scrollToDate(lastDate);
   }
 
@@ -47,15 +50,18 @@ export function HistoryCard(): ReactElement {
           onSelect={showYear}
         />
       )}
-      <View style={styles.grid}>
+      <View>
         <YearGrid
           startDate={startDate}
           selectedDate={selectedDate}
           ref={gridRef}
           onSelectDate={setPickedDate}
-          onVisibleYearChange={setScrolledYear}
+          onScrolledYearChange={setScrolledYear}
         />
-        <GridLegend />
+        <View style={styles.gridFooter}>
+          <GridLegend />
+          {scrolledYear !== null && <TodayButton onPress={() => showYear(getYear(today))} />}
+        </View>
       </View>
       <DayDetail date={selectedDate} startDate={startDate} onSelectDate={stepToDate} />
     </Card>
@@ -64,5 +70,13 @@ export function HistoryCard(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
-  grid: { gap: SPACING.xs },
+  // As tall as the Today button, so that nothing moves when it appears.
+  gridFooter: {
+    minHeight: MIN_TOUCH_SIZE,
+    marginBottom: -SPACING.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });

@@ -69,20 +69,9 @@ export function getFirstUseDate({
   );
 }
 
-/** Returns the dates of `weekCount` grid columns from `weekStart`, oldest first. They stop at `today`. */
-export function listColumnDates(weekStart: LocalDate, weekCount: number, today: LocalDate): LocalDate[] {
-  return listDates(weekStart, weekCount * DAYS_PER_WEEK).filter((date) => date <= today);
-}
-
-/** Returns the dates of the last `RECENT_WEEK_COUNT` columns, oldest first. */
-export function listRecentDates(today: LocalDate, firstWeekday: Weekday): LocalDate[] {
-  const weekStart = addDays(getWeekStart(today, firstWeekday), (1 - RECENT_WEEK_COUNT) * DAYS_PER_WEEK);
-  return listColumnDates(weekStart, RECENT_WEEK_COUNT, today);
-}
-
 /** Returns the dates of one grid column. The current week stops at `today`. */
 export function listWeekDates(weekStart: LocalDate, today: LocalDate): LocalDate[] {
-  return listColumnDates(weekStart, 1, today);
+  return listDates(weekStart, DAYS_PER_WEEK).filter((date) => date <= today);
 }
 
 /** Returns the first date of each of the last `weekCount` weeks, oldest first. */
@@ -97,12 +86,19 @@ export function listRecentWeekStarts(
   );
 }
 
+/** Returns the dates of the last `RECENT_WEEK_COUNT` columns, oldest first. */
+export function listRecentDates(today: LocalDate, firstWeekday: Weekday): LocalDate[] {
+  return listRecentWeekStarts(today, firstWeekday, RECENT_WEEK_COUNT).flatMap((weekStart) =>
+    listWeekDates(weekStart, today),
+  );
+}
+
 /** The grid columns whose week starts in `month`. */
 export interface GridMonth {
   month: LocalMonth;
   weekStarts: LocalDate[];
-  /** The number of columns between this month's last one and the end of the grid. */
-  laterWeekCount: number;
+  /** The index of the month's first column in the grid. */
+  firstColumn: number;
 }
 
 /** Returns the first date of the Stats grid: a year before `today`, or the first focused date if earlier. */
@@ -111,20 +107,29 @@ export function getGridStartDate(today: LocalDate, firstFocusedDate: LocalDate |
   return firstFocusedDate !== null && firstFocusedDate < yearAgo ? firstFocusedDate : yearAgo;
 }
 
-/** Returns the columns from `startDate` through `today` by month, newest month first. */
+/** Returns the column of `date` in a grid whose column 0 starts on `firstWeekStart`. */
+export function getColumnIndex(date: LocalDate, firstWeekStart: LocalDate): number {
+  return Math.floor(countDaysBetween(firstWeekStart, date) / DAYS_PER_WEEK);
+}
+
+/** Returns the columns from `startDate` through `today` by month, oldest first. */
 export function listGridMonths(startDate: LocalDate, today: LocalDate, firstWeekday: Weekday): GridMonth[] {
-  const weekCount =
-    Math.floor(countDaysBetween(getWeekStart(startDate, firstWeekday), today) / DAYS_PER_WEEK) + 1;
+  const weekCount = getColumnIndex(today, getWeekStart(startDate, firstWeekday)) + 1;
   const gridMonths: GridMonth[] = [];
-  listRecentWeekStarts(today, firstWeekday, weekCount)
-    .reverse()
-    .forEach((weekStart, laterWeekCount) => {
-      const oldestMonth = gridMonths.at(-1);
-      if (oldestMonth?.month === getMonth(weekStart)) {
-        oldestMonth.weekStarts.unshift(weekStart);
-      } else {
-        gridMonths.push({ month: getMonth(weekStart), weekStarts: [weekStart], laterWeekCount });
-      }
-    });
+  listRecentWeekStarts(today, firstWeekday, weekCount).forEach((weekStart, column) => {
+    const newestMonth = gridMonths.at(-1);
+    if (newestMonth?.month === getMonth(weekStart)) {
+      newestMonth.weekStarts.push(weekStart);
+    } else {
+      gridMonths.push({ month: getMonth(weekStart), weekStarts: [weekStart], firstColumn: column });
+    }
+  });
   return gridMonths;
+}
+
+/** Returns the month whose first day is in the week of `weekStart`, unless that day is after `today`. */
+export function findMonthStartingInWeek(weekStart: LocalDate, today: LocalDate): LocalMonth | null {
+  const month = getMonth(addDays(weekStart, DAYS_PER_WEEK - 1));
+  const firstDate = `${month}-01`;
+  return firstDate >= weekStart && firstDate <= today ? month : null;
 }

@@ -7,8 +7,8 @@ import { readMonthSessions } from '../persistence/sessionArchive';
 import type { StoreContext } from '../storeState';
 
 export interface HistoryActions {
-  /** Returns the date's completed sessions in order. Rejects when storage fails. */
-  listCompletedSessions(date: LocalDate): Promise<FinishedSession[]>;
+  /** Returns the period's completed sessions in order. Rejects when storage fails or the format is newer. */
+  listCompletedSessions(period: LocalMonth | LocalDate): Promise<FinishedSession[]>;
 }
 
 export function createHistoryActions(context: StoreContext): HistoryActions {
@@ -27,9 +27,9 @@ export function createHistoryActions(context: StoreContext): HistoryActions {
   }
 
   return {
-    async listCompletedSessions(date) {
-      return (await loadSessions([getMonth(date)]))
-        .filter((session) => session.status === 'completed' && session.localDate === date)
+    async listCompletedSessions(period) {
+      return (await loadSessions([getMonth(period)]))
+        .filter((session) => session.status === 'completed' && session.localDate.startsWith(period))
         .sort((first, second) => Date.parse(first.startedAt) - Date.parse(second.startedAt));
     },
   };

@@ -37,3 +37,41 @@ test('selects the touched day without a screen reader', async ({ page }) => {
 
   await expect(page.getByRole('heading', { name: 'Tue, Jan 12' })).toBeVisible();
 });
+
+test.describe('after a scroll to last spring', () => {
+  test.beforeEach(async ({ page }) => {
+    await openPreview(page, { screenReader: 'off' });
+    await openTab(page, 'Stats');
+    await page.getByTestId('year-grid').hover();
+    await page.mouse.wheel(-1000, 0);
+    await expect(page.getByTestId('month-2026-04')).toBeInViewport();
+  });
+
+  test('returns to today with the Today button', async ({ page }) => {
+    await pressButton(page, 'Today');
+
+    await expect(page.getByTestId('month-2027-02')).toBeInViewport({ ratio: 1 });
+  });
+
+  test("opens on today from Home's grid", async ({ page }) => {
+    await page.getByText('Time by goal').scrollIntoViewIfNeeded();
+    await openTab(page, 'Home');
+
+    await pressButton(page, /^Last 12 weeks/);
+
+    await expect(page.getByTestId('month-2027-02')).toBeInViewport({ ratio: 1 });
+  });
+});
+
+for (const [date, label] of [
+  ['2027-02-06', 'Feb'],
+  ['2027-03-02', 'Mar'],
+] as const) {
+  test(`shows the whole month label on ${date}`, async ({ page }) => {
+    await openPreview(page, { screenReader: 'off', now: `${date}T15:00:00.000Z` });
+
+    await openTab(page, 'Stats');
+
+    await expect(page.getByTestId('year-grid').getByText(label)).toBeInViewport({ ratio: 1 });
+  });
+}
