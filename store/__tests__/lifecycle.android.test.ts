@@ -1,3 +1,5 @@
+import { getCalendars } from 'expo-localization';
+
 import { getMinutesOnDate } from '@/domain/progress/statistics';
 import { getCurrentStreak } from '@/domain/progress/streak';
 import { createAppStore } from '@/store/createAppStore';
@@ -52,6 +54,16 @@ describe('in the foreground', () => {
 
     expect(await device.listPendingTimes('nudge', '2027-02-17')).toHaveLength(4);
   });
+});
+
+it('reads the regional settings again on a resume', async () => {
+  const device = await launchOnboardedDevice();
+  const [calendar] = getCalendars();
+  jest.mocked(getCalendars).mockReturnValueOnce([{ ...calendar, uses24hourClock: true }]);
+
+  await device.resumeAt('2027-02-10 10:01');
+
+  expect(device.state.formatters.formatTimeOfDay('22:00')).toBe('22:00');
 });
 
 describe('in the background', () => {

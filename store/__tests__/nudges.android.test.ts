@@ -50,7 +50,9 @@ it.each(['pauseTimer', 'giveUpTimer'] as const)(
     device.actions[action]();
     await device.flushTasks();
 
-    expect(await device.services.notifier.listPending()).toEqual(initialRequests);
+    expect(await device.services.notifier.listPending()).toEqual(
+      initialRequests.map((request) => ({ ...request, isSessionPaused: action === 'pauseTimer' })),
+    );
   },
 );
 

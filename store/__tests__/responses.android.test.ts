@@ -121,6 +121,30 @@ describe('Start 5 min', () => {
     expect(device.state).toMatchObject({ isSetupSheetOpen: true, timer: { activeSession: null } });
   });
 
+  it('resumes a paused session', async () => {
+    const { device, notifier, nudge } = await launchAndDeliverNudges();
+    await device.startTimer(25);
+    device.actions.pauseTimer();
+
+    notifier.respond(nudge, 'quickStart');
+
+    expect(device.state).toMatchObject({
+      isSetupSheetOpen: false,
+      timer: { activeSession: { status: 'running', plannedMin: 25 } },
+    });
+  });
+
+  it('starts nothing when the response is replayed after Erase, onboarding and a kill', async () => {
+    const { device, notifier, nudge } = await launchAndDeliverNudges();
+    notifier.respond(nudge, 'quickStart');
+    await device.actions.eraseAllData();
+    device.actions.completeOnboarding('Tax return', {});
+
+    await device.relaunchAt('2027-02-10 16:00');
+
+    expect(device.state).toMatchObject({ isSetupSheetOpen: false, timer: { activeSession: null } });
+  });
+
   it('starts nothing when the response is replayed after Erase', async () => {
     const { device, notifier, nudge } = await launchAndDeliverNudges();
     notifier.respond(nudge, 'quickStart');
@@ -131,17 +155,19 @@ describe('Start 5 min', () => {
   });
 });
 
-describe.each(['open', 'quickStart'] as const)('the action %s', (action) => {
-  it.each(['running', 'paused'])('leaves a %s session unchanged and opens no sheet', async (status) => {
-    const { device, notifier, nudge } = await launchAndDeliverNudges();
-    await device.startTimer(25);
-    if (status === 'paused') device.actions.pauseTimer();
+it.each([
+  ['open', 'running'],
+  ['open', 'paused'],
+  ['quickStart', 'running'],
+] as const)('on the action %s leaves a %s session unchanged and opens no sheet', async (action, status) => {
+  const { device, notifier, nudge } = await launchAndDeliverNudges();
+  await device.startTimer(25);
+  if (status === 'paused') device.actions.pauseTimer();
 
-    notifier.respond(nudge, action);
+  notifier.respond(nudge, action);
 
-    expect(device.state).toMatchObject({
-      isSetupSheetOpen: false,
-      timer: { activeSession: { status, plannedMin: 25 } },
-    });
+  expect(device.state).toMatchObject({
+    isSetupSheetOpen: false,
+    timer: { activeSession: { status, plannedMin: 25 } },
   });
 });

@@ -176,7 +176,7 @@ it('destroys nothing when the app is opened with a wrong clock', async () => {
   await device.relaunchAt('2027-02-10 10:00');
 
   expect(getStreak(device)).toBe(7);
-  expect(device.state.focus).toMatchObject({ rankIndex: 2, bestStreak: 7 });
+  expect(device.state.progress).toMatchObject({ rankIndex: 2, bestStreak: 7 });
 });
 
 it('shows no Celebration again after a late dismissal of a lower rank', async () => {

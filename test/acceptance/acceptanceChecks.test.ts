@@ -17,7 +17,7 @@ import {
   chooseOption,
   completeOnboarding,
   completeSession,
-  enterText,
+  eraseAllData,
   openTab,
   pickTime,
   pressButton,
@@ -129,13 +129,16 @@ it('check 8: 9 days of inactivity keep the rank Just-Starter and end the streak'
   expect(screen.getByTestId('best-streak')).toHaveTextContent('7');
 });
 
-it('check 9: Share card previews the grid, the rank and both streaks, and opens the share sheet', async () => {
+async function openShareCard() {
   const sessions = [...buildStreakSessions('2027-02-01', 3), ...buildStreakSessions('2027-02-09', 2)];
   const device = await launchOnboardedApp({ sessions });
   await openTab('Stats');
-
   await pressButton('Share card');
-  await pressButton('Share');
+  return device;
+}
+
+it('check 9: Share card previews the grid, the rank and both streaks', async () => {
+  await openShareCard();
 
   const preview = screen.getByRole('img', {
     name: 'Progress card: Three-Day Quitter, 5 focused days, current streak 2 days, best streak 3 days',
@@ -144,6 +147,13 @@ it('check 9: Share card previews the grid, the rank and both streaks, and opens 
   expect(within(preview).getByLabelText('2 day streak', { hidden: true })).toBeOnTheScreen();
   expect(within(preview).getByLabelText('3 best streak', { hidden: true })).toBeOnTheScreen();
   expect(listGridLevels(preview, BRAND_PALETTE).filter((level) => level === 2)).toHaveLength(5);
+});
+
+it('check 9: Share opens the share sheet', async () => {
+  const device = await openShareCard();
+
+  await pressButton('Share');
+
   expect(device.services.cardExporter.sharedUris).toHaveLength(1);
 });
 
@@ -175,9 +185,7 @@ it('check 12: typing ERASE and confirming returns to onboarding with nothing sch
   expect(await device.services.notifier.listPending()).not.toEqual([]);
   await openTab('Settings');
 
-  await pressButton('Erase all data');
-  await enterText('Type ERASE to confirm', 'ERASE');
-  await pressButton('Erase');
+  await eraseAllData();
 
   expect(getHeading('What are you putting off?')).toBeVisible();
   expect(await device.services.notifier.listPending()).toEqual([]);

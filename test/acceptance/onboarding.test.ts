@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { CHARACTER_SCRIPTS } from '@/locales/characters';
+import { hangNextCall } from '@/test/support/hangNextCall';
 import { TestDevice } from '@/test/support/testDevice';
 
 import { configureAppTests, launchApp, relaunchApp } from './renderedApp';
@@ -108,6 +109,15 @@ it('finishes without the system prompt on Not now', async () => {
 
   expect(device.services.notifier.permission).toBe('undetermined');
   expect(getButton(/^Nudges are off/)).toBeVisible();
+});
+
+it('finishes on Not now while the permission request hangs', async () => {
+  hangNextCall(await launchApp(), 'notifier.requestPermission');
+  await completeOnboarding('Tax return');
+
+  await pressButton('Not now');
+
+  expect(getButton('Start now')).toBeVisible();
 });
 
 it('starts again after a kill before its last step', async () => {

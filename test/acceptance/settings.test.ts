@@ -1,11 +1,19 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { TOAST_DURATION_MS } from '@/components/ui/Toast';
 import { CHARACTER_SCRIPTS } from '@/locales/characters';
 import { buildStreakSessions } from '@/test/support/builders';
 import { takeLoggedErrors } from '@/test/support/testDevice';
 
-import { configureAppTests, launchOnboardedApp, resumeApp, setCalendar, settleApp } from './renderedApp';
+import {
+  advanceTime,
+  configureAppTests,
+  launchOnboardedApp,
+  resumeApp,
+  setCalendar,
+  settleApp,
+} from './renderedApp';
 import { getButton, getHeading, queryHeading } from './screenQueries';
 import { chooseOption, enterText, openTab, pickTime, pressButton } from './userActions';
 
@@ -44,7 +52,9 @@ describe('nudges', () => {
     const device = await launchAtSettings();
 
     await chooseOption('Flood, 8 a day');
+    await pressButton(/^Nudge hours/);
     await pickTime('Until', '11:00');
+    await pressButton('Save');
 
     expect(new Set(await device.listPendingTimes('nudge', '2027-02-11')).size).toBe(8);
   });
@@ -56,22 +66,47 @@ describe('nudges', () => {
     setCalendar({ uses24hourClock: true });
     const device = await launchAtSettings();
     const nudgeTimes = await device.listPendingTimes('nudge');
+    await pressButton(/^Nudge hours/);
 
     await pickTime('Until', windowEnd);
+    await pressButton('Save');
 
-    expect(screen.getByRole('alert')).toHaveTextContent(`${reason} Nudges stay between 09:00 and 22:00.`);
+    expect(screen.getByRole('alert')).toHaveTextContent(reason);
     expect(await device.listPendingTimes('nudge')).toEqual(nudgeTimes);
+  });
+
+  it('keeps 09:00–21:00 after an attempt at 21:30–23:00', async () => {
+    setCalendar({ uses24hourClock: true });
+    await launchAtSettings({ settings: { windowEnd: '21:00' } });
+    await pressButton(/^Nudge hours/);
+
+    await pickTime('From', '21:30');
+    await pickTime('Until', '23:00');
+    await pressButton('Save');
+    await pressButton('Close');
+
+    expect(getButton('Nudge hours, 09:00 – 21:00')).toBeVisible();
+  });
+
+  it('shows the length of the edited window', async () => {
+    await launchAtSettings({ settings: { windowEnd: '21:00' } });
+    await pressButton(/^Nudge hours/);
+
+    await pickTime('From', '21:30');
+
+    expect(screen.getByText('A window of 23 h 30 min')).toBeOnTheScreen();
   });
 
   it('accepts a window that is invalid only between moving its two ends', async () => {
     await launchAtSettings();
+    await pressButton(/^Nudge hours/);
 
     await pickTime('From', '21:00');
     await pickTime('Until', '02:00');
 
     expect(screen.queryByRole('alert')).toBeNull();
-    expect(getButton(/^From, 9:00\sPM$/)).toBeVisible();
-    expect(getButton(/^Until, 2:00\sAM, next day$/)).toBeVisible();
+    expect(getButton(/^From, 9:00\sPM$/)).toBeOnTheScreen();
+    expect(getButton(/^Until, 2:00\sAM, next day$/)).toBeOnTheScreen();
   });
 
   it('shows the time of the next nudge on a 24-hour clock', async () => {
@@ -81,7 +116,7 @@ describe('nudges', () => {
     const [nextNudgeTime] = await device.listPendingTimes('nudge');
 
     expect(screen.getByText(`Next nudge today at ${nextNudgeTime?.slice(11)}.`)).toBeVisible();
-    expect(getButton('Until, 22:00')).toBeVisible();
+    expect(getButton('Nudge hours, 09:00 – 22:00')).toBeVisible();
   });
 
   it('explains that no nudge comes on a focused day', async () => {
@@ -124,6 +159,15 @@ describe('notifications', () => {
 
     expect(services.notifier.delivered).toMatchObject([{ kind: 'nudge', title: 'Default' }]);
     expect(screen.getByRole('alert', { name: /^Sent\./ })).toBeVisible();
+  });
+
+  it('removes the result of a test nudge after the toast duration', async () => {
+    await launchAtSettings();
+    await pressButton('Send a test nudge');
+
+    await advanceTime(TOAST_DURATION_MS);
+
+    expect(screen.queryByRole('alert')).toBeNull();
   });
 
   it('asks for the permission before a test nudge', async () => {
@@ -186,6 +230,9 @@ describe('Erase all data', () => {
     await pressButton('Erase');
 
     expect(screen.getByRole('alert', { name: /^Nothing was erased/ })).toBeVisible();
-    expect(takeLoggedErrors()).toEqual(['Writing the erase marker failed']);
+    expect(takeLoggedErrors()).toEqual([
+      'Writing the erase marker failed',
+      'Removing the erase marker failed',
+    ]);
   });
 });

@@ -1,20 +1,12 @@
-import { act, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { screen } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { createGoals } from '@/dev/scenarios/generateHistory';
-import type { NotificationResponse } from '@/services/notifier/notifier';
-import { launchOnboardedDevice, type TestDevice } from '@/test/support/testDevice';
+import { launchOnboardedDevice } from '@/test/support/testDevice';
 
-import {
-  configureAppTests,
-  launchApp,
-  launchOnboardedApp,
-  relaunchApp,
-  resumeApp,
-  settleApp,
-} from './renderedApp';
+import { configureAppTests, launchApp, launchOnboardedApp, relaunchApp } from './renderedApp';
 import { getButton, getHeading, queryButton, queryHeading } from './screenQueries';
-import { chooseOption, enterText, openTab, pressButton } from './userActions';
+import { chooseOption, enterText, pressButton } from './userActions';
 
 configureAppTests();
 
@@ -56,11 +48,11 @@ describe('setup sheet', () => {
   });
 
   it.each([
-    { lastPlannedMin: 10, button: 'Decrease duration', limitText: '5 min' },
-    { lastPlannedMin: 175, button: 'Increase duration', limitText: '180 min' },
-  ])('stops the stepper at $limitText', async ({ lastPlannedMin, button, limitText }) => {
+    { lastPlannedMinutes: 10, button: 'Decrease duration', limitText: '5 min' },
+    { lastPlannedMinutes: 175, button: 'Increase duration', limitText: '180 min' },
+  ])('stops the stepper at $limitText', async ({ lastPlannedMinutes, button, limitText }) => {
     const device = await launchOnboardedDevice();
-    await device.startTimer(lastPlannedMin);
+    await device.startTimer(lastPlannedMinutes);
     device.actions.giveUpTimer();
     await device.kill();
     await launchApp(device);
@@ -93,7 +85,7 @@ describe('setup sheet', () => {
     expect(screen.getByTestId('countdown')).toHaveTextContent('25:00');
   });
 
-  it('keeps a typed title when it is closed and opened again', async () => {
+  it('keeps a typed title behind New goal when it is closed and opened again', async () => {
     await launchOnboardedApp();
     await pressButton('Start now');
     await pressButton('New goal');
@@ -101,8 +93,36 @@ describe('setup sheet', () => {
 
     await pressButton('Close');
     await pressButton('Start now');
+    await pressButton('New goal');
 
     expect(screen.getByLabelText('Goal')).toHaveDisplayValue('Tax ret');
+  });
+
+  it('starts on the goal selected after a typed title was dismissed', async () => {
+    await launchOnboardedApp({ goals: createGoals(['Study for exam', 'Tax return']) });
+    await pressButton('Start now');
+    await pressButton('New goal');
+    await enterText('Goal', 'Cle');
+    await pressButton('Close');
+    await pressButton(/^Active goal/);
+    await chooseOption(/^Tax return/);
+
+    await pressButton('Start now');
+    await pressButton('Start');
+
+    expect(getHeading('Tax return')).toBeOnTheScreen();
+  });
+
+  it('shows no error in the title field after New goal, Start, Cancel and New goal', async () => {
+    await launchOnboardedApp();
+    await pressButton('Start now');
+    await pressButton('New goal');
+    await pressButton('Start');
+    await pressButton('Cancel');
+
+    await pressButton('New goal');
+
+    expect(screen.queryByRole('alert')).toBeNull();
   });
 
   it('finds one of 500 goals by search and starts on it', async () => {
@@ -119,94 +139,21 @@ describe('setup sheet', () => {
   });
 });
 
-describe('nudge', () => {
-  /** Delivers today's first nudges and taps the last of them. */
-  function tapNudge(device: TestDevice, action: NotificationResponse['action']) {
-    const nudge = device.setTime('2027-02-10 15:00').at(-1)!;
-    act(() => device.services.notifier.respond(nudge, action));
+describe('while the keyboard is visible', () => {
+  function setKeyboardVisible(isVisible: boolean) {
+    jest.mocked(useKeyboardState).mockImplementation((selector: any) => selector({ isVisible }));
   }
 
-  async function createClosedDevice() {
-    const device = await launchOnboardedDevice();
-    await device.kill();
-    return device;
-  }
+  afterEach(() => setKeyboardVisible(false));
 
-  it('opens the setup sheet over any tab', async () => {
-    const device = await launchOnboardedApp();
-    await openTab('Goals');
+  it('hides the duration picker', async () => {
+    await launchOnboardedApp();
+    await pressButton('Start now');
 
-    tapNudge(device, 'open');
-    await settleApp();
+    setKeyboardVisible(true);
+    await pressButton('New goal');
 
-    expect(getHeading('How long?')).toBeOnTheScreen();
+    expect(queryButton('25 minutes')).toBeNull();
+    expect(getButton('Start')).toBeOnTheScreen();
   });
-
-  it('opens the setup sheet on a cold start', async () => {
-    const device = await createClosedDevice();
-
-    tapNudge(device, 'open');
-    await launchApp(device);
-
-    expect(getHeading('How long?')).toBeOnTheScreen();
-  });
-
-  it('opens the setup sheet after the completion screen of an earlier session', async () => {
-    const device = await launchOnboardedDevice({ localTime: '2027-02-09 20:00' });
-    await device.startTimer(25);
-    await device.kill();
-    tapNudge(device, 'open');
-    await launchApp(device);
-
-    await pressButton('Continue');
-
-    expect(getHeading('How long?')).toBeOnTheScreen();
-  });
-
-  it.each(['Start now', 'Active goal: Study for exam'])(
-    'replaces the open sheet of "%s" with a running timer on Start 5 min',
-    async (button) => {
-      const device = await launchOnboardedApp();
-      await pressButton(button);
-
-      tapNudge(device, 'quickStart');
-      await settleApp();
-
-      expect(screen.getByTestId('countdown')).toHaveTextContent('05:00');
-      expect(queryButton('Close')).toBeNull();
-    },
-  );
-
-  it('starts 5 minutes on a cold start, and not again on the next launch', async () => {
-    const device = await createClosedDevice();
-
-    tapNudge(device, 'quickStart');
-    await launchApp(device);
-    expect(screen.getByTestId('countdown')).toHaveTextContent('05:00');
-    await resumeApp(device, '2027-02-10 15:06');
-    await pressButton('Continue');
-    await relaunchApp(device);
-
-    expect(screen.getByTestId('today-minutes')).toHaveTextContent('5');
-  });
-
-  it('asks for a title on Start 5 min when there is no goal', async () => {
-    const device = await launchOnboardedApp({ goals: [] });
-
-    tapNudge(device, 'quickStart');
-    await settleApp();
-
-    expect(screen.getByLabelText('Goal')).toBeOnTheScreen();
-  });
-});
-
-it('hides the duration picker while the keyboard is visible', async () => {
-  await launchOnboardedApp();
-  await pressButton('Start now');
-  await pressButton('New goal');
-
-  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300, screenY: 544 } }));
-
-  expect(queryButton('25 minutes')).toBeNull();
-  expect(getButton('Start')).toBeOnTheScreen();
 });

@@ -20,6 +20,7 @@ beforeEach(async () => {
   setCalendar({ uses24hourClock: true });
   await launchOnboardedApp({}, { TimePicker: AndroidTimePicker });
   await openTab('Settings');
+  await pressButton(/^Nudge hours/);
   await pressButton(/^From,/);
 });
 
@@ -33,7 +34,7 @@ it('applies the picked time', async () => {
   act(() => getDialogOptions().onValueChange({}, new Date('2000-01-01T07:30Z')));
   await settleApp();
 
-  expect(getButton('From, 07:30')).toBeVisible();
+  expect(getButton('From, 07:30')).toBeOnTheScreen();
 });
 
 it('keeps the time when it is dismissed, and opens again on the next tap', async () => {

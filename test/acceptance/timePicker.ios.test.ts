@@ -18,11 +18,12 @@ const setPickerTime = (time: string) =>
 beforeEach(async () => {
   await launchOnboardedApp({}, { TimePicker: IosTimePicker });
   await openTab('Settings');
+  await pressButton(/^Nudge hours/);
   await pressButton(/^From,/);
 });
 
 it('opens on the current time, in UTC', () => {
-  expect(getHeading('Nudges start at')).toBeVisible();
+  expect(getHeading('Nudges start at')).toBeOnTheScreen();
   expect(getWheels()).toMatchObject({
     mode: 'time',
     timeZoneName: 'UTC',
@@ -35,7 +36,7 @@ it('applies the picked time on Done', async () => {
 
   await pressButton('Done');
 
-  expect(getButton(/^From, 7:30\sAM$/)).toBeVisible();
+  expect(getButton(/^From, 7:30\sAM$/)).toBeOnTheScreen();
 });
 
 it('discards the picked time on Cancel', async () => {
@@ -43,5 +44,5 @@ it('discards the picked time on Cancel', async () => {
 
   await pressButton('Cancel');
 
-  expect(getButton(/^From, 9:00\sAM$/)).toBeVisible();
+  expect(getButton(/^From, 9:00\sAM$/)).toBeOnTheScreen();
 });

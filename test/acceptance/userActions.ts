@@ -11,7 +11,10 @@ type Name = string | RegExp;
 
 /** Returns the queries of the open dialog, which covers everything else, or else those of the screen. */
 function getTopLayer() {
-  const dialog = screen.UNSAFE_queryAllByType(Modal).at(-1);
+  const dialog = screen
+    .UNSAFE_queryAllByType(Modal)
+    .filter((modal) => modal.props.visible)
+    .at(-1);
   return dialog === undefined ? screen : within(dialog);
 }
 
@@ -57,4 +60,11 @@ export async function startTimer(presetMinutes: 15 | 25 | 45 | 60 = 25): Promise
 export async function completeSession(device: TestDevice): Promise<void> {
   await startTimer(25);
   await resumeApp(device, new Date(device.services.clock.getNow().getTime() + 26 * 60_000));
+}
+
+/** Confirms Erase, from Settings or an error screen. */
+export async function eraseAllData(): Promise<void> {
+  await pressButton('Erase all data');
+  await enterText('Type ERASE to confirm', 'ERASE');
+  await pressButton('Erase');
 }

@@ -116,3 +116,20 @@ test('starts the session on the goal chosen in the setup sheet', async ({ page }
 
   await expect(page.getByRole('heading', { name: 'Tax return' })).toBeVisible();
 });
+
+test('empties the countdown ring as the session runs', async ({ page }) => {
+  await openPreview(page, { scenario: 'onboarded' });
+  await startSession(page, '60 minutes');
+
+  await resumeAfter(page, 45);
+
+  const readEmptyFraction = () =>
+    page
+      .locator('circle[stroke-dashoffset]')
+      .last()
+      .evaluate(
+        (arc) =>
+          Number(arc.getAttribute('stroke-dashoffset')) / parseFloat(arc.getAttribute('stroke-dasharray')!),
+      );
+  await expect.poll(readEmptyFraction).toBeCloseTo(0.75, 1);
+});

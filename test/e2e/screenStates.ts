@@ -87,6 +87,7 @@ const toCharacterStep = [enterText('Goal', 'Study for exam'), tapButton('Next')]
 const toScheduleStep = [...toCharacterStep, selectOption('Drill Sergeant'), tapButton('Next')];
 const toShare = [showTab('Stats'), tapButton('Share card')];
 const toGoalOptions = [showTab('Goals'), tapButton('Options for Tax return')];
+const toNudgeHours = [showTab('Settings'), tapButton(/^Nudge hours/)];
 const toEraseDialog = [
   showTab('Settings'),
   tapButton('Erase all data'),
@@ -199,10 +200,11 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
   'settings-top': defineState(TYPICAL, [showTab('Settings')]),
   'settings-bottom': defineState(TYPICAL, [showTab('Settings'), scrollToText('Erase all data')]),
   'settings-character': defineState(TYPICAL, [showTab('Settings'), tapButton(/^Character:/)]),
-  'settings-window-error': defineState(TYPICAL, [showTab('Settings'), setWindowEnd('09:00')]),
+  'settings-nudge-hours': defineState(TYPICAL, toNudgeHours),
+  'settings-window-error': defineState(TYPICAL, [...toNudgeHours, setWindowEnd('09:00')]),
   'settings-permission-denied': defineState(
     'onboarded',
-    [showTab('Settings'), tapButton('Send a test nudge'), scrollToText('Turn on notifications')],
+    [showTab('Settings'), tapButton('Send a test nudge'), waitForText('Turn on notifications')],
     { permission: 'denied' },
   ),
   'settings-erase': defineState(TYPICAL, toEraseDialog),
@@ -213,11 +215,11 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
   ]),
 
   'error-read': defineState(TYPICAL, [], { fail: 'storageRead' }),
-  'error-damaged': defineState(TYPICAL, [relaunchWithValue('ahem:goals', '{"formatVersion":1,"da')]),
+  'error-corrupt': defineState(TYPICAL, [relaunchWithValue('ahem:goals', '{"formatVersion":1,"da')]),
   'error-newer-format': defineState(TYPICAL, [relaunchWithValue('ahem:settings', '{"formatVersion":3}')]),
   'error-recovered': defineState(TYPICAL, [relaunchWithValue('ahem:statistics', '{')]),
   'error-write': defineState(TYPICAL, [enableFailure('storageWrite'), startSession]),
-  'error-crash': defineState(TYPICAL, [showTab('Settings'), enableFailure('render'), tapButton(/^From,/)]),
+  'error-crash': defineState(TYPICAL, [...toNudgeHours, enableFailure('render'), tapButton(/^From,/)]),
 };
 
 /** The error that the `error-crash` state provokes. */

@@ -175,7 +175,7 @@ describe('a newer format', () => {
 
     await device.completeTimer(25);
 
-    expect(device.state.writeFailure).toBe('writeFailed');
+    expect(device.state.writeFailure).toBe('newerFormat');
     expect(device.getStoredValues()[MONTH_KEY]).toBe(NEWER_VALUE);
     expect(takeLoggedErrors()).toContain('Writing user data failed');
   });

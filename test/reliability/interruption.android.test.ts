@@ -1,3 +1,4 @@
+import { findGoalTitle } from '@/domain/goals/goals';
 import { findUncelebratedRankIndex } from '@/domain/progress/progress';
 import { buildStatistics } from '@/domain/progress/statistics';
 import { INITIAL_USER_DATA } from '@/domain/userData';
@@ -5,29 +6,9 @@ import { AppProcess } from '@/test/support/appProcess';
 import { buildGoal, buildStreakSessions, GOAL_ID } from '@/test/support/builders';
 import { configureDeviceTests, launchOnboardedDevice, TestDevice } from '@/test/support/testDevice';
 
+import { interruptAfterEachWrite } from './interruptAfterEachWrite';
+
 configureDeviceTests();
-
-interface Interruption {
-  prepare(): Promise<TestDevice>;
-  operate(device: TestDevice): unknown;
-  /** Runs after the relaunch. `writeCount` is the number of the operation's writes that took effect. */
-  verify(device: TestDevice, writeCount: number): unknown;
-}
-
-/** Kills the operation after 0, 1, 2, ... writes until it finishes, and returns its number of writes. */
-async function interruptAfterEachWrite({ prepare, operate, verify }: Interruption): Promise<number> {
-  for (let writeCount = 0; ; writeCount += 1) {
-    const device = await prepare();
-    device.process.writeBudget = writeCount;
-    void operate(device);
-    await device.flushTasks();
-    const hasFinished = device.process.isAlive;
-    await device.launch();
-    await verify(device, writeCount);
-    await device.kill();
-    if (hasFinished) return writeCount;
-  }
-}
 
 /** Two focused dates in January, and a session that started on 02-01 at 10:00. */
 async function prepareRunningSession() {
@@ -180,4 +161,19 @@ it('keeps everything or nothing after an interrupted Erase', async () => {
   });
 
   expect(writeCount).toBe(Object.keys(initialValues).length + 2);
+});
+
+it('never stores a session without its new goal after an interrupted Start', async () => {
+  const goalTitles = new Set();
+
+  await interruptAfterEachWrite({
+    prepare: launchOnboardedDevice,
+    operate: ({ actions }) => actions.startTimer(actions.addGoal('Tax return'), 25),
+    verify({ state: { timer, goalList } }) {
+      if (timer.activeSession !== null)
+        goalTitles.add(findGoalTitle(goalList.goals, timer.activeSession.goalId));
+    },
+  });
+
+  expect(goalTitles).toEqual(new Set(['Tax return']));
 });

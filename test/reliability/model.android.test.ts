@@ -30,7 +30,7 @@ function expectSessionsToMatch(model: Model, device: TestDevice) {
   expect(sessions.length - completedSessions.length).toBe(model.abandonedCount);
   expect(device.state.statistics).toEqual(buildStatistics(sessions));
 
-  const { activeSession } = device.state.focus;
+  const { activeSession } = device.state.timer;
   expect(activeSession?.plannedMin).toBe(model.session?.plannedMin);
   expect(activeSession?.status === 'running' ? Date.parse(activeSession.endAt) : undefined).toBe(
     model.session?.endMs,
@@ -38,9 +38,8 @@ function expectSessionsToMatch(model: Model, device: TestDevice) {
 }
 
 async function expectStorageToEqualState({ services, state }: TestDevice) {
-  const { settings, goalList, focus, statistics, scheduledNudges } = state;
   const { userData, corruptRecords } = await readUserData(services.storage);
-  expect(userData).toEqual({ settings, goalList, focus, statistics, scheduledNudges });
+  expect({ ...state, ...userData }).toEqual(state);
   expect(corruptRecords).toEqual([]);
 }
 
@@ -61,7 +60,7 @@ async function expectPendingToEqualPlan({ services: { clock, notifier }, state }
  */
 const stepArbitrary = fc.tuple(commandArbitrary, fc.option(fc.nat(40), { freq: 2 }));
 
-it('keeps its invariants through random sequences of actions, kills, clock jumps and zone changes', async () => {
+it('keeps its invariants through random sequences of actions, kills, hanging calls, clock jumps and zone changes', async () => {
   const totals = { creditCount: 0, abandonedCount: 0, celebrationCount: 0 };
 
   await fc.assert(
@@ -74,13 +73,14 @@ it('keeps its invariants through random sequences of actions, kills, clock jumps
         const model: Model = {
           session: null,
           credits: [...sessions],
+          dayStartHour: 0,
           abandonedCount: 0,
           celebratedRankIndexes: [],
         };
         const initialRankIndex = countEarnedRanks(model);
 
         for (const [command, microtaskCount] of [...steps, [{ run: dismissScreens }, null] as const]) {
-          const { bestStreak } = device.state.focus;
+          const { bestStreak } = device.state.progress;
           await command.run(model, device);
           expect(device.state.progress.bestStreak).toBeGreaterThanOrEqual(bestStreak);
           // The model's credits only grow, so this also shows that the rank never falls.

@@ -44,7 +44,10 @@ export class AppProcess {
     if (!this.isAlive) return;
     this.isAlive = false;
     this.disconnect();
+    // `clearAllTimers` also resets the fake clock.
+    const nowMs = jest.now();
     jest.clearAllTimers();
+    jest.setSystemTime(nowMs);
   }
 
   private consumeWrite(): void {

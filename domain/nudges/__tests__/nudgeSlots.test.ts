@@ -118,3 +118,11 @@ describe('on a daylight saving change', () => {
     expect(slots.map((slot) => slot.fireAt.getUTCHours())).toEqual([4, 5, 7, 8]);
   });
 });
+
+it('keeps the last nudge of 02-11 after a completion at 22:30 on 02-10 in the window 22:00–07:00', () => {
+  const settings = { windowStart: '22:00', windowEnd: '07:00', frequency: 2 } as const;
+
+  const [firstTime] = planTimesAfterCompletion(settings, '2027-02-10 22:30');
+
+  expect(firstTime).toMatch(/^2027-02-11 04:/);
+});

@@ -1,6 +1,6 @@
-import { buildCompletedSession, buildRunningSession, buildUserData } from '@/test/support/builders';
+import { buildCompletedSession, buildRunningSession, buildUserData, NEW_YORK } from '@/test/support/builders';
 
-import { recordAbandonedSession, recordCompletedSession } from '../finishSession';
+import { projectCompletedSession, recordAbandonedSession, recordCompletedSession } from '../finishSession';
 import { abandonSession } from '../session';
 import { IDLE_TIMER } from '../timer';
 
@@ -28,5 +28,24 @@ describe('a finished session', () => {
     const session = abandonSession(activeSession, '2027-02-10');
 
     expect(recordAbandonedSession(userData, session)).toEqual({ timer: IDLE_TIMER, journal: [session] });
+  });
+});
+
+describe('projectCompletedSession without a stored endDate', () => {
+  it('assigns a session across midnight to the date on which it ends', () => {
+    const userData = buildUserData({ timer: { activeSession: buildRunningSession('2027-02-10 23:50') } });
+
+    expect(projectCompletedSession(userData, NEW_YORK)?.localDate).toBe('2027-02-11');
+  });
+
+  it('assigns an end at 02-10T01:00Z to 02-09 in Los Angeles', () => {
+    const activeSession = { ...buildRunningSession('2027-02-09 19:35'), endAt: '2027-02-10T01:00:00.000Z' };
+
+    const session = projectCompletedSession(
+      buildUserData({ timer: { activeSession } }),
+      'America/Los_Angeles',
+    );
+
+    expect(session?.localDate).toBe('2027-02-09');
   });
 });

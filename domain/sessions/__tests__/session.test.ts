@@ -2,7 +2,6 @@ import {
   buildCompletedSession,
   buildRunningSession,
   formatLocalTime,
-  NEW_YORK,
   parseLocalTime,
 } from '@/test/support/builders';
 
@@ -96,17 +95,10 @@ describe('resumeSession', () => {
 
 describe('completeSession', () => {
   it('credits the planned minutes', () => {
-    expect(completeSession(runningSession, NEW_YORK)).toMatchObject({ status: 'completed', creditedMin: 25 });
-  });
-
-  it('assigns a session across midnight to the date on which it ends', () => {
-    expect(completeSession(buildRunningSession('2027-02-10 23:50'), NEW_YORK).localDate).toBe('2027-02-11');
-  });
-
-  it('assigns an end at 02-10T01:00Z to 02-09 in Los Angeles', () => {
-    const session = { ...runningSession, endAt: '2027-02-10T01:00:00.000Z' };
-
-    expect(completeSession(session, 'America/Los_Angeles').localDate).toBe('2027-02-09');
+    expect(completeSession(runningSession, '2027-02-10')).toMatchObject({
+      status: 'completed',
+      creditedMin: 25,
+    });
   });
 });
 

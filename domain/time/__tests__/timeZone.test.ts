@@ -63,5 +63,5 @@ describe('resolveLocalTime', () => {
 });
 
 it('starts a date at 01:00 where daylight saving skips midnight', () => {
-  expect(getStartOfDate('2027-03-14', 'America/Havana')).toEqual(new Date('2027-03-14T01:00-04:00'));
+  expect(getStartOfDate('2027-03-14', 'America/Havana', 0)).toEqual(new Date('2027-03-14T01:00-04:00'));
 });
