@@ -35,8 +35,7 @@ it("applies the alert, today's cancellations, the widgets and the rest in that o
     'schedule completion',
     'cancel today',
     'publish',
-    'cancel later',
-    'schedule nudge',
+    ...Array(12).fill(['schedule nudge', 'cancel later']).flat(),
   ]);
 });
 
@@ -54,21 +53,54 @@ it('schedules a new alert before the remaining nudges of a run in progress', asy
   expect(scheduleSpy.mock.calls[1]![0].kind).toBe('completion');
 });
 
-it('never holds more than 64 requests while it replaces a full plan', async () => {
-  const device = await launchOnboardedDevice({ localTime: '2027-02-10 08:00', settings: { frequency: 8 } });
-  const { notifier } = device.services;
-  const schedule = notifier.schedule.bind(notifier);
-  const pendingCounts: number[] = [];
-  jest.spyOn(notifier, 'schedule').mockImplementation(async (request) => {
-    await schedule(request);
-    pendingCounts.push((await notifier.listPending()).length);
+describe('while it replaces a full plan', () => {
+  /** Returns the number of pending requests after each schedule call and cancel call. */
+  async function replaceFullPlan() {
+    const device = await launchOnboardedDevice({ localTime: '2027-02-10 08:00', settings: { frequency: 8 } });
+    const { notifier } = device.services;
+    const initialRequests = await notifier.listPending();
+    // A phone lists its requests in no particular order.
+    jest.spyOn(notifier, 'listPending').mockResolvedValueOnce([...initialRequests].reverse());
+    const startIndex = device.process.calls.length;
+
+    device.actions.updateSettings({ windowStart: '12:00', windowEnd: '15:00' });
+    await device.startTimer(25);
+
+    const calls = device.process.calls.slice(startIndex);
+    const pendingIds = new Set(initialRequests.map(({ id }) => id));
+    const pendingCounts = calls.map(({ name, argument }) => {
+      if (name === 'notifier.schedule') pendingIds.add((argument as NotificationRequest).id);
+      if (name === 'notifier.cancel') pendingIds.delete(argument as string);
+      return pendingIds.size;
+    });
+    expect(calls.filter(({ name }) => name === 'notifier.schedule').length).toBeGreaterThan(40);
+    return { calls, pendingCounts };
+  }
+
+  it('never holds more than 64 requests', async () => {
+    const { pendingCounts } = await replaceFullPlan();
+
+    expect(Math.max(...pendingCounts)).toBeLessThanOrEqual(64);
   });
 
-  device.actions.updateSettings({ windowStart: '12:00', windowEnd: '15:00' });
-  await device.startTimer(25);
+  it('never holds fewer requests than the new plan', async () => {
+    const { pendingCounts } = await replaceFullPlan();
 
-  expect(pendingCounts.length).toBeGreaterThan(40);
-  expect(Math.max(...pendingCounts)).toBeLessThanOrEqual(64);
+    expect(Math.min(...pendingCounts)).toBe(pendingCounts.at(-1));
+  });
+
+  it.each(['notifier.schedule', 'notifier.cancel'])(
+    'calls %s for the earliest nudge first',
+    async (callName) => {
+      const { calls } = await replaceFullPlan();
+
+      const nudgeIds = calls
+        .filter(({ name }) => name === callName)
+        .map(({ argument }) => (argument as NotificationRequest).id ?? argument)
+        .filter((id) => id.startsWith('nudge-'));
+      expect(nudgeIds).toEqual([...nudgeIds].sort());
+    },
+  );
 });
 
 it('is not triggered again by storing its own records', async () => {
@@ -77,16 +109,35 @@ it('is not triggered again by storing its own records', async () => {
   expect(device.services.widgetBridge.publishCount).toBe(1);
 });
 
-it('makes no schedule call, cancel call or write on a resume with nothing changed', async () => {
-  const device = await launchOnboardedDevice();
-  await device.startTimer(25);
-  const startIndex = device.process.calls.length;
-  const { writeCount } = device.services.storage;
+describe('a resume with nothing changed', () => {
+  it('makes no schedule call or cancel call', async () => {
+    const device = await launchOnboardedDevice();
+    await device.startTimer(25);
+    const startIndex = device.process.calls.length;
 
-  await device.resumeAt('2027-02-10 10:05');
+    await device.resumeAt('2027-02-10 10:05');
 
-  expect(listStepKinds(device, startIndex)).toEqual(['publish']);
-  expect(device.services.storage.writeCount).toBe(writeCount);
+    expect(listStepKinds(device, startIndex)).toEqual(['publish']);
+  });
+
+  it('writes nothing without a session', async () => {
+    const device = await launchOnboardedDevice();
+    const { writeCount } = device.services.storage;
+
+    await device.resumeAt('2027-02-10 10:05');
+
+    expect(device.services.storage.writeCount).toBe(writeCount);
+  });
+
+  it('writes only the focus record during a session, on leaving and on returning', async () => {
+    const device = await launchOnboardedDevice();
+    await device.startTimer(25);
+    const setItem = jest.spyOn(device.services.storage, 'setItem');
+
+    await device.resumeAt('2027-02-10 10:05');
+
+    expect(setItem.mock.calls.map(([key]) => key)).toEqual(['ahem:focus', 'ahem:focus']);
+  });
 });
 
 it('schedules every notification again on a cold start', async () => {

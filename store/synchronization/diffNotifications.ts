@@ -3,7 +3,9 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { NotificationRequest } from '@/services/notifier/notifier';
 
 interface NotificationDiff {
+  /** In the order of the plan. */
   toSchedule: NotificationRequest[];
+  /** Earliest first. */
   toCancel: NotificationRequest[];
 }
 
@@ -19,6 +21,8 @@ export function diffNotifications(
     toSchedule: plannedRequests.filter(
       (request) => !trustedRequestsById.has(request.id) || !shallow(request, pendingById.get(request.id)),
     ),
-    toCancel: pendingRequests.filter((request) => !plannedIds.has(request.id)),
+    toCancel: pendingRequests
+      .filter((request) => !plannedIds.has(request.id))
+      .sort((first, second) => Date.parse(first.fireAt) - Date.parse(second.fireAt)),
   };
 }

@@ -23,27 +23,32 @@ export function createNotificationStepLister({
 }: StoreContext): (requests: readonly NotificationRequest[]) => Promise<NotificationSteps> {
   /** After a force-stop Android lists alarms that it has cancelled, so only these count as pending. */
   const requestsScheduledSinceLaunch = new Map<string, NotificationRequest>();
-  let failedRequests: NotificationRequest[] = [];
+  const failedIds = new Set<string>();
 
-  function setFailedRequests(requests: NotificationRequest[]): void {
-    failedRequests = requests;
-    const unscheduledKinds = [...new Set(requests.map(({ kind }) => kind))];
+  function reportFailures(plannedRequests: readonly NotificationRequest[]): void {
+    const failedRequests = plannedRequests.filter(({ id }) => failedIds.has(id));
+    const unscheduledKinds = [...new Set(failedRequests.map(({ kind }) => kind))];
     if (!shallow(unscheduledKinds, getState().unscheduledKinds)) setState({ unscheduledKinds });
   }
 
-  function createScheduleStep(request: NotificationRequest): Step {
+  function createScheduleStep(
+    request: NotificationRequest,
+    plannedRequests: readonly NotificationRequest[],
+  ): Step {
     return {
       name: `Scheduling notification ${request.id}`,
       async run() {
-        const otherFailedRequests = failedRequests.filter(({ id }) => id !== request.id);
         try {
           await notifier.schedule(request);
+          requestsScheduledSinceLaunch.set(request.id, request);
+          failedIds.delete(request.id);
         } catch (error) {
-          setFailedRequests([...otherFailedRequests, request]);
+          requestsScheduledSinceLaunch.delete(request.id);
+          failedIds.add(request.id);
           throw error;
+        } finally {
+          reportFailures(plannedRequests);
         }
-        requestsScheduledSinceLaunch.set(request.id, request);
-        setFailedRequests(otherFailedRequests);
       },
     };
   }
@@ -55,14 +60,6 @@ export function createNotificationStepLister({
         await notifier.cancel(id);
         requestsScheduledSinceLaunch.delete(id);
       },
-    };
-  }
-
-  function createFailureCleanupStep(requests: readonly NotificationRequest[]): Step {
-    return {
-      name: 'Clearing the failures of notifications that left the plan',
-      run: async () =>
-        setFailedRequests(failedRequests.filter(({ id }) => requests.some((request) => request.id === id))),
     };
   }
 
@@ -82,17 +79,22 @@ export function createNotificationStepLister({
     const isAlert = (request: NotificationRequest): boolean => request.kind !== 'nudge';
     const isUrgent = (request: NotificationRequest): boolean =>
       isAlert(request) || request.fireAt < tomorrowStart;
+    const laterCancelSteps = toCancel.filter((request) => !isUrgent(request)).map(createCancelStep);
+    // Each added nudge is followed by one cancellation. So a suspension always leaves nudges pending, and
+    // their count stays within the limit of iOS.
+    const replacementSteps = toSchedule
+      .filter((request) => !isAlert(request))
+      .flatMap((request) => {
+        const addedCount = pendingRequests.some(({ id }) => id === request.id) ? 0 : 1;
+        return [createScheduleStep(request, requests), ...laterCancelSteps.splice(0, addedCount)];
+      });
     return {
       urgentSteps: [
-        createFailureCleanupStep(requests),
-        ...toSchedule.filter(isAlert).map(createScheduleStep),
+        { name: 'Clearing the failures that left the plan', run: async () => reportFailures(requests) },
+        ...toSchedule.filter(isAlert).map((request) => createScheduleStep(request, requests)),
         ...toCancel.filter(isUrgent).map(createCancelStep),
       ],
-      otherSteps: [
-        // Cancelling first keeps the pending count within the limit of iOS.
-        ...toCancel.filter((request) => !isUrgent(request)).map(createCancelStep),
-        ...toSchedule.filter((request) => !isAlert(request)).map(createScheduleStep),
-      ],
+      otherSteps: [...replacementSteps, ...laterCancelSteps],
     };
   };
 }
