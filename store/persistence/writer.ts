@@ -52,6 +52,8 @@ async function writeChanges(
     if (shallow(data, dataByKey.get(definition.key))) return;
     const replacedRecords = corruptRecords.filter(({ key }) => key === definition.key);
     await writeRecoveryCopies(storage, replacedRecords);
+    // A write that times out can still take effect, so the stored data is unknown until one succeeds.
+    dataByKey.delete(definition.key);
     await writeRecord(storage, definition, { ...data, ...metadata });
     dataByKey.set(definition.key, data);
   }
