@@ -28,7 +28,6 @@ export const goalText = {
   options: 'Options for {{title}}',
   rename: 'Rename',
   renameTitle: 'Rename goal',
-
   archive: 'Archive',
   restore: 'Restore',
   delete: 'Delete',

@@ -28,7 +28,6 @@ export function StorageNotices({ children }: { children: ReactNode }): ReactElem
       {hasNotice && (
         <ScrollView
           alwaysBounceVertical={false}
-
           style={[styles.notices, { marginTop: insets.top + SPACING.sm }]}
         >
           {writeFailure !== null ? (

@@ -42,7 +42,6 @@ export function Dialog({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const scrollRef = useRef<ScrollView>(null);
-
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const { isCovered } = useOverlay('dialog');
 
@@ -63,7 +62,6 @@ export function Dialog({
           <Card style={styles.dialog} onAccessibilityEscape={onCancel}>
             <ScrollView
               ref={scrollRef}
-
               // The keyboard shrinks the dialog, and a text field is its last item.
               onLayout={() => isKeyboardVisible && scrollRef.current?.scrollToEnd({ animated: false })}
               keyboardShouldPersistTaps="handled"

@@ -20,7 +20,6 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'
 
 export function TextField({ label, detail, error = null, ...inputProps }: TextFieldProps): ReactElement {
   const palette = usePalette();
-
   const [isFocused, setIsFocused] = useState(false);
   const restingBorderColor = isFocused ? palette.primary : palette.controlBorder;
   const borderColor = error === null ? restingBorderColor : palette.error;

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 
-/** Longer than the gap between the two taps of a double tap. */
-export const TOUCH_GUARD_MS = 400;
+/** The taps of a double tap are up to 400 ms apart, and the guard must still be there for the second. */
+export const TOUCH_GUARD_MS = 450;
 
 const guardStore = createStore(() => ({ isActive: false }));
 let releaseTimeout: ReturnType<typeof setTimeout> | undefined;
