@@ -1,7 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { markTimerSeen } from '@/domain/sessions/timer';
 import { INITIAL_USER_DATA } from '@/domain/userData';
 import { createFormatters } from '@/locales/formatters';
 import { readRegionalSettings } from '@/services/regionalSettings';
@@ -14,8 +13,8 @@ import { createHistoryActions, type HistoryActions } from './actions/historyActi
 import { createNotificationActions, type NotificationActions } from './actions/notificationActions';
 import { createSessionActions, type SessionActions } from './actions/sessionActions';
 import { createSettingsActions, type SettingsActions } from './actions/settingsActions';
-import { readTimeState, refreshPermission, refreshRegionalSettings, refreshTime } from './deviceState';
-import { applyElapsedTime } from './elapsedTime';
+import { connectStore } from './connectStore';
+import { readTimeState, refreshPermission } from './deviceState';
 import { createWriter } from './persistence/writer';
 import { INITIAL_UI_STATE, type StoreContext, type StoreState } from './storeState';
 import { createSynchronization } from './synchronization/synchronization';
@@ -61,11 +60,10 @@ export function createAppStore(deviceServices: Services): AppStore {
     services,
     getState: state.getState,
     setState: state.setState,
-    subscribe(selectValues, listener) {
+    subscribe: (selectValues, listener) =>
       state.subscribe((current, previous) => {
         if (!shallow(selectValues(current), selectValues(previous))) listener();
-      });
-    },
+      }),
   };
   const writer = createWriter(context);
   const synchronize = createSynchronization(context);
@@ -86,45 +84,5 @@ export function createAppStore(deviceServices: Services): AppStore {
     },
   };
 
-  let isConnected = false;
-
-  /** A response that arrives before the data is loaded is delivered on subscription. */
-  let unsubscribeFromResponses: (() => void) | null = null;
-  function updateResponseSubscription(): void {
-    unsubscribeFromResponses?.();
-    unsubscribeFromResponses =
-      isConnected && state.getState().loadStatus === 'ready'
-        ? services.notifier.subscribeToResponses(actions.handleNotificationResponse)
-        : null;
-  }
-  context.subscribe((current) => [current.loadStatus], updateResponseSubscription);
-
-  async function handleLifecycleChange(): Promise<void> {
-    const isForeground = services.lifecycle.isForeground();
-    state.setState({ isForeground });
-    if (state.getState().loadStatus !== 'ready') return;
-    refreshTime(context);
-    state.setState(({ timer, now }) => ({ timer: markTimerSeen(timer, now) }));
-    void writer.flush();
-    if (!isForeground) return;
-    applyElapsedTime(context);
-    refreshRegionalSettings(context);
-    await actions.retrySynchronization();
-  }
-
-  function connect(): () => void {
-    isConnected = true;
-    updateResponseSubscription();
-    const unsubscribeFromLifecycle = services.lifecycle.subscribe(handleLifecycleChange);
-    state.setState({ isForeground: services.lifecycle.isForeground() });
-    void actions.loadData();
-    return () => {
-      isConnected = false;
-      unsubscribeFromLifecycle();
-      state.setState({ loadStatus: 'loading', isForeground: false });
-      void writer.flush();
-    };
-  }
-
-  return { services, state, actions, connect };
+  return { services, state, actions, connect: () => connectStore(context, actions) };
 }

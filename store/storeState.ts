@@ -55,6 +55,6 @@ export interface StoreState extends UserData, TimeState, UiState {
 
 export interface StoreContext extends Pick<StoreApi<StoreState>, 'getState' | 'setState'> {
   services: Services;
-  /** Calls `listener` whenever one of the selected values changes. */
-  subscribe(selectValues: (state: StoreState) => unknown[], listener: () => void): void;
+  /** Calls `listener` whenever one of the selected values changes. Returns the function that unsubscribes. */
+  subscribe(selectValues: (state: StoreState) => unknown[], listener: () => void): () => void;
 }

@@ -38,10 +38,10 @@ export function createDataActions(context: StoreContext, writer: Writer): DataAc
   const { storage, clock, lifecycle } = services;
 
   /** Loads run one after another, so one that is in progress cannot undo an Erase. */
-  let lastTask = Promise.resolve();
-  function enqueueTask(task: () => Promise<void>): Promise<void> {
-    lastTask = lastTask.then(task);
-    return lastTask;
+  let lastLoad = Promise.resolve();
+  function enqueueLoad(load: () => Promise<void>): Promise<void> {
+    lastLoad = lastLoad.then(load).catch((error: unknown) => logError('Loading user data', error));
+    return lastLoad;
   }
 
   async function readIntoState({ isDataLossAccepted }: LoadOptions): Promise<void> {
@@ -65,24 +65,27 @@ export function createDataActions(context: StoreContext, writer: Writer): DataAc
     if (lifecycle.isForeground()) applyElapsedTime(context);
   }
 
-  async function runLoad(options: LoadOptions): Promise<void> {
-    let failure: LoadFailure = options.isErasing ? 'eraseUnfinished' : 'readFailed';
+  /** If `step` rejects, sets `loadStatus` to `failure` and rejects too. */
+  async function awaitLoadStep<Result>(step: Promise<Result>, failure: LoadFailure): Promise<Result> {
     try {
-      await writer.stop();
-      if (await isErasePending(storage)) {
-        failure = 'eraseUnfinished';
-        await finishErase(services);
-      }
-      failure = 'readFailed';
-      await readIntoState(options);
+      return await step;
     } catch (error) {
-      logError('Loading user data', error);
       setState({ loadStatus: error instanceof NewerFormatError ? 'newerFormat' : failure });
+      throw error;
     }
   }
 
+  async function runLoad(options: LoadOptions): Promise<void> {
+    await writer.stop();
+    const markerFailure = options.isErasing ? 'eraseUnfinished' : 'readFailed';
+    if (await awaitLoadStep(isErasePending(storage), markerFailure)) {
+      await awaitLoadStep(finishErase(services), 'eraseUnfinished');
+    }
+    await awaitLoadStep(readIntoState(options), 'readFailed');
+  }
+
   function requestLoad(options: LoadOptions): Promise<void> {
-    return enqueueTask(async () => {
+    return enqueueLoad(async () => {
       const { loadStatus } = getState();
       // A second tap on Retry must not replace the loaded state.
       if (loadStatus !== 'ready') await runLoad({ ...options, isErasing: loadStatus === 'eraseUnfinished' });
@@ -105,7 +108,7 @@ export function createDataActions(context: StoreContext, writer: Writer): DataAc
         );
         return 'failed';
       }
-      await enqueueTask(() => {
+      await enqueueLoad(() => {
         setState({ loadStatus: 'loading' });
         return runLoad({ isErasing: true });
       });

@@ -16,7 +16,7 @@ import { applyElapsedTime } from '../elapsedTime';
 import type { StoreContext } from '../storeState';
 
 export interface SessionActions {
-  /** Does nothing during a session.  */
+  /** Does nothing during a session. */
   openSetupSheet(): void;
   closeSetupSheet(): void;
   /** Starts a session and remembers its goal and length. Does nothing during another session. */
