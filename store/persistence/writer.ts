@@ -61,6 +61,11 @@ async function writeChanges(
   await writeIfChanged(GOALS_RECORD, goalList);
   await writeIfChanged(SETTINGS_RECORD, settings);
   await writeIfChanged(FOCUS_RECORD, selectFocusData(state));
+  // A rebuild of the statistics can find corrupt months that no write replaces.
+  await writeRecoveryCopies(
+    storage,
+    corruptRecords.filter(({ name }) => name === 'sessions'),
+  );
   await archiveSessions(context, journal);
   await writeIfChanged<StoredStatistics>(STATISTICS_RECORD, statistics, {
     creditedJournalIds: journal.map(({ id }) => id),

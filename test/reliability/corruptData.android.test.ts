@@ -110,6 +110,17 @@ describe('an unreadable month', () => {
     expect(takeLoggedErrors()).toContain('Writing user data failed');
   });
 
+  it('is copied when the user continues a rebuild of the statistics without it', async () => {
+    const { device, corruptValue } = await relaunchWithCorruptValue(MONTH_KEY, truncateEnvelope);
+    await device.services.storage.multiRemove(['ahem:statistics']);
+    await device.launch();
+
+    await device.actions.loadReadableData();
+    await device.flushTasks();
+
+    expect(listRecoveryValues(device)).toEqual([corruptValue]);
+  });
+
   it('keeps its focused dates after a later completion is interrupted', async () => {
     const { device } = await relaunchWithCorruptValue(MONTH_KEY, truncateEnvelope);
     await device.completeTimer(25);
