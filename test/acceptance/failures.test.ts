@@ -126,16 +126,6 @@ describe('storage', () => {
     expect(screen.getByRole('alert', { name: /^Your settings were damaged/ })).toBeVisible();
   });
 
-  it('asks for an update when the current month has a newer format', async () => {
-    const device = await launchWithRunningTimer();
-    await device.services.storage.setItem('ahem:sessions:2027-02', NEWER_VALUE);
-
-    await resumeApp(device, '2027-02-10 10:30');
-
-    expect(screen.getByRole('alert', { name: /^Ahem needs an update/ })).toBeVisible();
-    expect(takeLoggedErrors()).toContain('Writing user data failed');
-  });
-
   it('asks for an update when the data has a newer format', async () => {
     await launchWithStoredGoals(NEWER_VALUE);
 
@@ -158,14 +148,29 @@ describe('a failed write', () => {
     const device = await launchOnboardedApp();
     device.services.storage.remainingWriteCount = 0;
     await startTimer(25);
-    expect(takeLoggedErrors()).toContain('Writing user data failed');
     return device;
   }
+
+  // Closing the app attempts the write once more.
+  afterEach(async () => {
+    screen.unmount();
+    await advanceTime(0);
+    expect(takeLoggedErrors()).toContain('Writing user data failed');
+  });
 
   it('shows a notice that closing the app loses the changes', async () => {
     await startWithFailedWrites();
 
     expect(screen.getByRole('alert', { name: /aren’t saved, and closing Ahem loses them/ })).toBeVisible();
+  });
+
+  it('asks for an update when the current month has a newer format', async () => {
+    const device = await launchWithRunningTimer();
+    await device.services.storage.setItem('ahem:sessions:2027-02', NEWER_VALUE);
+
+    await resumeApp(device, '2027-02-10 10:30');
+
+    expect(screen.getByRole('alert', { name: /^Ahem needs an update/ })).toBeVisible();
   });
 
   it('leaves the running timer without a notice once Retry succeeds', async () => {
@@ -184,7 +189,6 @@ describe('a failed write', () => {
     await pressButton('Retry');
 
     expect(screen.getByRole('alert', { name: RETRY_FAILED })).toBeOnTheScreen();
-    expect(takeLoggedErrors()).toContain('Writing user data failed');
   });
 
   it('removes the result of a failed Retry after the toast duration', async () => {
@@ -194,7 +198,6 @@ describe('a failed write', () => {
     await advanceTime(TOAST_DURATION_MS);
 
     expect(screen.queryByRole('alert', { name: RETRY_FAILED })).toBeNull();
-    expect(takeLoggedErrors()).toContain('Writing user data failed');
   });
 });
 

@@ -130,7 +130,7 @@ export function configureAppTests(): void {
     jest.spyOn(console, 'error').mockImplementation(() => {});
     Dimensions.set({ window: WINDOW, screen: WINDOW });
     setCalendar({});
-    jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(true);
+    jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(false);
   });
   afterEach(() => expect(takeConsoleErrors()).toEqual([]));
 }

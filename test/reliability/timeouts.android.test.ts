@@ -16,25 +16,32 @@ async function waitForTimeoutError(expectedError: string | RegExp) {
 }
 
 describe('a setItem call that hangs', () => {
-  async function startWithHangingWrite() {
+  async function addGoalWithHangingWrite() {
     const device = await launchOnboardedDevice();
     hangNextCall(device, 'storage.setItem');
-    await device.startTimer(25);
+    device.actions.addGoal('Tax return');
     await waitForTimeoutError('Writing user data');
     return device;
   }
 
   it('is reported', async () => {
-    const device = await startWithHangingWrite();
+    const device = await addGoalWithHangingWrite();
 
     expect(device.state.writeFailure).toBe('writeFailed');
   });
 
   it('is retried', async () => {
-    const device = await startWithHangingWrite();
+    const device = await addGoalWithHangingWrite();
 
     await jest.advanceTimersByTimeAsync(WRITE_RETRY_DELAY_MS);
-    await device.relaunchAt('2027-02-10 11:00');
+
+    expect(device.getStoredValues()['ahem:goals']).toContain('Tax return');
+  });
+
+  it('does not block the write of a later session', async () => {
+    const device = await addGoalWithHangingWrite();
+
+    await device.completeTimer(25);
 
     expect(device.listStoredSessions()).toMatchObject([{ creditedMin: 25 }]);
   });

@@ -7,6 +7,13 @@ export interface ServiceCall {
   argument: unknown;
 }
 
+/** Keeps the time, which `jest.clearAllTimers` resets. */
+export function clearTimers(): void {
+  const nowMs = jest.now();
+  jest.clearAllTimers();
+  jest.setSystemTime(nowMs);
+}
+
 /** One run of the app. After `kill`, none of its service calls takes effect or returns. */
 export class AppProcess {
   readonly store: AppStore;
@@ -44,10 +51,7 @@ export class AppProcess {
     if (!this.isAlive) return;
     this.isAlive = false;
     this.disconnect();
-    // `clearAllTimers` also resets the fake clock.
-    const nowMs = jest.now();
-    jest.clearAllTimers();
-    jest.setSystemTime(nowMs);
+    clearTimers();
   }
 
   private consumeWrite(): void {

@@ -6,7 +6,7 @@ import type { NotificationRequest } from '@/services/notifier/notifier';
 import { SESSIONS_KEY_PREFIX } from '@/store/persistence/recordDefinitions';
 import { createFakeServices, type FakeServices } from '@/test/fakes/createFakeServices';
 
-import { AppProcess } from './appProcess';
+import { AppProcess, clearTimers } from './appProcess';
 import { buildGoal, formatLocalTime, GOAL_ID, NEW_YORK, parseLocalTime } from './builders';
 
 /**
@@ -38,6 +38,9 @@ export class TestDevice {
   /** Kills the running process, if any, and starts a new one. */
   async launch(): Promise<void> {
     this.process?.kill();
+    // The last calls of a killed process never return, and their timeouts must not continue it.
+    await this.flushTasks();
+    clearTimers();
     this.process = new AppProcess(this.services);
     await this.flushTasks();
   }
