@@ -15,7 +15,7 @@ import {
  * Taps the button's coordinates twice. The page's clock is paused and moved by exactly `gapMs` between the
  * taps, so the load of the machine cannot change the gap.
  */
-async function tapTwice(page, name, gapMs) {
+async function tapTwice(page, name, gapMs, afterFirstTap = async () => {}) {
   const button = page.getByRole('button', { name, exact: true }).last();
   await button.waitFor();
   await waitForAnimations(page);
@@ -25,6 +25,7 @@ async function tapTwice(page, name, gapMs) {
 
   await page.mouse.click(x + width / 2, y + height / 2);
   await page.clock.runFor(gapMs);
+  await afterFirstTap();
   await page.mouse.click(x + width / 2, y + height / 2);
 
   await page.clock.runFor(1000);
@@ -113,7 +114,7 @@ for (const gapMs of [60, 200, 400]) {
       await startSession(page);
       await enlargeText(page);
 
-      await tapTwice(page, 'Give up', gapMs);
+      await tapTwice(page, 'Give up', gapMs, () => enlargeText(page));
 
       await expect(page.getByRole('heading', { name: 'Give up?' })).toBeVisible();
     });

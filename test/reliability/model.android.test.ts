@@ -103,7 +103,7 @@ it('keeps its invariants through random sequences of actions, kills, hanging cal
         totals.celebrationCount += model.celebratedRankIndexes.length;
       },
     ),
-    { seed: PROPERTY_SEED, numRuns: 40 },
+    { seed: PROPERTY_SEED, numRuns: 70 },
   );
 
   // Guards against generators that never reach the states under test.

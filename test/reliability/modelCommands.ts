@@ -126,7 +126,7 @@ const forwardMinutes = fc.oneof(fc.integer({ min: 1, max: 200 }), fc.integer({ m
 const title = fc.constantFrom('Study for exam', 'Tax return', '👩‍💻', '{{count}} <b>&</b> $t(x)');
 
 export const commandArbitrary = fc.oneof(
-  defineCommand('start', 6, fc.constantFrom(5, 25, 60, 180), startSession),
+  defineCommand('start', 9, fc.constantFrom(5, 25, 60, 180), startSession),
   defineCommand('pause', 1, noInput, (model, device) => {
     device.actions.pauseTimer();
     if (model.session?.endMs === undefined) return;
@@ -142,7 +142,7 @@ export const commandArbitrary = fc.oneof(
     };
     observeClock(model, device);
   }),
-  defineCommand('giveUp', 1, noInput, (model, device) => {
+  defineCommand('giveUp', 2, noInput, (model, device) => {
     device.actions.giveUpTimer();
     if (model.session !== null) model.abandonedCount += 1;
     model.session = null;
