@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
     marginBottom: -SPACING.sm,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
   },
