@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 const DEFAULT_TIMEOUT_MS = 5000;
+export const MAX_RESPONSE_BYTES = 16_000;
 const MAX_ALT_TEXT_LENGTH = 200;
 
 export interface Ad {
@@ -9,7 +10,8 @@ export interface Ad {
   altText: string;
 }
 
-export type AdFailureReason = 'missingUrl' | 'timeout' | 'network' | 'errorStatus' | 'invalidResponse';
+export type AdFailureReason =
+  'missingUrl' | 'timeout' | 'network' | 'errorStatus' | 'tooLarge' | 'invalidResponse';
 
 export type AdResult = { status: 'loaded'; ad: Ad } | { status: 'failed'; reason: AdFailureReason };
 
@@ -30,6 +32,21 @@ function parseResponse(responseText: string): AdResult {
   }
 }
 
+/** Counts the bytes as they arrive, because `Content-Length` can be absent or describe compressed data. */
+async function readAd({ body }: Response): Promise<AdResult> {
+  if (body === null) return { status: 'failed', reason: 'invalidResponse' };
+  const reader = body.getReader();
+  const decoder = new TextDecoder();
+  let responseText = '';
+  let byteCount = 0;
+  for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
+    byteCount += chunk.value.byteLength;
+    if (byteCount > MAX_RESPONSE_BYTES) return { status: 'failed', reason: 'tooLarge' };
+    responseText += decoder.decode(chunk.value, { stream: true });
+  }
+  return parseResponse(responseText);
+}
+
 async function requestAd(adUrl: string, signal: AbortSignal): Promise<AdResult> {
   try {
     // Without `omit`, the platform stores the server's cookies and sends them with the next request.
@@ -38,7 +55,7 @@ async function requestAd(adUrl: string, signal: AbortSignal): Promise<AdResult> 
       headers: { Accept: 'application/json' },
       signal,
     });
-    return response.ok ? parseResponse(await response.text()) : { status: 'failed', reason: 'errorStatus' };
+    return response.ok ? await readAd(response) : { status: 'failed', reason: 'errorStatus' };
   } catch {
     return { status: 'failed', reason: 'network' };
   }
@@ -50,7 +67,7 @@ export async function fetchAd(adUrl: string | undefined, timeoutMs = DEFAULT_TIM
 
   const controller = new AbortController();
   return new Promise((resolve) => {
-    // The timer resolves by itself: on Android, `response.text()` never settles after an abort.
+    // The timer resolves first, because the abort would read as a network failure.
     const timeoutId = setTimeout(() => {
       resolve({ status: 'failed', reason: 'timeout' });
       controller.abort();
@@ -58,6 +75,8 @@ export async function fetchAd(adUrl: string | undefined, timeoutMs = DEFAULT_TIM
     void requestAd(adUrl, controller.signal).then((result) => {
       clearTimeout(timeoutId);
       resolve(result);
+      // Stops the download of a body that was not read to its end.
+      if (result.status === 'failed') controller.abort();
     });
   });
 }

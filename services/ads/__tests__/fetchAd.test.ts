@@ -1,9 +1,10 @@
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, type RequestListener, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { Readable } from 'node:stream';
 import { runInThisContext } from 'node:vm';
 
-import { fetchAd } from '../fetchAd';
+import { fetchAd, MAX_RESPONSE_BYTES } from '../fetchAd';
 
 const AD = {
   imageUrl: 'https://ads.example.com/notebooks.png',
@@ -61,11 +62,47 @@ it('times out and aborts the request when the server is slow', async () => {
   expect(fetchSpy.mock.calls[0]?.[1]?.signal?.aborted).toBe(true);
 });
 
-it('times out when the body never settles, even after the abort', async () => {
-  const adUrl = await serveJson(AD);
-  fetchSpy.mockResolvedValueOnce({ ok: true, text: () => new Promise(() => {}) } as Response);
+it('times out when the body never ends', async () => {
+  const adUrl = await startServer((_, response) => response.write('{'));
 
   expect(await fetchAd(adUrl, 50)).toEqual({ status: 'failed', reason: 'timeout' });
+});
+
+it.each([
+  [MAX_RESPONSE_BYTES, { status: 'loaded', ad: AD }],
+  [MAX_RESPONSE_BYTES + 1, { status: 'failed', reason: 'tooLarge' }],
+])('applies the size limit to a body of %d bytes', async (byteCount, expectedResult) => {
+  const adUrl = await startServer((_, response) => response.end(JSON.stringify(AD).padEnd(byteCount)));
+
+  expect(await fetchAd(adUrl)).toEqual(expectedResult);
+});
+
+it.each([200, 500])('stops downloading a body of 100 MB with the status %d', async (statusCode) => {
+  let sentMegabytes = 0;
+  function* generateBody() {
+    for (; sentMegabytes < 100; sentMegabytes += 1) yield Buffer.alloc(1_000_000, ' ');
+  }
+  let connectionClosed;
+  const adUrl = await startServer((_, response) => {
+    connectionClosed = once(response, 'close');
+    Readable.from(generateBody(), { highWaterMark: 1 }).pipe(response.writeHead(statusCode));
+  });
+
+  await fetchAd(adUrl);
+  await connectionClosed;
+
+  // Socket buffers accept a few megabytes that the client never reads.
+  expect(sentMegabytes).toBeLessThan(20);
+});
+
+it('decodes a character that is split between two chunks', async () => {
+  const body = Buffer.from(JSON.stringify({ ...AD, altText: 'é' }));
+  const adUrl = await startServer((_, response) => {
+    response.write(body.subarray(0, -3));
+    setTimeout(() => response.end(body.subarray(-3)), 20);
+  });
+
+  expect(await fetchAd(adUrl)).toMatchObject({ ad: { altText: 'é' } });
 });
 
 it('fails when the connection drops', async () => {
