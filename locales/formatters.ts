@@ -29,13 +29,26 @@ export interface Formatters {
   formatTime(instant: Date, timeZone: string): string;
 }
 
+/** A language, an optional script, and then the captured region. */
+const REGION_PATTERN = /^[a-z]+(?:-[a-z]{4})?-([a-z]{2}|\d{3})(?:-|$)/i;
+
+/**
+ * Returns the app's language with the region of `languageTag`. With the device's own language, Hermes ignores
+ * the `calendar` option and labels the grid with Persian, Islamic or Buddhist dates.
+ */
+function getFormatLocale(languageTag: string): string {
+  const region = REGION_PATTERN.exec(languageTag)?.[1];
+  return region === undefined ? i18n.language : `${i18n.language}-${region}`;
+}
+
 /**
  * Intl formatters are slow to construct on Hermes, so keep the result. They all use UTC and receive wall
  * clock values, because Hermes keeps the old device time zone until the process restarts.
  */
 export function createFormatters({ languageTag, uses24hourClock }: RegionalSettings): Formatters {
-  const numberFormat = new Intl.NumberFormat(languageTag);
-  const timeFormat = new Intl.DateTimeFormat(languageTag, {
+  const locale = getFormatLocale(languageTag);
+  const numberFormat = new Intl.NumberFormat(locale);
+  const timeFormat = new Intl.DateTimeFormat(locale, {
     timeZone: 'UTC',
     hour: uses24hourClock ? '2-digit' : 'numeric',
     minute: '2-digit',
@@ -60,7 +73,7 @@ export function createFormatters({ languageTag, uses24hourClock }: RegionalSetti
     },
     formatDate(date, style) {
       // The grid's months are Gregorian, whatever the locale's default calendar is.
-      dateFormats[style] ??= new Intl.DateTimeFormat(languageTag, {
+      dateFormats[style] ??= new Intl.DateTimeFormat(locale, {
         ...DATE_STYLES[style],
         timeZone: 'UTC',
         calendar: 'gregory',

@@ -9,6 +9,10 @@ function normalizeSpaces(text: string) {
   return text.replace(/\s/g, ' ');
 }
 
+afterEach(() => {
+  jest.restoreAllMocks();
+});
+
 const COUNT_CASES = [
   [0, 'days', '0 days'],
   [1, 'days', '1 day'],
@@ -46,8 +50,8 @@ it('chooses the same plurals without Intl.PluralRules, as on Hermes', () => {
   }
 });
 
-it('uses English plurals with the digit grouping of the locale', () => {
-  expect(buildFormatters('ru-RU').formatCount(1001, 'days')).toMatch(/^1\s001 days$/);
+it('uses English plurals with the digit grouping of the region', () => {
+  expect(buildFormatters('sv-SE').formatCount(1001, 'days')).toMatch(/^1\s001 days$/);
 });
 
 it.each([
@@ -76,14 +80,26 @@ describe('formatDate', () => {
     ['en-US', '2027-01-01', 'full', 'Friday, January 1, 2027'],
     ['en-US', '2027-02-10', 'shortWithYear', 'Feb 10, 2027'],
     ['en-GB', '2027-02-10', 'shortWithYear', '10 Feb 2027'],
-    ['de-DE', '2027-02-10', 'full', 'Mittwoch, 10. Februar 2027'],
+    ['de-DE', '2027-02-10', 'shortWithYear', '10 Feb 2027'],
+    ['zh-Hant-HK', '2027-02-10', 'shortWithYear', '10 Feb 2027'],
+    ['de', '2027-02-10', 'shortWithYear', 'Feb 10, 2027'],
   ] as const)('in %s formats %s in the style %s', (languageTag, date, style, expectedText) => {
     expect(buildFormatters(languageTag).formatDate(date, style)).toBe(expectedText);
   });
 
-  it('uses the Gregorian year in a locale with another default calendar', () => {
-    expect(buildFormatters('th-TH').formatDate('2027-02-10', 'shortWithYear')).toContain('2027');
-  });
+  it.each(['fa-IR', 'ar-SA', 'th-TH', 'en-US-u-ca-buddhist', 'ja-JP-u-ca-japanese-x-lvariant-JP'])(
+    'uses the Gregorian month and year for %s when the calendar option is ignored, as on Hermes',
+    (languageTag) => {
+      const { DateTimeFormat } = Intl;
+      jest
+        .spyOn(Intl, 'DateTimeFormat')
+        .mockImplementation(
+          (locale, options) => new DateTimeFormat(locale, { ...options, calendar: undefined }),
+        );
+
+      expect(buildFormatters(languageTag).formatDate('2027-02-10', 'shortWithYear')).toMatch(/Feb.*2027/);
+    },
+  );
 });
 
 it.each([
