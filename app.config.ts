@@ -5,6 +5,7 @@ import type { ExpoConfig } from 'expo/config';
 
 import packageJson from './package.json';
 import { BLOCKED_ANDROID_PERMISSIONS } from './plugins/blockedPermissions';
+import { PRIVACY_MANIFEST } from './plugins/privacyManifest';
 import { BRAND_COLORS, DARK_PALETTE, LIGHT_PALETTE } from './theme/colors';
 import { ANDROID_WIDGET_PLUGIN_OPTIONS, IOS_WIDGET_PLUGIN_OPTIONS } from './widgets/pluginConfig';
 
@@ -23,6 +24,8 @@ const config: ExpoConfig = {
   experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    // expo-widgets takes the extension's build number from here, and it must equal the one that EAS gives the app.
+    buildNumber: process.env.EAS_BUILD_IOS_BUILD_NUMBER,
     icon: {
       light: './assets/icons/app.png',
       dark: './assets/icons/app-dark.png',
@@ -33,16 +36,7 @@ const config: ExpoConfig = {
       'com.apple.developer.usernotifications.time-sensitive': true,
       'com.apple.security.application-groups': [IOS_WIDGET_PLUGIN_OPTIONS.groupIdentifier],
     },
-    privacyManifests: {
-      NSPrivacyTracking: false,
-      NSPrivacyAccessedAPITypes: [
-        {
-          // expo-widgets stores the timeline in the app group's defaults (1C8F.1) and has no manifest of its own.
-          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
-          NSPrivacyAccessedAPITypeReasons: ['1C8F.1'],
-        },
-      ],
-    },
+    privacyManifests: PRIVACY_MANIFEST,
   },
   android: {
     package: APPLICATION_ID,
@@ -56,9 +50,12 @@ const config: ExpoConfig = {
   },
   plugins: [
     './plugins/withoutPushEntitlement',
-    './plugins/withoutDataExtraction',
+    './plugins/withWidgetPrivacyManifest',
+    './plugins/withDataExtractionRules',
     './plugins/withExactAlarms',
     ['./plugins/withAsyncStorageSize', { sizeMegabytes: 64 }],
+    // Built with the iOS 27 SDK, an app without the scene life cycle crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       {
@@ -84,7 +81,8 @@ const config: ExpoConfig = {
     [
       'expo-media-library',
       {
-        photosPermission: false,
+        // Never shown. App Store Connect requires it, because expo-media-library and expo-image link PhotoKit.
+        photosPermission: 'Ahem only saves your progress card to Photos. It never reads your photos.',
         savePhotosPermission: 'Ahem adds your progress card to Photos when you choose to save it.',
         granularPermissions: [],
       },

@@ -8,13 +8,11 @@ import { RemoteAdBanner } from '@/components/ad/RemoteAdBanner';
 import { AndroidTimePicker, IosTimePicker } from '@/components/settings/NativeTimePicker';
 import { deviceCardExporter } from '@/services/cardExporter/deviceCardExporter';
 import { createDeviceClock } from '@/services/clock/deviceClock';
-import { createDeviceFeedback } from '@/services/feedback/deviceFeedback';
 import { deviceLifecycle } from '@/services/lifecycle/deviceLifecycle';
-import { createOngoingNotificationTimer } from '@/services/lockScreenTimer/ongoingNotificationTimer';
 import { createExpoNotifier } from '@/services/notifier/expoNotifier';
+import { loadFeedback, loadLockScreenTimer, loadWidgetBridge } from '@/services/platformModules';
 import type { Services } from '@/services/services';
-import { loadLiveActivityTimer, loadWidgetBridge } from '@/services/widgetBridge/platformModules';
-import { registerWidgetUpdates } from '@/store/widgetTaskHandler';
+import { readWidgetTimeline } from '@/store/readWidgetTimeline';
 
 const clock = createDeviceClock();
 
@@ -23,14 +21,13 @@ const services: Services = {
   lifecycle: deviceLifecycle,
   storage: AsyncStorage,
   notifier: createExpoNotifier(),
-  widgetBridge: loadWidgetBridge(clock),
-  lockScreenTimer: loadLiveActivityTimer() ?? createOngoingNotificationTimer(),
-  feedback: createDeviceFeedback(),
+  widgetBridge: loadWidgetBridge(clock, () => readWidgetTimeline(AsyncStorage, clock)),
+  lockScreenTimer: loadLockScreenTimer(),
+  feedback: loadFeedback(),
   cardExporter: deviceCardExporter,
   AdBanner: (props) => <RemoteAdBanner {...props} adUrl={process.env.EXPO_PUBLIC_AD_URL} />,
   TimePicker: Platform.OS === 'android' ? AndroidTimePicker : IosTimePicker,
 };
 
 void SplashScreen.preventAutoHideAsync();
-registerWidgetUpdates(services);
 registerRootComponent(() => <App services={services} />);

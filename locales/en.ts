@@ -191,7 +191,10 @@ export const en = {
     widgetLockTitle: 'Lock screen',
     widgetLockIos: 'Touch and hold the Lock Screen, tap Customize, then Add Widgets, and pick Ahem.',
     dataHeading: 'Your data',
-    dataNote: 'Everything stays on this phone. There is no backup, so deleting the app deletes your history.',
+    dataNote:
+      'Everything stays on this phone. There is no backup, so deleting the app deletes your history, and a new phone starts empty.',
+    dataNote_android:
+      'Everything stays on this phone. There is no cloud backup, so deleting the app deletes your history. On Android 12 or later, a direct phone-to-phone transfer copies it to a new phone.',
     version: '{{name}} {{version}}',
   },
   erase: {

@@ -15,7 +15,7 @@ export const notificationText = {
     },
     timer: {
       name: 'Current session',
-      description: 'Shows on the lock screen when your focus session ends.',
+      description: 'Counts down your focus session on the lock screen.',
     },
   },
   // The running text stays true after the end time, in case the user has blocked the alert that replaces it.

@@ -33,6 +33,8 @@ export const BLOCKED_ANDROID_PERMISSIONS = [
   ...MEDIA_READ_PERMISSIONS,
   // Expo's template. The debug manifest declares it again for the developer menu.
   'android.permission.SYSTEM_ALERT_WINDOW',
+  // The config plugin of expo-audio, a library that only iOS links.
+  'android.permission.MODIFY_AUDIO_SETTINGS',
   // WorkManager. Widget updates run as jobs, never as a foreground service.
   'android.permission.FOREGROUND_SERVICE',
   // Firebase Cloud Messaging, a Maven dependency of expo-notifications. Every notification is local.

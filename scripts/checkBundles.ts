@@ -1,10 +1,12 @@
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
+import { checkIosLayouts } from './checkIosLayouts';
 import { runExpoCli } from './runExpoCli';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
-const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'output/bundles');
+const BYTECODE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'output/bundles/bytecode');
+const JAVASCRIPT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'output/bundles/javascript');
 const PLATFORMS = ['ios', 'android'] as const;
 const BYTES_PER_MEGABYTE = 1_000_000;
 const MAX_BYTECODE_BYTES = 5 * BYTES_PER_MEGABYTE;
@@ -27,10 +29,19 @@ function formatMegabytes(byteCount: number): string {
   return `${(byteCount / BYTES_PER_MEGABYTE).toFixed(2)} MB`;
 }
 
+function exportBundles(platforms: readonly Platform[], outputDirectory: string, cliOption: string): void {
+  const platformArguments = platforms.flatMap((platform) => ['--platform', platform]);
+  runExpoCli(PROJECT_DIRECTORY, ['export', ...platformArguments, cliOption, '--output-dir', outputDirectory]);
+}
+
+function getBundlePath(outputDirectory: string, platform: Platform): string {
+  const { fileMetadata } = readJson<ExportMetadata>(path.join(outputDirectory, 'metadata.json'));
+  return path.join(outputDirectory, fileMetadata[platform].bundle);
+}
+
 /** Prints the size of the exported bundle of `platform` and returns one message for each violation. */
 function checkBundle(platform: Platform): string[] {
-  const { fileMetadata } = readJson<ExportMetadata>(path.join(OUTPUT_DIRECTORY, 'metadata.json'));
-  const bundlePath = path.join(OUTPUT_DIRECTORY, fileMetadata[platform].bundle);
+  const bundlePath = getBundlePath(BYTECODE_DIRECTORY, platform);
   const byteCount = statSync(bundlePath).size;
   const { sources } = readJson<{ sources: string[] }>(`${bundlePath}.map`);
   console.log(`${platform}: ${formatMegabytes(byteCount)} of Hermes bytecode from ${sources.length} sources`);
@@ -49,15 +60,14 @@ function checkBundle(platform: Platform): string[] {
   return violations;
 }
 
-runExpoCli(PROJECT_DIRECTORY, [
-  'export',
-  ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
-  '--source-maps',
-  '--output-dir',
-  OUTPUT_DIRECTORY,
-]);
+exportBundles(PLATFORMS, BYTECODE_DIRECTORY, '--source-maps');
+exportBundles(['ios'], JAVASCRIPT_DIRECTORY, '--no-bytecode');
 
-for (const violation of PLATFORMS.flatMap(checkBundle)) {
+const allViolations = [
+  ...PLATFORMS.flatMap(checkBundle),
+  ...checkIosLayouts(PROJECT_DIRECTORY, getBundlePath(JAVASCRIPT_DIRECTORY, 'ios')),
+];
+for (const violation of allViolations) {
   console.error(violation);
   process.exitCode = 1;
 }

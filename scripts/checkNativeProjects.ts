@@ -3,7 +3,11 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 
-import { EXPECTED_ANDROID_PROJECT, EXPECTED_IOS_PROJECT } from './nativeProjects/expectedProjects';
+import {
+  EXPECTED_ANDROID_PROJECT,
+  EXPECTED_IOS_PROJECT,
+  SAMPLE_BUILD_NUMBER,
+} from './nativeProjects/expectedProjects';
 import { readAndroidProject } from './nativeProjects/readAndroidProject';
 import { readIosProject } from './nativeProjects/readIosProject';
 import { runExpoCli } from './runExpoCli';
@@ -42,6 +46,7 @@ async function checkNativeProjects(): Promise<void> {
   const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'ahem-prebuild-'));
   try {
     copyProject(temporaryDirectory);
+    process.env.EAS_BUILD_IOS_BUILD_NUMBER = SAMPLE_BUILD_NUMBER;
     runExpoCli(temporaryDirectory, ['prebuild', '--no-install', '--platform', 'all']);
 
     const mismatches = [

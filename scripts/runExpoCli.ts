@@ -7,11 +7,19 @@ const OFFLINE_ENVIRONMENT = {
   EXPO_UNSTABLE_HEADLESS: '1',
 };
 
-/** Runs Expo CLI in `projectDirectory` with no network access or prompt. Throws on a nonzero exit code. */
-export function runExpoCli(projectDirectory: string, cliArguments: readonly string[]): void {
-  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...cliArguments], {
+/** Runs a script that starts Expo CLI, with no network access or prompt. Throws on a nonzero exit code. */
+export function runExpoScript(
+  scriptPath: string,
+  projectDirectory: string,
+  cliArguments: readonly string[],
+): void {
+  execFileSync(process.execPath, [scriptPath, ...cliArguments], {
     cwd: projectDirectory,
     env: { ...process.env, ...OFFLINE_ENVIRONMENT },
     stdio: 'inherit',
   });
+}
+
+export function runExpoCli(projectDirectory: string, cliArguments: readonly string[]): void {
+  runExpoScript(require.resolve('expo/bin/cli'), projectDirectory, cliArguments);
 }

@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { CharacterSection } from '@/components/settings/CharacterSection';
 import { NotificationSection } from '@/components/settings/NotificationSection';
@@ -37,7 +37,7 @@ export function SettingsScreen(): ReactElement {
             onPress={() => setIsConfirmingErase(true)}
           />
         </ListCard>
-        <SectionNote text={t('settings.dataNote')} />
+        <SectionNote text={t('settings.dataNote', { context: Platform.OS })} />
       </Section>
       <AppText variant="caption" color="mutedText" isCentered style={styles.version}>
         {t('settings.version', { name, version })}

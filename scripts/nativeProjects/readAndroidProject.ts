@@ -8,7 +8,10 @@ import { listAndroidLibraries } from './androidLibraries';
 type Manifest = AndroidConfig.Manifest.AndroidManifest;
 type Permission = AndroidConfig.Manifest.ManifestUsesPermission;
 
-const IOS_ONLY_PACKAGES = ['expo-widgets', '@expo/ui'];
+const IOS_ONLY_PACKAGES = ['expo-widgets', '@expo/ui', 'expo-audio'];
+const MODULE_PACKAGE_PREFIX = 'app.ahem.';
+
+type RuleKind = 'include' | 'exclude';
 
 export interface AndroidProject {
   applicationId: string | null;
@@ -16,11 +19,13 @@ export interface AndroidProject {
   /** After merging the manifests of the app and of its autolinked libraries. */
   permissions: string[];
   allowBackup: string | undefined;
-  /** The storage domains that each section of the data extraction rules excludes. */
-  excludedDomains: Record<string, string[]>;
+  /** The storage domains that each section of the data extraction rules includes and excludes. */
+  dataExtractionRules: Record<string, Record<RuleKind, string[]>>;
   asyncStorageSizeMegabytes: string | undefined;
   services: string[];
   widgetReceivers: string[];
+  /** The intent actions of each receiver that an autolinked module in `modules/` declares. */
+  moduleReceivers: Record<string, string[]>;
   sounds: string[];
   linkedIosOnlyPackages: string[];
 }
@@ -45,20 +50,35 @@ function mergePermissions(appManifest: Manifest, libraryManifests: Manifest[]): 
     .sort();
 }
 
-async function readExcludedDomains(
+async function readDataExtractionRules(
   resourceDirectory: string,
   rulesReference: string | undefined,
-): Promise<Record<string, string[]>> {
+): Promise<AndroidProject['dataExtractionRules']> {
   if (rulesReference === undefined) return {};
   const rules = await XML.readXMLAsync({
     path: path.join(resourceDirectory, `${rulesReference.slice(1)}.xml`),
   });
   const sections = rules['data-extraction-rules'] as Record<
     string,
-    [{ exclude: { $: { domain: string } }[] }]
+    [Partial<Record<RuleKind, { $: { domain: string } }[]>>]
   >;
   return Object.fromEntries(
-    Object.entries(sections).map(([name, [section]]) => [name, section.exclude.map((rule) => rule.$.domain)]),
+    Object.entries(sections).map(([name, [{ include = [], exclude = [] }]]) => [
+      name,
+      { include: include.map((rule) => rule.$.domain), exclude: exclude.map((rule) => rule.$.domain) },
+    ]),
+  );
+}
+
+function listModuleReceivers(libraryManifests: Manifest[]): Record<string, string[]> {
+  const receivers = libraryManifests
+    .flatMap(({ manifest }) => manifest.application?.[0]?.receiver ?? [])
+    .filter((receiver) => receiver.$['android:name'].startsWith(MODULE_PACKAGE_PREFIX));
+  return Object.fromEntries(
+    receivers.map((receiver) => {
+      const actions = (receiver['intent-filter'] ?? []).flatMap((filter) => filter.action ?? []);
+      return [receiver.$['android:name'], actions.map((action) => action.$['android:name'])];
+    }),
   );
 }
 
@@ -91,13 +111,14 @@ export async function readAndroidProject(projectDirectory: string): Promise<Andr
     urlSchemes: AndroidConfig.Scheme.getSchemesFromManifest(appManifest),
     permissions: mergePermissions(appManifest, libraryManifests),
     allowBackup: application.$['android:allowBackup'],
-    excludedDomains: await readExcludedDomains(
+    dataExtractionRules: await readDataExtractionRules(
       resourceDirectory,
       application.$['android:dataExtractionRules'],
     ),
     asyncStorageSizeMegabytes: readGradleProperty(projectDirectory, 'AsyncStorage_db_size_in_MB'),
     services: (application.service ?? []).map((service) => service.$['android:name']),
     widgetReceivers: (application.receiver ?? []).map((receiver) => receiver.$['android:name']),
+    moduleReceivers: listModuleReceivers(libraryManifests),
     sounds: readdirSync(path.join(resourceDirectory, 'raw'))
       .filter((fileName) => fileName.endsWith('.wav'))
       .sort(),

@@ -1,23 +1,21 @@
 import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import * as Haptics from 'expo-haptics';
 
-import { logError } from '../logError';
-import type { Feedback, HapticEvent } from './feedback';
+import { createFeedback, type HapticPlayers, waitBetweenPulses } from './createFeedback';
+import type { Feedback } from './feedback';
 
-/** Separates the two pulses of the celebration, which would otherwise merge. */
-const CELEBRATION_GAP_MS = 180;
-
-const HAPTICS: Record<HapticEvent, () => Promise<void>> = {
+const HAPTICS: HapticPlayers = {
   selection: () => Haptics.selectionAsync(),
   start: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
   completion: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
   async celebration() {
     await Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Heavy);
-    await new Promise((resolve) => setTimeout(resolve, CELEBRATION_GAP_MS));
+    await waitBetweenPulses();
     await Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
   },
 };
 
+/** Not for Android, where expo-audio changes the audio mode of a call and these haptics are plain vibrations. */
 export function createDeviceFeedback(): Feedback {
   // Created on first use and kept for the life of the app.
   let player: AudioPlayer | undefined;
@@ -34,12 +32,5 @@ export function createDeviceFeedback(): Feedback {
     player.play();
   }
 
-  return {
-    playHaptic(event) {
-      HAPTICS[event]().catch((error: unknown) => logError(`Playing the ${event} haptic`, error));
-    },
-    playCompletionSound() {
-      playFromStart().catch((error: unknown) => logError('Playing the completion sound', error));
-    },
-  };
+  return createFeedback(HAPTICS, playFromStart);
 }

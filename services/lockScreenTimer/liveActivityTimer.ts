@@ -1,16 +1,18 @@
 import { createLiveActivity } from 'expo-widgets';
 
 import { hasReachedEnd } from '@/domain/sessions/session';
-import { createFormatters } from '@/locales/formatters';
 import { SessionActivity } from '@/widgets/ios/SessionActivity';
 import { buildSessionActivityProps } from '@/widgets/ios/sessionActivityProps';
 import { LIVE_ACTIVITY_NAME } from '@/widgets/widgetIdentifiers';
 
-import { readRegionalSettings } from '../regionalSettings';
+import { getDeviceFormatters } from '../regionalSettings';
 import { exportCharacterImages } from '../widgetBridge/characterImages';
 import type { LockScreenTimer } from './lockScreenTimer';
 
-/** Keeps no state: ActivityKit lists the activity of an earlier launch too. */
+/**
+ * Keeps no state: ActivityKit lists the activity of an earlier launch too. With the patch of expo-widgets,
+ * `getInstances` also removes an activity that iOS has ended.
+ */
 export function createLiveActivityTimer(): LockScreenTimer {
   const activityFactory = createLiveActivity(LIVE_ACTIVITY_NAME, SessionActivity);
   return {
@@ -19,7 +21,7 @@ export function createLiveActivityTimer(): LockScreenTimer {
         session,
         now,
         timeZone,
-        formatters: createFormatters(readRegionalSettings()),
+        formatters: getDeviceFormatters(),
         characterImageUris: await exportCharacterImages(characterId),
       });
       // At the stale date the system renders the layout again, without the app, and it shows the finished state.

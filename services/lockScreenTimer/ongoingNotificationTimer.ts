@@ -1,22 +1,24 @@
 import * as Notifications from 'expo-notifications';
 
 import { getCompletionAlertId } from '@/domain/nudges/notificationPlan';
-import { getRemainingMs } from '@/domain/sessions/session';
+import { type ActiveSession, getRemainingMs } from '@/domain/sessions/session';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '@/domain/time/localDate';
-import { createFormatters } from '@/locales/formatters';
 import { i18n } from '@/locales/i18n';
+import type { AndroidNotificationData } from '@/modules/android-receivers';
+import { SESSION_MOODS } from '@/widgets/sessionMoods';
 
 import { createTimerChannel, TIMER_CHANNEL_ID } from '../notifier/channels';
 import { dismissDelivered, TIMER_KIND } from '../notifier/delivered';
 import { getPermission } from '../notifier/permission';
-import { readRegionalSettings } from '../regionalSettings';
+import { addPortrait } from '../notifier/portrait';
+import { getDeviceFormatters } from '../regionalSettings';
 import type { LockScreenTimer, LockScreenTimerState } from './lockScreenTimer';
 
 /** Posting is asynchronous. Any closer to `endAt`, the timer could arrive after the alert and replace it. */
 const MIN_REMAINING_MS = 5 * MS_PER_SECOND;
 
 function buildText({ session, now, timeZone }: LockScreenTimerState): { title: string; body: string } {
-  const { formatDuration, formatTime } = createFormatters(readRegionalSettings());
+  const { formatDuration, formatTime } = getDeviceFormatters();
   if (session.status === 'paused') {
     const remainingMinutes = Math.ceil(getRemainingMs(session, now) / MS_PER_MINUTE);
     return {
@@ -29,6 +31,10 @@ function buildText({ session, now, timeZone }: LockScreenTimerState): { title: s
     title: i18n.t('notifications.timer.runningTitle', { endTime }),
     body: i18n.t('notifications.timer.runningBody', { duration: formatDuration(session.plannedMin) }),
   };
+}
+
+function buildCountdownData(session: ActiveSession): AndroidNotificationData {
+  return session.status === 'running' ? { countdownEndMs: Date.parse(session.endAt) } : {};
 }
 
 /** An ongoing notification has no timeout, so a running timer needs a pending alert that will replace it. */
@@ -49,18 +55,24 @@ export function createOngoingNotificationTimer(): LockScreenTimer {
     async show(state) {
       if (!(await canShowTimer(state))) return dismissDelivered(TIMER_KIND);
 
-      const identifier = getCompletionAlertId(state.session);
+      const { session, characterId } = state;
+      const identifier = getCompletionAlertId(session);
       await dismissDelivered(TIMER_KIND, { exceptIdentifier: identifier });
       await createTimerChannel();
+      const content = {
+        ...buildText(state),
+        sound: false,
+        sticky: true,
+        autoDismiss: false,
+        data: { kind: TIMER_KIND, ...buildCountdownData(session) },
+      };
       await Notifications.scheduleNotificationAsync({
         identifier,
-        content: {
-          ...buildText(state),
-          sound: false,
-          sticky: true,
-          autoDismiss: false,
-          data: { kind: TIMER_KIND },
-        },
+        content: await addPortrait(content, {
+          id: identifier,
+          characterId,
+          mood: SESSION_MOODS[session.status],
+        }),
         // An immediate trigger bypasses the library's schedule, so the pending alert keeps its alarm.
         trigger: { channelId: TIMER_CHANNEL_ID },
       });

@@ -21,8 +21,9 @@ const requestSchema = z.looseObject({
   fireAt: z.string(),
   title: z.string(),
   body: z.string(),
-  characterId: z.enum(CHARACTER_IDS),
-  mood: z.enum(MOODS),
+  // A request that was scheduled before an app update can lack these, and must be listed to be cancelled.
+  characterId: z.catch(z.enum(CHARACTER_IDS), 'default'),
+  mood: z.catch(z.enum(MOODS), 'nagging'),
   sound: z.boolean(),
 });
 
@@ -57,13 +58,15 @@ export function buildContent(
     // With neither a sound nor a pattern in the content, Android mutes the channel's vibration and banner.
     vibrate: VIBRATION_PATTERNS[request.kind],
     // iOS lists a pending trigger without its date, so `data` holds the whole request.
+    // On Android, NotificationData.kt reads the request's local schedule from it.
     data: { ...request },
   };
 }
 
 /** Returns the request that `buildContent` received, or undefined if it had no `fireAt`. */
 export function readRequest({ content }: Notifications.NotificationRequest): NotificationRequest | undefined {
-  return requestSchema.safeParse(content.data).data;
+  const { largeIconName, ...requestData } = content.data ?? {};
+  return requestSchema.safeParse(requestData).data;
 }
 
 /** Returns undefined for a notification that `buildContent` did not build, such as the ongoing timer. */

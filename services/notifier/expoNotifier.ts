@@ -1,16 +1,17 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
-import { MS_PER_SECOND } from '@/domain/time/localDate';
-
 import { deviceLifecycle } from '../lifecycle/deviceLifecycle';
 import { logError } from '../logError';
 import { createAlertChannels, getChannelId, listBlockedKinds } from './channels';
+import { CHIME_IDENTIFIER } from './chime';
 import { buildContent, readKind, readRequest, registerNudgeActions } from './content';
 import { dismissDelivered } from './delivered';
 import type { Notifier } from './notifier';
 import { getPermission, promptForPermission } from './permission';
+import { addPortrait } from './portrait';
 import { subscribeToResponses } from './responses';
+import { buildTrigger } from './trigger';
 
 async function getForegroundBehavior(
   notification: Notifications.Notification,
@@ -18,9 +19,10 @@ async function getForegroundBehavior(
   // The completion screen replaces the alert. iOS also calls this handler while the app is inactive, for
   // example under Control Center, where that screen does not appear.
   const isSuppressed = readKind(notification) === 'completion' && deviceLifecycle.isForeground();
+  const isShown = !isSuppressed && notification.request.identifier !== CHIME_IDENTIFIER;
   return {
-    shouldShowBanner: !isSuppressed,
-    shouldShowList: !isSuppressed,
+    shouldShowBanner: isShown,
+    shouldShowList: isShown,
     // Allows the sound that the notification's content and channel select, if any.
     shouldPlaySound: !isSuppressed,
     shouldSetBadge: false,
@@ -55,18 +57,13 @@ export function createExpoNotifier(): Notifier {
     async schedule(request) {
       if ((await getPermission()) !== 'granted') return;
       await ensureConfigured();
-      const fireAtMs = Date.parse(request.fireAt);
+      const content = await addPortrait(buildContent(request), request);
       // iOS rejects a past date. Android drops it together with the pending request of the same id.
-      if (fireAtMs <= Date.now()) return;
+      if (Date.parse(request.fireAt) <= Date.now()) return;
       await Notifications.scheduleNotificationAsync({
         identifier: request.id,
-        content: buildContent(request),
-        trigger: {
-          type: Notifications.SchedulableTriggerInputTypes.DATE,
-          // iOS truncates the date to seconds, which would deliver the notification early.
-          date: Math.ceil(fireAtMs / MS_PER_SECOND) * MS_PER_SECOND,
-          channelId: getChannelId(request.kind, request.sound),
-        },
+        content,
+        trigger: buildTrigger(request, Platform.OS),
       });
     },
     async present(request) {
@@ -74,7 +71,7 @@ export function createExpoNotifier(): Notifier {
       await ensureConfigured();
       await Notifications.scheduleNotificationAsync({
         identifier: request.id,
-        content: buildContent(request),
+        content: await addPortrait(buildContent(request), request),
         // A trigger with only a channel is immediate on both platforms.
         trigger: { channelId: getChannelId(request.kind, request.sound) },
       });

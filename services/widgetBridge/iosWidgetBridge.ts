@@ -1,14 +1,13 @@
 import { createWidget } from 'expo-widgets';
 
 import { getWidgetSnapshot } from '@/domain/progress/widgetTimeline';
-import { createFormatters } from '@/locales/formatters';
 import { StreakWidget } from '@/widgets/ios/StreakWidget';
 import { buildStreakWidgetProps, type StreakWidgetProps } from '@/widgets/ios/streakWidgetProps';
 import { buildWidgetContent } from '@/widgets/widgetContent';
 import { IOS_WIDGET_NAME } from '@/widgets/widgetIdentifiers';
 
 import type { Clock } from '../clock/clock';
-import { readRegionalSettings } from '../regionalSettings';
+import { getDeviceFormatters } from '../regionalSettings';
 import { exportCharacterImages } from './characterImages';
 import type { WidgetBridge } from './widgetBridge';
 
@@ -18,7 +17,7 @@ export function createIosWidgetBridge(clock: Clock): WidgetBridge {
     async publish(timeline) {
       const { entries, timeZone } = timeline;
       const imageUris = await exportCharacterImages(getWidgetSnapshot(timeline, clock.getNow()).characterId);
-      const formatters = createFormatters(readRegionalSettings());
+      const formatters = getDeviceFormatters();
       widget.updateTimeline(
         entries.map(({ startAt, snapshot }) => {
           const content = buildWidgetContent(snapshot, timeZone, formatters);

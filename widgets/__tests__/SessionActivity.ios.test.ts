@@ -1,3 +1,4 @@
+import { MOODS } from '@/domain/characters/characters';
 import { createSession, pauseSession, resumeSession } from '@/domain/sessions/session';
 
 import { SessionActivity } from '../ios/SessionActivity';
@@ -23,7 +24,7 @@ function renderActivity(session, isStale = false) {
     now: NOW,
     timeZone: TIME_ZONE,
     formatters: FORMATTERS,
-    characterImageUris: { nagging: 'file:///nagging.png', proud: 'file:///proud.png' },
+    characterImageUris: Object.fromEntries(MOODS.map((mood) => [mood, `file:///${mood}.png`])),
   });
   return renderIosLayout(SessionActivity, JSON.parse(JSON.stringify(props)), { isStale });
 }
@@ -72,10 +73,14 @@ it('shows the finished state and no running timer once it is stale', () => {
   expect(listTimerIntervals(regions)).toEqual([]);
 });
 
-it('shows the proud character once it is stale', () => {
-  const [image] = findNodes(renderActivity(RUNNING_SESSION, true).banner, 'ImageView');
+it.each([
+  ['watching', RUNNING_SESSION, false],
+  ['nagging', PAUSED_SESSION, false],
+  ['proud', RUNNING_SESSION, true],
+])('marks the state with the %s character', (expectedMood, session, isStale) => {
+  const [image] = findNodes(renderActivity(session, isStale).banner, 'ImageView');
 
-  expect(image.props.uiImage).toBe('file:///proud.png');
+  expect(image.props.uiImage).toBe(`file:///${expectedMood}.png`);
 });
 
 it.each([

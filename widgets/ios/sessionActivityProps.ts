@@ -1,3 +1,4 @@
+import type { Mood } from '@/domain/characters/characters';
 import { formatCountdown } from '@/domain/sessions/countdown';
 import { type ActiveSession, getRemainingMs } from '@/domain/sessions/session';
 import { MS_PER_MINUTE } from '@/domain/time/localDate';
@@ -5,7 +6,7 @@ import type { Formatters } from '@/locales/formatters';
 import { i18n } from '@/locales/i18n';
 import { BRAND_COLORS, DARK_PALETTE } from '@/theme/colors';
 
-import type { WidgetMood } from '../widgetContent';
+import { SESSION_MOODS } from '../sessionMoods';
 
 export interface SessionActivityState {
   title: string;
@@ -34,7 +35,7 @@ interface SessionActivityInput {
   now: Date;
   timeZone: string;
   formatters: Formatters;
-  characterImageUris: Record<WidgetMood, string>;
+  characterImageUris: Record<Mood, string>;
 }
 
 function buildActiveState(input: SessionActivityInput): SessionActivityState {
@@ -46,7 +47,7 @@ function buildActiveState(input: SessionActivityInput): SessionActivityState {
       title: i18n.t('widgets.liveActivity.paused.title'),
       detail: i18n.t('widgets.liveActivity.paused.detail'),
       symbolName: 'pause.fill',
-      characterImageUri: characterImageUris.nagging,
+      characterImageUri: characterImageUris[SESSION_MOODS.paused],
       color: BRAND_COLORS.highlight,
       time: {
         kind: 'fixed',
@@ -62,7 +63,7 @@ function buildActiveState(input: SessionActivityInput): SessionActivityState {
       endTime: formatters.formatTime(endAt, timeZone),
     }),
     symbolName: 'timer',
-    characterImageUri: characterImageUris.nagging,
+    characterImageUri: characterImageUris[SESSION_MOODS.running],
     color: DARK_PALETTE.primary,
     time: { kind: 'countdown', startMs: endAt.getTime() - plannedMs, endMs: endAt.getTime() },
   };
@@ -78,7 +79,7 @@ export function buildSessionActivityProps(input: SessionActivityInput): SessionA
         minutes: formatters.formatCount(session.plannedMin, 'minutes'),
       }),
       symbolName: 'checkmark.circle.fill',
-      characterImageUri: characterImageUris.proud,
+      characterImageUri: characterImageUris[SESSION_MOODS.finished],
       color: DARK_PALETTE.primary,
       time: { kind: 'fixed', text: i18n.t('widgets.liveActivity.finished.value'), elapsedFraction: 1 },
     },

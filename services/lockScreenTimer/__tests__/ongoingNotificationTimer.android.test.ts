@@ -72,6 +72,28 @@ describe('show', () => {
     expect(device.channels.get(trigger!.channelId!)).toMatchObject({ sound: null, enableVibrate: false });
   });
 
+  it('counts down to endAt', async () => {
+    await startTimer();
+
+    expect(device.delivered.get(alertId)!.request.content.data.countdownEndMs).toBe(
+      Date.parse(session.endAt),
+    );
+  });
+
+  it('does not count down while paused', async () => {
+    await startTimer();
+
+    await showTimer(pausedSession);
+
+    expect(device.delivered.get(alertId)!.request.content.data).not.toHaveProperty('countdownEndMs');
+  });
+
+  it('shows the watching character', async () => {
+    await startTimer();
+
+    expect(device.delivered.get(alertId)!.request.content.data.largeIconName).toContain('boss-watching');
+  });
+
   it('updates the one notification for a new time zone', async () => {
     await startTimer();
 

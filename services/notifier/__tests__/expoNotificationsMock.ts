@@ -5,15 +5,16 @@
 import type * as Library from 'expo-notifications';
 import { AppState, Platform } from 'react-native';
 
+import { resolveLocalTime } from '@/domain/time/timeZone';
+
 type Request = Library.NotificationRequestInput & { identifier: string };
 type Delivery = { request: Request; date: number };
 
-const IOS_PENDING_LIMIT = 64;
 const isIos = Platform.OS === 'ios';
 
 export const DEFAULT_ACTION_IDENTIFIER = 'expo.modules.notifications.actions.DEFAULT';
-export const SchedulableTriggerInputTypes = { DATE: 'date' };
-export const AndroidImportance = { LOW: 4, DEFAULT: 5, HIGH: 6 };
+export const SchedulableTriggerInputTypes = { DATE: 'date', CALENDAR: 'calendar' };
+export const AndroidImportance = { NONE: 2, LOW: 4, DEFAULT: 5, HIGH: 6 };
 
 /** The fields of a permission response in each state. `blocked` holds the permission but is switched off. */
 const PERMISSION_RESPONSES = {
@@ -42,6 +43,8 @@ function createDeviceState() {
     categories: new Map<string, Library.NotificationAction[]>(),
     pending: new Map<string, { request: Request; fireAtMs: number }>(),
     delivered: new Map<string, Delivery>(),
+    /** The channels whose sound played without a visible notification. */
+    soundOnlyChannelIds: [] as string[],
   };
 }
 
@@ -59,13 +62,16 @@ export function killProcess() {
 }
 
 async function deliver(request: Request) {
-  if (device.permission !== 'granted') return;
   const delivery = { request, date: isIos ? Date.now() / 1000 : Date.now() };
   if (AppState.currentState !== 'background') {
     // Without a handler, a notification that arrives in the foreground is dropped.
     const behavior = await device.handler?.handleNotification(delivery as unknown as Library.Notification);
-    if (!behavior?.shouldShowBanner && !behavior?.shouldShowList) return;
+    if (!behavior?.shouldShowBanner && !behavior?.shouldShowList) {
+      if (behavior?.shouldPlaySound) device.soundOnlyChannelIds.push(request.trigger.channelId);
+      return;
+    }
   }
+  if (device.permission !== 'granted' || !(request.content.title || request.content.body)) return;
   device.delivered.set(request.identifier, delivery);
 }
 
@@ -96,22 +102,28 @@ export function tapNotification(identifier: string, actionIdentifier = DEFAULT_A
   return response;
 }
 
+function getFireAtMs({ type, date, year, month, day, hour, minute }) {
+  if (type === 'date') return isIos ? Math.floor(date / 1000) * 1000 : date;
+  if (!isIos) throw new Error(`Trigger of type: ${type} is not supported on Android.`);
+  const localDate = new Date(Date.UTC(year, month - 1, day)).toISOString().slice(0, 10);
+  return resolveLocalTime(
+    { date: localDate, minuteOfDay: hour * 60 + minute },
+    'America/New_York',
+  ).instant.getTime();
+}
+
 export async function scheduleNotificationAsync(input: Request) {
   // Values cross to native code and back as JSON.
   const request: Request = JSON.parse(JSON.stringify(input));
   const { identifier, trigger } = request;
-  if (!trigger || !('date' in trigger)) {
+  if (!trigger || !('type' in trigger)) {
     await deliver(request);
     return identifier;
   }
-  const fireAtMs = isIos ? Math.floor(Number(trigger.date) / 1000) * 1000 : Number(trigger.date);
+  const fireAtMs = getFireAtMs(trigger);
   if (isIos && fireAtMs <= Date.now()) throw new Error('time interval must be greater than 0');
   device.pending.delete(identifier);
   if (fireAtMs >= Date.now()) device.pending.set(identifier, { request, fireAtMs });
-  if (isIos) {
-    const entries = [...device.pending].sort(([, first], [, second]) => first.fireAtMs - second.fireAtMs);
-    device.pending = new Map(entries.slice(0, IOS_PENDING_LIMIT));
-  }
   return identifier;
 }
 
@@ -157,6 +169,14 @@ export async function requestPermissionsAsync() {
 export async function setNotificationChannelAsync(id: string, channel: Library.NotificationChannelInput) {
   // The settings of an existing channel are immutable.
   if (!isIos && !device.channels.has(id)) device.channels.set(id, channel);
+}
+
+export async function getNotificationChannelAsync(id: string) {
+  return device.channels.get(id) ?? null;
+}
+
+export async function getNotificationChannelsAsync() {
+  return Array.from(device.channels, ([id, channel]) => ({ ...channel, id }));
 }
 
 export async function setNotificationCategoryAsync(id: string, actions: Library.NotificationAction[]) {

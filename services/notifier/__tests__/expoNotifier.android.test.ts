@@ -47,3 +47,29 @@ it('keeps a vibration pattern in the content when sound is off', async () => {
 
   expect(device.pending.get(COMPLETION_ALERT.id)?.request.content.vibrate).toEqual([0, 400, 200, 400]);
 });
+
+it('puts the local schedule and the portrait of a nudge into the data that the receiver reads', async () => {
+  await createExpoNotifier().schedule({ ...NUDGE, mood: 'alarmed' });
+
+  expect(device.pending.get(NUDGE.id)?.request.content.data).toMatchObject({
+    localDate: '2027-02-10',
+    minuteOfDay: 660,
+    windowStart: '09:00',
+    windowEnd: '22:00',
+    largeIconName: expect.stringContaining('boss-alarmed'),
+  });
+});
+
+it.each([
+  ['nudge', ['nudge']],
+  ['nudge-silent', ['nudge']],
+  ['completion', ['completion']],
+  ['completion-silent', ['completion']],
+])('reports the kind of the blocked channel %s', async (channelId, expectedKinds) => {
+  const notifier = createExpoNotifier();
+  await notifier.requestPermission();
+
+  device.channels.get(channelId).importance = AndroidImportance.NONE;
+
+  expect(await notifier.listBlockedKinds()).toEqual(expectedKinds);
+});

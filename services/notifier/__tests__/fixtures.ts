@@ -1,3 +1,5 @@
+import { createPortraitFiles } from '@/test/integration/portraitFiles';
+
 import type { NotificationRequest } from '../notifier';
 import { resetDevice } from './expoNotificationsMock';
 
@@ -10,6 +12,10 @@ export const NUDGE: NotificationRequest = {
   sound: true,
   characterId: 'boss',
   mood: 'nagging',
+  localDate: '2027-02-10',
+  minuteOfDay: 11 * 60,
+  windowStart: '09:00',
+  windowEnd: '22:00',
 };
 
 export const COMPLETION_ALERT: NotificationRequest = {
@@ -20,7 +26,7 @@ export const COMPLETION_ALERT: NotificationRequest = {
   body: 'Adequate.',
   sound: true,
   characterId: 'boss',
-  mood: 'nagging',
+  mood: 'proud',
 };
 
 /** Starts each test at 10:00 in New York, in the foreground, with permission and no notifications. */
@@ -28,6 +34,7 @@ export function registerDeviceHooks() {
   beforeEach(() => {
     jest.useFakeTimers({ now: new Date('2027-02-10T15:00:00.000Z') });
     resetDevice();
+    createPortraitFiles();
   });
   afterEach(() => {
     jest.useRealTimers();

@@ -30,7 +30,9 @@ it.each([NUDGE, COMPLETION_ALERT])('reports a tap on a $kind notification as ope
 
   tapNotification(id);
 
-  expect(listener.mock.calls).toEqual([[{ id: expect.any(String), kind, action: 'open' }]]);
+  expect(listener.mock.calls).toEqual([
+    [{ id: expect.any(String), kind, deliveredAt: NUDGE.fireAt, action: 'open' }],
+  ]);
 });
 
 it('reports the Start 5 min action that launched the app', () => {
@@ -39,7 +41,9 @@ it('reports the Start 5 min action that launched the app', () => {
 
   const { listener } = subscribeListener();
 
-  expect(listener.mock.calls).toEqual([[{ id: expect.any(String), kind: 'nudge', action: 'quickStart' }]]);
+  expect(listener.mock.calls).toEqual([
+    [{ id: expect.any(String), kind: 'nudge', deliveredAt: NUDGE.fireAt, action: 'quickStart' }],
+  ]);
 });
 
 it('dismisses the notification whose action was tapped', () => {

@@ -22,6 +22,14 @@ describe('schedule', () => {
     expect(await createExpoNotifier().listPending()).toEqual([silentAlert, NUDGE]);
   });
 
+  it('lists a request of an earlier app version, which has no character or mood', async () => {
+    const { characterId, mood, ...data } = COMPLETION_ALERT;
+    const trigger = { type: 'date', date: Date.parse(data.fireAt) };
+    await library.scheduleNotificationAsync({ identifier: data.id, content: { data }, trigger });
+
+    expect(await createExpoNotifier().listPending()).toMatchObject([data]);
+  });
+
   it('replaces the pending request with the same id', async () => {
     const notifier = createExpoNotifier();
     const laterAlert = { ...COMPLETION_ALERT, fireAt: '2027-02-10T15:40:00.000Z' };
@@ -33,9 +41,9 @@ describe('schedule', () => {
   });
 
   it('rounds fireAt up to a second, so nothing arrives early', async () => {
-    await createExpoNotifier().schedule({ ...NUDGE, fireAt: '2027-02-10T16:00:00.001Z' });
+    await createExpoNotifier().schedule({ ...COMPLETION_ALERT, fireAt: '2027-02-10T16:00:00.001Z' });
 
-    expect(device.pending.get(NUDGE.id)?.fireAtMs).toBe(Date.parse('2027-02-10T16:00:01.000Z'));
+    expect(device.pending.get(COMPLETION_ALERT.id)?.fireAtMs).toBe(Date.parse('2027-02-10T16:00:01.000Z'));
   });
 
   it.each(['2027-02-10T14:59:00.000Z', '2027-02-10T15:00:00.000Z'])(
@@ -77,7 +85,7 @@ describe('schedule', () => {
     await expect(notifier.schedule(NUDGE)).rejects.toThrow('Failed to register');
     await notifier.schedule(NUDGE);
 
-    expect(device.categories.size).toBe(1);
+    expect([...device.categories.keys()]).toEqual(['nudge', 'pausedNudge']);
   });
 });
 
@@ -105,6 +113,12 @@ describe('content', () => {
     expect(device.categories.get(categoryIdentifier!)).toMatchObject([
       { buttonTitle: 'Start 5 min', options: { opensAppToForeground: true } },
     ]);
+  });
+
+  it('gives a nudge a Resume action while a session is paused', async () => {
+    const { categoryIdentifier } = await getScheduledContent({ ...NUDGE, isSessionPaused: true });
+
+    expect(device.categories.get(categoryIdentifier!)).toMatchObject([{ buttonTitle: 'Resume' }]);
   });
 
   it('gives the completion alert no action', async () => {
@@ -144,7 +158,7 @@ describe('delivery', () => {
   it('presents a notification at once without listing it as pending', async () => {
     const notifier = createExpoNotifier();
 
-    await notifier.present({ id: 'test-nudge', kind: 'nudge', title: 'Default', body: 'Ahem.', sound: true });
+    await notifier.present({ ...NUDGE, id: 'test-nudge' });
 
     expect([...device.delivered.keys()]).toEqual(['test-nudge']);
     expect(await notifier.listPending()).toEqual([]);

@@ -1,17 +1,20 @@
-import { NativeModules } from 'react-native';
+import { AppRegistry, NativeModules } from 'react-native';
 
 import { buildWidgetTimeline } from '@/domain/progress/widgetTimeline';
 import { createSession } from '@/domain/sessions/session';
 import { IDLE_TIMER } from '@/domain/sessions/timer';
 import { INITIAL_USER_DATA } from '@/domain/userData';
+import { scheduleWidgetRefresh } from '@/modules/android-receivers';
 import { FakeClock } from '@/test/fakes/fakeClock';
 import { listTexts } from '@/widgets/__tests__/viewTree';
 
-import { loadLiveActivityTimer, loadWidgetBridge } from '../platformModules';
+import { loadWidgetBridge } from '../../platformModules';
 
 const mockNativeModule = { getWidgetInfo: jest.fn(), drawWidgetById: jest.fn() };
 NativeModules.AndroidWidget = mockNativeModule;
 
+jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation();
+jest.mock('@/modules/android-receivers');
 jest.mock('expo-widgets', () => {
   throw new Error('expo-widgets was evaluated on Android');
 });
@@ -68,6 +71,8 @@ it('rejects when the placed widgets cannot be listed', async () => {
   await expect(publishAt(START_TIME)).rejects.toThrow('AppWidgetManager is unavailable');
 });
 
-it('has no Live Activity', () => {
-  expect(loadLiveActivityTimer()).toBeNull();
+it('schedules a refresh for the end of the session', async () => {
+  await publishAt(START_TIME);
+
+  expect(scheduleWidgetRefresh).toHaveBeenLastCalledWith(1, Date.parse('2027-02-10T19:25:01Z'));
 });

@@ -4,7 +4,7 @@ import { IDLE_TIMER } from '@/domain/sessions/timer';
 import { INITIAL_USER_DATA } from '@/domain/userData';
 import { FakeClock } from '@/test/fakes/fakeClock';
 
-import { loadWidgetBridge } from '../platformModules';
+import { loadWidgetBridge } from '../../platformModules';
 
 const mockUpdateTimeline = jest.fn();
 const mockCopy = jest.fn();
@@ -86,11 +86,11 @@ it('stores no goal title', async () => {
   expect(JSON.stringify(await publish())).not.toContain('Study for exam');
 });
 
-it("copies each of the character's two images only once", async () => {
+it("copies each of the character's five images only once", async () => {
   await publish();
   await publish();
 
-  expect(mockCopy).toHaveBeenCalledTimes(2);
+  expect(mockCopy).toHaveBeenCalledTimes(5);
 });
 
 it('copies an image again when an app update changes it', async () => {

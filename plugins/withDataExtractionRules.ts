@@ -11,14 +11,19 @@ import {
 const RULES_RESOURCE_NAME = 'data_extraction_rules';
 const STORAGE_DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];
 
-const EXCLUDE_ALL = { exclude: STORAGE_DOMAINS.map((domain) => ({ $: { domain, path: '.' } })) };
-const RULES = { 'data-extraction-rules': { 'cloud-backup': EXCLUDE_ALL, 'device-transfer': EXCLUDE_ALL } };
+const RULES = {
+  'data-extraction-rules': {
+    'cloud-backup': { exclude: STORAGE_DOMAINS.map((domain) => ({ $: { domain, path: '.' } })) },
+    // Only AsyncStorage's database. The shared preferences describe the old phone's alarms and widgets.
+    'device-transfer': { include: [{ $: { domain: 'database', path: '.' } }] },
+  },
+};
 
 /**
- * Excludes all app data from cloud backup and from device-to-device transfer.
- * On Android 12+, `allowBackup: false` alone leaves the transfer enabled.
+ * Keeps all app data out of cloud backup, and lets a device-to-device transfer copy the history.
+ * On Android 12+, that transfer ignores `allowBackup: false`.
  */
-const withoutDataExtraction: ConfigPlugin = (config) => {
+const withDataExtractionRules: ConfigPlugin = (config) => {
   const configWithRules = withDangerousMod(config, [
     'android',
     async (modConfig) => {
@@ -40,4 +45,4 @@ const withoutDataExtraction: ConfigPlugin = (config) => {
   });
 };
 
-export default withoutDataExtraction;
+export default withDataExtractionRules;

@@ -1,0 +1,8 @@
+import type { Mood } from '@/domain/characters/characters';
+
+/** The character's mood on the lock-screen timer of both platforms. */
+export const SESSION_MOODS = {
+  running: 'watching',
+  paused: 'nagging',
+  finished: 'proud',
+} as const satisfies Record<string, Mood>;
