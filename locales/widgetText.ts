@@ -9,17 +9,20 @@ export const widgetText = {
   noStreak: 'No streak',
   status: {
     pending: 'Not yet today',
+    atRisk: 'Streak at risk',
     running: 'Session\n{{startTime}}–{{endTime}}',
     done: 'Done today',
   },
   inline: {
     pending: '{{days}} · not yet today',
+    atRisk: '{{days}} · at risk',
     running: '{{days}} · until {{endTime}}',
     done: '{{days}} · done today',
   },
   accessibility: {
     setup: 'Ahem. Open the app to set a goal.',
     pending: '{{streak}}. Not yet today.',
+    atRisk: '{{streak}} at risk. Not yet today.',
     running: '{{streak}}. Session from {{startTime}} to {{endTime}}.',
     done: '{{streak}}. Done today.',
     withGrid: '{{summary}} {{focusedDays}} in the last 5 weeks.',

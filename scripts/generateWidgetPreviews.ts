@@ -1,20 +1,24 @@
-// Draws the images that Android's widget picker shows in place of the real widgets.
+// Draws the images that Android's widget picker and Settings show in place of the real widgets.
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { Resvg } from '@resvg/resvg-js';
 
+import type { Mood } from '@/domain/characters/characters';
 import type { GridLevel } from '@/domain/progress/grid';
 import { widgetText } from '@/locales/widgetText';
-import { buildCharacterSvg } from '@/theme/characterArt';
 import { LIGHT_PALETTE } from '@/theme/colors';
 import { RADIUS } from '@/theme/layout';
 import { buildCheckSvg, buildFlameSvg } from '@/widgets/android/iconSvg';
 import { ANDROID_WIDGET_PLUGIN_OPTIONS } from '@/widgets/pluginConfig';
+import { getWidgetColors } from '@/widgets/widgetColors';
+
+import { buildPortraitSvg } from './generateAssets/portraits';
 
 const OUTPUT_DIRECTORY = 'assets/widgets';
 const PIXELS_PER_DP = 3;
 const HEIGHT = 160;
+const PORTRAIT_SIZE = 66;
 const CELL_SIZE = 23;
 const CELL_PITCH = 27;
 
@@ -30,9 +34,18 @@ function drawSvg(svg: string, x: number, y: number, size: number): string {
   return `<svg x="${x}" y="${y}" width="${size}" height="${size}">${svg}</svg>`;
 }
 
-function drawStreak(streak: number): string {
+function drawPortrait(mood: Mood, x: number, y: number, borderColor: string): string {
+  const svg = buildPortraitSvg('default', mood, LIGHT_PALETTE.characterSurfaces.default);
+  const radius = PORTRAIT_SIZE / 2;
   return (
-    drawSvg(buildFlameSvg(LIGHT_PALETTE.accent), 14, 20, 24) +
+    `<circle cx="${x + radius}" cy="${y + radius}" r="${radius + 3}" fill="${borderColor}"/>` +
+    drawSvg(svg, x, y, PORTRAIT_SIZE)
+  );
+}
+
+function drawStreak(streak: number, flameColor: string): string {
+  return (
+    drawSvg(buildFlameSvg(flameColor), 14, 20, 24) +
     `<text x="42" y="42" font-family="Fredoka" font-weight="600" font-size="28" fill="${LIGHT_PALETTE.text}">${streak}</text>`
   );
 }
@@ -66,16 +79,18 @@ function writePreview(fileName: string, width: number, backgroundColor: string, 
 
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 
-writePreview('small-preview.png', HEIGHT, LIGHT_PALETTE.characterSurfaces.default, [
-  drawStreak(5),
-  drawStatus(widgetText.status.pending, 14, LIGHT_PALETTE.secondaryText),
-  drawSvg(buildCharacterSvg('default', 'nagging'), 70, 71, 83),
+const pendingColors = getWidgetColors(LIGHT_PALETTE, { characterId: 'default', status: 'pending' });
+writePreview('small-preview.png', HEIGHT, pendingColors.smallBackground, [
+  drawStreak(5, pendingColors.flame),
+  drawStatus(widgetText.status.pending, 14, pendingColors.status),
+  drawPortrait('nagging', 77, 77, pendingColors.portraitBorder),
 ]);
 
-writePreview('medium-preview.png', 338, LIGHT_PALETTE.card, [
-  drawStreak(6),
-  drawSvg(buildCheckSvg(LIGHT_PALETTE.primaryGradient[0]), 14, 53, 14),
-  drawStatus(widgetText.status.done, 32, LIGHT_PALETTE.primaryGradient[0]),
-  drawSvg(buildCharacterSvg('default', 'proud'), 8, 71, 83),
+const doneColors = getWidgetColors(LIGHT_PALETTE, { characterId: 'default', status: 'done' });
+writePreview('medium-preview.png', 338, doneColors.mediumBackground, [
+  drawStreak(6, doneColors.flame),
+  drawSvg(buildCheckSvg(doneColors.status), 14, 53, 14),
+  drawStatus(widgetText.status.done, 32, doneColors.status),
+  drawPortrait('proud', 17, 77, doneColors.portraitBorder),
   drawGrid(139, 14.5),
 ]);

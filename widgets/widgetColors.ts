@@ -1,7 +1,7 @@
 import { GRID_LEVELS } from '@/domain/progress/grid';
 import type { Palette } from '@/theme/colors';
 
-import type { WidgetContent } from './widgetContent';
+import type { WidgetContent, WidgetStatus } from './widgetContent';
 
 type HexColor = `#${string}`;
 
@@ -11,19 +11,31 @@ export interface WidgetColors {
   headline: HexColor;
   status: HexColor;
   accent: HexColor;
+  flame: HexColor;
+  /** Separates the portrait from a background of its own color. */
+  portraitBorder: HexColor;
   /** Indexed by grid level. */
   gridLevels: HexColor[];
 }
 
-export function getWidgetColors(palette: Palette, { characterId, status }: WidgetContent): WidgetColors {
+export function getWidgetColors(
+  palette: Palette,
+  { characterId, status }: Pick<WidgetContent, 'characterId' | 'status'>,
+): WidgetColors {
+  const statusColors: Partial<Record<WidgetStatus, string>> = {
+    atRisk: palette.error,
+    // `primary` has less than 4.5:1 contrast on three of the light character surfaces.
+    done: palette.primaryGradient[0],
+  };
   // The palette holds only hex colors, but types them as `string`.
   return {
     smallBackground: palette.characterSurfaces[characterId],
     mediumBackground: palette.card,
     headline: palette.text,
-    // `primary` has less than 4.5:1 contrast on three of the light character surfaces.
-    status: status === 'done' ? palette.primaryGradient[0] : palette.secondaryText,
+    status: statusColors[status] ?? palette.secondaryText,
     accent: palette.accent,
+    flame: status === 'done' ? palette.accent : palette.mutedText,
+    portraitBorder: palette.card,
     gridLevels: GRID_LEVELS.map((level) => palette.gridLevels[level]),
   } as WidgetColors;
 }

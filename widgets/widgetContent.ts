@@ -5,8 +5,15 @@ import { DAYS_PER_WEEK } from '@/domain/time/localDate';
 import type { Formatters } from '@/locales/formatters';
 import { i18n } from '@/locales/i18n';
 
-export type WidgetStatus = 'setup' | 'pending' | 'running' | 'done';
-export type WidgetMood = Extract<Mood, 'nagging' | 'proud'>;
+export type WidgetStatus = 'setup' | 'pending' | 'atRisk' | 'running' | 'done';
+
+const MOODS_BY_STATUS: Record<WidgetStatus, Mood> = {
+  setup: 'nagging',
+  pending: 'nagging',
+  atRisk: 'alarmed',
+  running: 'watching',
+  done: 'proud',
+};
 
 interface WidgetText {
   /** The streak as a bare number, or a greeting before onboarding. */
@@ -23,16 +30,17 @@ export interface WidgetContent extends WidgetText {
   status: WidgetStatus;
   statusLineCount: number;
   characterId: CharacterId;
-  mood: WidgetMood;
+  mood: Mood;
   /** Five runs of seven days, oldest first. The last level of the last run is today. */
   weeks: GridLevel[][];
   /** Describes the whole medium widget. */
   gridAccessibilityLabel: string;
 }
 
-function getStatus({ onboarded, todayDone, runningSession }: WidgetSnapshot): WidgetStatus {
+function getStatus({ onboarded, todayDone, isStreakAtRisk, runningSession }: WidgetSnapshot): WidgetStatus {
   if (!onboarded) return 'setup';
   if (todayDone) return 'done';
+  if (isStreakAtRisk) return 'atRisk';
   return runningSession === null ? 'pending' : 'running';
 }
 
@@ -70,14 +78,15 @@ export function buildWidgetContent(
   timeZone: string,
   formatters: Formatters,
 ): WidgetContent {
-  const { last35, characterId, todayDone } = snapshot;
+  const { last35, characterId } = snapshot;
+  const status = getStatus(snapshot);
   const text = buildText(snapshot, timeZone, formatters);
   return {
     ...text,
-    status: getStatus(snapshot),
+    status,
     statusLineCount: text.statusText.split('\n').length,
     characterId,
-    mood: todayDone ? 'proud' : 'nagging',
+    mood: MOODS_BY_STATUS[status],
     weeks: Array.from({ length: last35.length / DAYS_PER_WEEK }, (_, weekIndex) =>
       last35.slice(weekIndex * DAYS_PER_WEEK, (weekIndex + 1) * DAYS_PER_WEEK),
     ),

@@ -8,6 +8,7 @@ import type { UserData } from '../userData';
 import { getGridLevel, type GridLevel } from './grid';
 import { creditSessions, getMinutesOnDate } from './statistics';
 import { getCurrentStreak } from './streak';
+import { getRiskStart, MIN_LIVE_STREAK } from './streakRisk';
 
 const GRID_DATE_COUNT = 35;
 
@@ -18,6 +19,8 @@ const LATER_DATE_COUNT = GRID_DATE_COUNT + 1;
 export interface WidgetSnapshot {
   currentStreak: number;
   todayDone: boolean;
+  /** False while a running session will complete today. */
+  isStreakAtRisk: boolean;
   /** Oldest first. The last element is today. */
   last35: GridLevel[];
   /** The instant at which the timeline was built. */
@@ -40,8 +43,9 @@ export interface WidgetTimeline {
 }
 
 /**
- * Returns what the widgets show at `now`, at a running session's `endAt` and at the start of each following date,
- * provided that the app is not opened again. A running session counts as completed from its `endAt`.
+ * Returns what the widgets show at `now`, at a running session's `endAt`, when the streak becomes at risk and at
+ * the start of each following date, provided that the app is not opened again. A running session counts as
+ * completed from its `endAt`.
  */
 export function buildWidgetTimeline(userData: UserData, now: Date, timeZone: string): WidgetTimeline {
   const { settings, statistics, timer } = userData;
@@ -56,12 +60,17 @@ export function buildWidgetTimeline(userData: UserData, now: Date, timeZone: str
     const date = getUserDate(startAt, timeZone, settings.dayStartHour);
     const runningSession = isRunningAt(startAt) ? session : null;
     const dayStats = runningSession === null ? finalDayStats : statistics.dayStats;
+    const currentStreak = getCurrentStreak(dayStats, date);
 
     return {
       startAt: startAt.toISOString(),
       snapshot: {
-        currentStreak: getCurrentStreak(dayStats, date),
+        currentStreak,
         todayDone: date in dayStats,
+        isStreakAtRisk:
+          currentStreak >= MIN_LIVE_STREAK &&
+          !(date in finalDayStats) &&
+          startAt >= getRiskStart(date, timeZone, settings.dayStartHour),
         last35: listDates(addDays(date, 1 - GRID_DATE_COUNT), GRID_DATE_COUNT).map((gridDate) =>
           getGridLevel(getMinutesOnDate(dayStats, gridDate)),
         ),
@@ -77,10 +86,14 @@ export function buildWidgetTimeline(userData: UserData, now: Date, timeZone: str
   }
 
   const { dayStartHour } = settings;
-  const tomorrow = addDays(getUserDate(now, timeZone, dayStartHour), 1);
-  const changeTimes = listDates(tomorrow, LATER_DATE_COUNT).map((date) =>
-    getStartOfDate(date, timeZone, dayStartHour).toISOString(),
-  );
+  const today = getUserDate(now, timeZone, dayStartHour);
+  const laterDates = listDates(addDays(today, 1), LATER_DATE_COUNT);
+  const dateStarts = laterDates.map((date) => getStartOfDate(date, timeZone, dayStartHour));
+  const riskStarts = [today, ...laterDates]
+    .filter((date) => !(date in finalDayStats) && getCurrentStreak(finalDayStats, date) >= MIN_LIVE_STREAK)
+    .map((date) => getRiskStart(date, timeZone, dayStartHour))
+    .filter((riskStart) => riskStart > now);
+  const changeTimes = [...dateStarts, ...riskStarts].map((instant) => instant.toISOString());
   if (session !== null && isRunningAt(now)) changeTimes.push(session.endAt);
   const startTimes = [now.toISOString(), ...new Set(changeTimes)].sort();
   return { timeZone, entries: startTimes.map((startAt) => buildEntry(new Date(startAt))) };

@@ -5,7 +5,7 @@ import { buildStreakWidgetProps } from '../ios/streakWidgetProps';
 import { IOS_WIDGET_PLUGIN_OPTIONS } from '../pluginConfig';
 import { createIosRenderer } from './iosRenderer';
 import { findModifier, findNodes, listNodes, listTexts } from './viewTree';
-import { buildContent, HOME_SCREEN_CASES, SNAPSHOTS } from './widgetFixtures';
+import { buildContent, FLAME_CASES, HOME_SCREEN_CASES, SNAPSHOTS } from './widgetFixtures';
 
 const FAMILIES = IOS_WIDGET_PLUGIN_OPTIONS.widgets[0].ios.supportedFamilies;
 
@@ -45,6 +45,7 @@ describe.each(['systemSmall', 'systemMedium'])('%s', (family) => {
 it.each([
   ['setup', 'Ahem. Set a goal'],
   ['pending', '5 days · not yet today'],
+  ['atRisk', '5 days · at risk'],
   ['running', '5 days · until 14:25'],
   ['done', '6 days · done today'],
 ])('accessoryInline shows the %s state', (status, expectedTitle) => {
@@ -54,6 +55,7 @@ it.each([
 it.each([
   ['setup', ['Ahem.', 'Tap to set a goal']],
   ['pending', ['5-day streak', 'Not yet today']],
+  ['atRisk', ['5-day streak', 'Streak at risk']],
   ['running', ['5-day streak', 'Session\n14:00–14:25']],
   ['done', ['6-day streak', 'Done today']],
 ])('accessoryRectangular shows the %s state', (status, expectedTexts) => {
@@ -97,6 +99,21 @@ describe.each([
       SNAPSHOTS.done.last35.map((level) => palette.gridLevels[level]),
     );
   });
+});
+
+it.each(FLAME_CASES)('colors the flame of the %s state', (status, expectedColor) => {
+  const [flame] = findNodes(renderWidget('systemSmall', status), 'ImageView');
+
+  expect(findModifier(flame, 'foregroundStyle').style.color).toBe(expectedColor);
+});
+
+it.each([
+  ['pending', 'flame'],
+  ['done', 'flame.fill'],
+])('gives the %s state the symbol %s on the colorless lock screen', (status, expectedSymbol) => {
+  const tree = renderWidget('accessoryRectangular', status, { widgetRenderingMode: 'vibrant' });
+
+  expect(findNodes(tree, 'ImageView')[0].props.systemName).toBe(expectedSymbol);
 });
 
 it('outlines only the cell of today', () => {

@@ -1,14 +1,14 @@
 // The library does not export its renderer from the package root.
 import { buildWidgetTree } from 'react-native-android-widget/src/api/build-widget-tree';
 
-import { buildCharacterSvg } from '@/theme/characterArt';
 import { DARK_PALETTE, LIGHT_PALETTE } from '@/theme/colors';
 
+import { buildFlameSvg } from '../android/iconSvg';
 import { renderAndroidWidget } from '../android/renderAndroidWidget';
 import { getGridLayout } from '../android/WidgetGrid';
 import { ANDROID_WIDGET_NAMES } from '../widgetIdentifiers';
 import { findNodes, listNodes, listTexts } from './viewTree';
-import { buildContent, HOME_SCREEN_CASES, SNAPSHOTS } from './widgetFixtures';
+import { buildContent, FLAME_CASES, HOME_SCREEN_CASES, SNAPSHOTS } from './widgetFixtures';
 
 const WIDTHS = { small: 160, medium: 338 };
 
@@ -30,7 +30,7 @@ describe.each(['small', 'medium'])('%s', (family) => {
     const tree = renderWidget(family, status);
 
     expect(listTexts(tree)).toEqual(expectedTexts);
-    expect(listSvgs(tree)).toContain(buildCharacterSvg('sister', expectedMood));
+    expect(findNodes(tree, 'ImageWidget')[0].props.image.uri).toContain(`sister-${expectedMood}`);
   });
 
   it('opens Home on a tap', () => {
@@ -47,7 +47,7 @@ describe.each(['small', 'medium'])('%s', (family) => {
   it('leaves the character out when the text fills the height', () => {
     const tree = renderWidget(family, 'running', { height: 110 });
 
-    expect(listSvgs(tree)).not.toContain(buildCharacterSvg('sister', 'nagging'));
+    expect(findNodes(tree, 'ImageWidget')).toEqual([]);
   });
 });
 
@@ -68,6 +68,10 @@ describe.each([
       SNAPSHOTS.done.last35.map((level) => palette.gridLevels[level]),
     );
   });
+});
+
+it.each(FLAME_CASES)('colors the flame of the %s state', (status, expectedColor) => {
+  expect(listSvgs(renderWidget('small', status))).toContain(buildFlameSvg(expectedColor));
 });
 
 it('outlines only the cell of today', () => {

@@ -17,6 +17,7 @@ it('stays done during a second session of the day', () => {
 it.each([
   ['setup', 'Ahem. Open the app to set a goal.'],
   ['pending', '5-day streak. Not yet today.'],
+  ['atRisk', '5-day streak at risk. Not yet today.'],
   ['running', '5-day streak. Session from 14:00 to 14:25.'],
   ['done', '6-day streak. Done today.'],
 ])('gives a screen reader the %s state in sentences', (status, expectedLabel) => {

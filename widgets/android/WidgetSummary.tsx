@@ -1,12 +1,18 @@
 'use no memo';
 
 import type { JSX } from 'react';
-import { FlexWidget, SvgWidget, TextWidget, type TextWidgetStyle } from 'react-native-android-widget';
+import {
+  FlexWidget,
+  ImageWidget,
+  SvgWidget,
+  TextWidget,
+  type TextWidgetStyle,
+} from 'react-native-android-widget';
 
-import { buildCharacterSvg } from '@/theme/characterArt';
 import { SPACING } from '@/theme/layout';
 import { FONT_FAMILIES } from '@/theme/typography';
 
+import { PORTRAIT_IMAGES } from '../portraitImages';
 import type { WidgetColors } from '../widgetColors';
 import type { WidgetContent } from '../widgetContent';
 import { buildCheckSvg, buildFlameSvg } from './iconSvg';
@@ -15,8 +21,10 @@ const HEADLINE_HEIGHT = 36;
 const STATUS_LINE_HEIGHT = 21;
 const FLAME_SIZE = 24;
 const CHECK_SIZE = 14;
+const PORTRAIT_BORDER_WIDTH = 3;
 const MIN_CHARACTER_SIZE = 28;
-const MAX_CHARACTER_SIZE = 120;
+/** A larger portrait looks blurred. */
+const MAX_CHARACTER_SIZE = 72;
 
 interface IconTextProps {
   text: string;
@@ -42,6 +50,31 @@ function IconText({ text, lineCount, style, icon, width, height }: IconTextProps
   );
 }
 
+interface PortraitProps {
+  content: WidgetContent;
+  colors: WidgetColors;
+  size: number;
+}
+
+function Portrait({ content: { characterId, mood }, colors, size }: PortraitProps): JSX.Element {
+  const imageSize = size - 2 * PORTRAIT_BORDER_WIDTH;
+  return (
+    <FlexWidget
+      style={{
+        padding: PORTRAIT_BORDER_WIDTH,
+        borderRadius: size / 2,
+        backgroundColor: colors.portraitBorder,
+      }}
+    >
+      <ImageWidget
+        image={PORTRAIT_IMAGES[characterId][mood]}
+        imageWidth={imageSize}
+        imageHeight={imageSize}
+      />
+    </FlexWidget>
+  );
+}
+
 interface WidgetSummaryProps {
   content: WidgetContent;
   colors: WidgetColors;
@@ -62,7 +95,7 @@ export function WidgetSummary(props: WidgetSummaryProps): JSX.Element {
         text={content.headline}
         lineCount={1}
         style={{ fontFamily: FONT_FAMILIES.headingSemiBold, fontSize: 28, color: colors.headline }}
-        icon={content.status === 'setup' ? null : { svg: buildFlameSvg(colors.accent), size: FLAME_SIZE }}
+        icon={content.status === 'setup' ? null : { svg: buildFlameSvg(colors.flame), size: FLAME_SIZE }}
         width={width}
         height={HEADLINE_HEIGHT}
       />
@@ -83,10 +116,7 @@ export function WidgetSummary(props: WidgetSummaryProps): JSX.Element {
             justifyContent: 'flex-end',
           }}
         >
-          <SvgWidget
-            svg={buildCharacterSvg(content.characterId, content.mood)}
-            style={{ width: characterSize, height: characterSize }}
-          />
+          <Portrait content={content} size={characterSize} colors={colors} />
         </FlexWidget>
       )}
     </FlexWidget>

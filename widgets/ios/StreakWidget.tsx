@@ -44,6 +44,8 @@ export function StreakWidget(
   const isFullColor = environment.widgetRenderingMode === 'fullColor';
   const colors = isFullColor && environment.colorScheme === 'light' ? props.lightColors : props.darkColors;
   const showsStreak = props.status !== 'setup';
+  // Without color, an outline stands for the grey flame.
+  const flameSymbol = isFullColor || props.status === 'done' ? 'flame.fill' : 'flame';
 
   function renderText(
     text: string,
@@ -65,7 +67,7 @@ export function StreakWidget(
     return (
       <VStack alignment="leading" spacing={0} modifiers={[layoutPriority(1)]}>
         <HStack spacing={4}>
-          {showsStreak && <Image systemName="flame.fill" size={22} color={colors.accent} />}
+          {showsStreak && <Image systemName={flameSymbol} size={22} color={colors.flame} />}
           {renderText(props.headline, 28, 'bold', colors.headline)}
         </HStack>
         <HStack spacing={4}>
@@ -79,13 +81,14 @@ export function StreakWidget(
   }
 
   function renderSummaryAndCharacter(characterAlignment: 'bottomLeading' | 'bottomTrailing'): JSX.Element {
-    // The negative padding lets the image's transparent border extend into the content margins.
     const characterModifiers = [
       resizable(),
       widgetAccentedRenderingMode('desaturated'),
       aspectRatio({ contentMode: 'fit' }),
+      strokeBorder({ content: colors.portraitBorder, style: { lineWidth: 3 }, shape: 'circle' }),
+      // A larger portrait looks blurred.
+      frame({ maxWidth: 72, maxHeight: 72 }),
       frame({ maxWidth: Infinity, maxHeight: Infinity, alignment: characterAlignment }),
-      padding({ bottom: -10, leading: -4, trailing: -8 }),
     ];
     return (
       <VStack alignment="leading" spacing={0}>
@@ -156,7 +159,7 @@ export function StreakWidget(
       return (
         <Label
           title={props.inlineText}
-          systemImage="flame.fill"
+          systemImage={flameSymbol}
           modifiers={buildRootModifiers(props.accessibilityLabel, 'clear')}
         />
       );
@@ -170,7 +173,7 @@ export function StreakWidget(
           )}
         >
           <HStack spacing={4}>
-            {showsStreak && <Image systemName="flame.fill" size={15} color={colors.headline} />}
+            {showsStreak && <Image systemName={flameSymbol} size={15} color={colors.headline} />}
             {renderText(props.title, 17, 'bold', colors.headline)}
           </HStack>
           {renderText(props.statusText, 14, 'medium', colors.headline, props.statusLineCount)}

@@ -43,7 +43,9 @@ function listReadings(
       userData.statistics,
       hasEnded ? [completeSession(activeSession, sessionDate)] : [],
     );
-    return { snapshot: getWidgetSnapshot(timeline, instant), dayStats, date: getDate(instant) };
+    const date = getDate(instant);
+    const endsWithin4Hours = getDate(addMinutes(instant, 4 * 60)) > date;
+    return { snapshot: getWidgetSnapshot(timeline, instant), dayStats, date, sessionDate, endsWithin4Hours };
   });
 }
 
@@ -60,6 +62,14 @@ describe.each(DAY_START_HOURS)('with dayStartHour %d, at any later instant', (da
   it('shows the streak that the app would compute', () => {
     assertReadings(({ snapshot, dayStats, date }) => {
       expect(snapshot.currentStreak).toBe(getCurrentStreak(dayStats, date));
+    });
+  });
+
+  it('shows the risk exactly in the last 4 hours of a date that would end a streak of 2 or more', () => {
+    assertReadings(({ snapshot, dayStats, date, sessionDate, endsWithin4Hours }) => {
+      const wouldEndStreak =
+        getCurrentStreak(dayStats, date) >= 2 && !(date in dayStats) && date !== sessionDate;
+      expect(snapshot.isStreakAtRisk).toBe(wouldEndStreak && endsWithin4Hours);
     });
   });
 

@@ -17,6 +17,12 @@ it('refreshes one second after midnight', () => {
   expect(listRefreshes('2027-02-10 14:00')).toEqual([buildRefresh(0, '2027-02-11 00:00:01')]);
 });
 
+it('refreshes when the streak becomes at risk', () => {
+  expect(listRefreshes('2027-02-10 14:00', { focusedDates: ['2027-02-08', '2027-02-09'] })).toEqual([
+    buildRefresh(0, '2027-02-10 20:00:01'),
+  ]);
+});
+
 it('refreshes at a later day start', () => {
   expect(listRefreshes('2027-02-11 01:00', { settings: { dayStartHour: 4 } })).toEqual([
     buildRefresh(0, '2027-02-11 04:00:01'),
