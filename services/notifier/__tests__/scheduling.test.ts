@@ -166,7 +166,7 @@ describe('delivery', () => {
 });
 
 describe('removal', () => {
-  const laterNudge = { ...NUDGE, id: 'later-nudge', fireAt: '2027-02-10T20:00:00.000Z' };
+  const laterNudge = { ...NUDGE, id: 'later-nudge', fireAt: '2027-02-10T20:00:00.000Z', minuteOfDay: 900 };
 
   async function deliverBothKinds() {
     const notifier = createExpoNotifier();
