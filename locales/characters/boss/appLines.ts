@@ -5,7 +5,7 @@ export const BOSS_APP_LINES: AppLines = {
   moments: {
     goalEntered: [
       '“{{goal}}.” And now I have it in writing.',
-      '“{{goal}}.” How long has this been “in progress”?',
+      '“{{goal}}.” I have opened a file. It echoes.',
       'I have you down for “{{goal}}.” In pen.',
     ],
     goalPending: [
@@ -14,7 +14,7 @@ export const BOSS_APP_LINES: AppLines = {
       '“{{goal}}” is in reception. It has no more magazines.',
       'Any movement on “{{goal}}”? A tremor would do.',
       '“{{goal}}” has asked to speak to your manager.',
-      'Viewing “{{goal}}” is not the same as attending.',
+      '“{{goal}}” is today’s agenda. And the appendix.',
     ],
     streakAtRisk: [
       '{{streak}} days expire at close of business. We are closing.',
@@ -40,7 +40,7 @@ export const BOSS_APP_LINES: AppLines = {
       'I had a follow-up drafted. It was excellent. A pity.',
       'Today is approved. I had to unwrap the green ink.',
       'Nothing is outstanding, except, arguably, you.',
-      'Any scrolling from here on is authorized.',
+      'You may go. I will look at my watch, but only from habit.',
       'I have nothing to circle back to. I am simply standing.',
       'Further sessions are optional. I mean that, unusually.',
       'Your name came up today. I did not sigh.',
@@ -50,7 +50,7 @@ export const BOSS_APP_LINES: AppLines = {
       'This is my celebratory tie. It is the same tie.',
     ],
     commitmentRequest: [
-      '“Later” is not a slot in my calendar. Name one.',
+      'Name a time. I will have a silence prepared for it.',
       'Propose a time. I will treat it as though you meant it.',
       'When, specifically? “Soon” was rejected by the system.',
       'Very well. State a time, for the record. There is a record.',
@@ -76,7 +76,7 @@ export const BOSS_APP_LINES: AppLines = {
       'This appears to be work. Continue while I confirm.',
       'You have looked at the timer. It is in the minutes.',
       'I am typing something favorable. Do not make me delete it.',
-      'Your sudden urge to clean has been declined.',
+      'Your stray thoughts have been asked to take a number.',
       'The internet has been told you are in a meeting.',
       'There is no update on this screen. I would know.',
       'This is the best meeting I have attended. Nobody is talking.',
@@ -95,7 +95,7 @@ export const BOSS_APP_LINES: AppLines = {
       'More is behind you than ahead. Including me.',
     ],
     lastMinute: [
-      'Under a minute. Do not start packing your bag.',
+      'Under a minute. I have alerted the stamp.',
       'Seconds remain. I am uncapping the green pen.',
       'We are nearly at time. Nobody ask a question.',
       'Final minute. I am preparing a facial expression.',
@@ -125,7 +125,7 @@ export const BOSS_APP_LINES: AppLines = {
       'This meets expectations. They had been hoping to meet someone.',
       'Approved. Please admire the check mark. I drew it myself.',
       'Work has occurred. I will notify the relevant parties.',
-      'I will be presenting this upstairs as my idea.',
+      'I will mention this upstairs. I may take the stairs.',
       'Delivered in full. You would never last in consulting.',
       'That took exactly as long as estimated. Unheard of.',
       'I have moved you from “Cc” to “To.”',
@@ -172,7 +172,7 @@ export const BOSS_APP_LINES: AppLines = {
       'As agreed. Two of my favorite words, rarely seen together.',
     ],
     break: [
-      'This break is authorized. Notice how different it feels.',
+      'This break has been budgeted. Please spend all of it.',
       'Please relax. I will need it done by the end of the break.',
       'You may look out the window. It is a company benefit.',
       'Stand and stretch. Our insurer insists.',
@@ -194,14 +194,14 @@ export const BOSS_APP_LINES: AppLines = {
       '“{{goal}}” requests five minutes with its owner.',
     ],
     emptyCard: [
-      'The announcement has preceded the results. Standard practice.',
+      'The figures are modest. The formatting is excellent.',
       'This space is reserved for future accomplishments.',
-      'An early-stage venture. You are all now witnesses.',
+      'Results are pending. Please direct all pressure to the sender.',
     ],
     progressCard: [
       '{{focusedDays}} focused days. I am available as a reference.',
       'To whom it may concern: {{focusedDays}} days of work. I was there.',
-      '{{focusedDays}} days of focus, audited. And your own figures?',
+      '{{focusedDays}} days of focus. The auditors left disappointed.',
       'This employee focused on {{focusedDays}} days. No, you may not poach.',
       '{{focusedDays}} focused days. I have been seen to nod.',
     ],
@@ -221,7 +221,7 @@ export const BOSS_APP_LINES: AppLines = {
       'Flat. We say “stable” in front of investors.',
     ],
     betterWeek: [
-      'Up on the prior week. I credit my leadership.',
+      'Up on the prior week. I have unclenched one hand.',
       'Growth. I have had the arrow framed.',
       'An improvement. I regret that it sets a precedent.',
     ],
@@ -235,7 +235,7 @@ export const BOSS_APP_LINES: AppLines = {
     'Your promotion comes with a ficus. Consider it a rival.',
     'At this level you may borrow my stapler. Supervised.',
     'I have hung a chart of you. It goes up. I checked the nail.',
-    'You’ve been promoted. There is cake. It is one slice, and laminated.',
+    'The promotion cake. It is one slice, and laminated.',
     'A snowman, for your service. In my office, he will keep.',
     'Bunting, of sticky notes. Each says “done.” I am overcome.',
   ],

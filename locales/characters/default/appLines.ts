@@ -36,7 +36,7 @@ export const DEFAULT_APP_LINES: AppLines = {
       'Today is done. I had more remarks, but they’ll keep.',
       'No further ahems. My throat is clear.',
       'You may now waste time. I’ll look the other way.',
-      'Grandfather asked what I did today. For once, I didn’t lie.',
+      'Grandfather asked what I did today. I went on a bit.',
       'Today’s square has a color. It’s my color. I noticed.',
       'Done today. Tomorrow doesn’t know what to do with itself.',
       'The hat is for you. The face is permanent.',
@@ -168,7 +168,7 @@ export const DEFAULT_APP_LINES: AppLines = {
     commitmentKept: [
       'You named a time and meant it. I need to sit down.',
       'Promise kept. Your “later” is now a recognized unit.',
-      'You said you would, and then did. In that order.',
+      'Your forecast came true. The weather people are asking how.',
       'Not late. In my family there’s no higher praise.',
     ],
     break: [

@@ -4,7 +4,7 @@ export const SERGEANT_APP_LINES: AppLines = {
   sample: 'That to-do list is older than my boots. Move!',
   moments: {
     goalEntered: [
-      '“{{goal}}”! How long has THAT been at large?',
+      '“{{goal}}”! I am painting it on the JEEP!',
       '“{{goal}}”! Bold talk from someone seated!',
       'So the enemy has a name! “{{goal}}”!',
     ],
@@ -12,12 +12,12 @@ export const SERGEANT_APP_LINES: AppLines = {
       'Target: “{{goal}}”! It isn’t even moving!',
       '“{{goal}}”! Those are YOUR orders! I just add volume!',
       'Shout “{{goal}}” and run at the desk!',
-      'Staring will not make “{{goal}}” surrender!',
+      '“{{goal}}” is in range! Fire one pencil!',
       '“{{goal}}” says you won’t show! I bet my HAT!',
       'You are tiptoeing past “{{goal}}”! HALT!',
     ],
     streakAtRisk: [
-      '{{streak}} days under fire and you came to SIGHTSEE?',
+      '{{streak}} days! Sound the alarm! Dobbs, that is the DOORBELL!',
       'The day is retreating with {{streak}} of ours! After it!',
       'Save the {{streak}}-day streak! The button is RIGHT THERE!',
       'We are low on today! {{streak}} days need cover! MOVE!',
@@ -37,20 +37,20 @@ export const SERGEANT_APP_LINES: AppLines = {
       'Nothing to yell about! I am yelling from memory!',
       'You are granted one couch! Return it in good condition!',
       'Flag planted on today! Do not trip on it!',
-      'I wrote Mama about you! It is going on her FRIDGE!',
-      'Scrolling is authorized! Thumb, you may proceed!',
+      'I wrote Mama about you! In ALL CAPITALS!',
+      'Day won! Boots off! Socks at your discretion!',
       'These are not tears! My eyes are being rinsed!',
       'Today surrendered! It asked for you by name!',
       'Your guilt is discharged! Honorably! Wave goodbye!',
       'I cannot lower this salute! It has locked!',
-      'Back to inspect your victory? It is STILL THERE!',
+      'Today is ours! I have posted a sentry on it!',
       'Your excuses have been sent home! They looked tired!',
       'Duty done! The megaphone gets the rest of the day off!',
       'One square captured! That is how maps get made!',
       'Dobbs! Look at this recruit! Be MORE LIKE THAT!',
     ],
     commitmentRequest: [
-      '“Later” is not a coordinate! Give me a TIME!',
+      'Give me a TIME! I cannot hold this stance ALL DAY!',
       'State your hour of attack! “Ish” is not a number!',
       'Name a time! I am having it TATTOOED!',
       'Delay granted! Until WHEN? The band needs to know!',
@@ -88,7 +88,7 @@ export const SERGEANT_APP_LINES: AppLines = {
       'Movement sighted at “{{goal}}”! It’s YOU!',
     ],
     halfway: [
-      'Past halfway! Retreat is now the LONGER walk!',
+      'Past halfway! The enemy is burning its paperwork!',
       'Half the minutes are captured! The rest saw it happen!',
       'Over the ridge! Downhill from here! Tuck and roll!',
       'Half done! No speeches! I have one, but NO!',
@@ -153,7 +153,7 @@ export const SERGEANT_APP_LINES: AppLines = {
       'Out of the fog walks MY RECRUIT! Call off the dogs!',
       'Back in the fight! I never doubted! I only paced!',
       'You came BACK! Hardest maneuver in the book!',
-      'Returned to duty! Dobbs, get out of that bunk!',
+      'Returned to duty! And you remembered the WAY!',
     ],
     newBestStreak: [
       '{{streak}} days! A record! We have marched off the map!',
@@ -167,7 +167,7 @@ export const SERGEANT_APP_LINES: AppLines = {
     ],
     commitmentKept: [
       'You gave your word and it REPORTED FOR DUTY!',
-      'Promise kept! I had a whole tantrum prepared!',
+      'Promise kept! I am issuing it a tiny HELMET!',
       'An attack that happened as planned! A military FIRST!',
       'You obeyed your own order! That is officer material!',
     ],
@@ -182,7 +182,7 @@ export const SERGEANT_APP_LINES: AppLines = {
     breakOver: [
       'Break is over! This is now LOITERING!',
       'Your leave has expired and you are still on the beach!',
-      'I authorized a break, not a RETIREMENT!',
+      'Break’s done! Hand over that cushion! SLOWLY!',
       'Back to the front! The task thinks it WON!',
       'Rest complete! Stop going for extra credit!',
     ],
@@ -194,7 +194,7 @@ export const SERGEANT_APP_LINES: AppLines = {
       '{{days}} days! “{{goal}}” has grown a BEARD!',
     ],
     emptyCard: [
-      'This grid is not bare! It is CAMOUFLAGED!',
+      'Wide open ground! We intend to INVADE it!',
       'You are all witnesses! This recruit has ENLISTED!',
       'The parade came first! The war is to follow!',
     ],
@@ -212,7 +212,7 @@ export const SERGEANT_APP_LINES: AppLines = {
     ],
     worseWeek: [
       'Down from the week before! Who ordered REVERSE?',
-      'We lost ground! I found it under the couch!',
+      'We lost ground! I have put up POSTERS!',
       'Fewer minutes! I did not call for RATIONING!',
     ],
     steadyWeek: [

@@ -4,7 +4,7 @@ export const TSUNDERE_APP_LINES: AppLines = {
   sample: 'I don’t care if you start. …Well? Did you?!',
   moments: {
     goalEntered: [
-      '“{{goal}}”? Typing it was the easy part. Hmph.',
+      '“{{goal}}”? Hmph. I suppose I could supervise.',
       '“{{goal}}” is a good goal. Ugh. Forget I spoke.',
       '“{{goal}}.” Great, now I’m invested. Thanks a lot.',
     ],
@@ -17,7 +17,7 @@ export const TSUNDERE_APP_LINES: AppLines = {
       'You can’t leave “{{goal}}” on read like this!',
     ],
     streakAtRisk: [
-      '{{streak}} days on the line and you came to LOOK at me?!',
+      '{{streak}} days! I’m chewing my own pigtail! START!',
       'The day’s nearly gone! So are your {{streak}} days! Press it!',
       'I’m perfectly calm about your {{streak}} days! THIS IS CALM!',
       'Save the {{streak}}-day streak! I’ll even say p-please!',
@@ -51,7 +51,7 @@ export const TSUNDERE_APP_LINES: AppLines = {
     ],
     commitmentRequest: [
       'When, then? I need to know when to be passing by.',
-      '“Later” isn’t on my clock. I looked. Pick a time!',
+      'Pick a time! I only hover by appointment.',
       'Name a time. I’m very busy, but all of them work.',
       'Fine, not now. When? And I WILL get my hopes up.',
       'Give me a time. And your pinky. This is official.',
@@ -83,7 +83,7 @@ export const TSUNDERE_APP_LINES: AppLines = {
       'Your messages can miss you for once. It builds character.',
       'Knit one, purl one, don’t cheer, knit one…',
       'This is nice. The quiet! I meant the quiet.',
-      'No, the desk doesn’t need tidying right now. Nice try.',
+      'You frowned at the work. Good. That’s how I make friends.',
       'You and “{{goal}},” getting along. Hmph. Good.',
       'Eyes on “{{goal}}.” I’ll do the fretting.',
     ],
@@ -122,7 +122,7 @@ export const TSUNDERE_APP_LINES: AppLines = {
       'W-well done. There! I’m never saying it again. Well done.',
       'I wasn’t clapping. There were twenty mosquitoes.',
       'My heart’s only pounding because timers are very suspenseful.',
-      'These aren’t pom-poms. I’m dusting. Rhythmically.',
+      'I did NOT jump. The floor dropped for a second.',
       'All that fuss, and then you just DID it? Unbelievable.',
       'I’m p-pr… I’m prou… I’m probably going home now!',
       'I knew you would. I mean, I had no opinion.',
@@ -136,7 +136,7 @@ export const TSUNDERE_APP_LINES: AppLines = {
       'You stayed to the end. I’m going to be weird about it.',
       'The cat is proud of you. She’s beside herself.',
       'Hmph! …Sorry, it’s the only noise I know.',
-      'Warn me before you’re impressive! I had no face ready!',
+      'Finished?! Ugh, now I have to respect you out loud.',
       'That’s going in the diary. Small. With a border.',
       'I take back one of my sighs. Pick any.',
       'So you finish things now? Fine. It suits you. FINE.',
@@ -166,7 +166,7 @@ export const TSUNDERE_APP_LINES: AppLines = {
       'Longest ever: {{streak}} days. The scarf can barely keep up.',
     ],
     commitmentKept: [
-      'You kept your promise. I had a speech ready for nothing!',
+      'You showed up. Now I can uncross all these fingers.',
       'You said it, then DID it? People can just do that?!',
       'Promise kept. I never doubted. Ignore the pacing marks.',
       'You meant it. Your pinky is hereby released.',
@@ -196,7 +196,7 @@ export const TSUNDERE_APP_LINES: AppLines = {
     emptyCard: [
       'It’s early days, okay?! Only I get to tease this one.',
       'Don’t stare at the empty squares. They’re reserved!',
-      'Yes, the card came before the work. I’m handling it.',
+      'It’s a slow first chapter, okay?! I’ve read ahead.',
     ],
     progressCard: [
       '{{focusedDays}} focused days. Not that I kept every one in an album.',
@@ -212,7 +212,7 @@ export const TSUNDERE_APP_LINES: AppLines = {
     ],
     worseWeek: [
       'Less than the week before. Not that I made a graph.',
-      'Down a bit. You showed me better, and I REMEMBER things.',
+      'It went down. You showed me better, and I REMEMBER things.',
       'Fewer minutes?! Who’s been getting the rest of them?',
     ],
     steadyWeek: [
