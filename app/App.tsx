@@ -2,10 +2,11 @@ import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
 import { type ReactElement, useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { AppStoreContext } from '@/hooks/useAppStore';
@@ -19,9 +20,17 @@ import { AppContent } from './AppContent';
 
 export function App({ services }: { services: Services }): ReactElement {
   const [store] = useState(() => createAppStore(services));
-  const palette = useColorScheme() === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;
+  const appearance = useStore(store.state, (state) => state.settings.appearance);
+  const systemScheme = useColorScheme();
+  const palette =
+    (appearance === 'system' ? systemScheme : appearance) === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;
 
   useEffect(() => store.connect(), [store]);
+  // The keyboard, the time picker and glass take their theme from the system.
+  useEffect(
+    () => Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
+    [appearance],
+  );
   useEffect(() => {
     void SystemUI.setBackgroundColorAsync(palette.background);
   }, [palette]);

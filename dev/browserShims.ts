@@ -1,4 +1,4 @@
-import { AccessibilityInfo, Dimensions, Linking } from 'react-native';
+import { AccessibilityInfo, Appearance, Dimensions, Linking } from 'react-native';
 
 import type { PreviewOptions } from './previewOptions';
 
@@ -6,6 +6,9 @@ import type { PreviewOptions } from './previewOptions';
 export function installBrowserShims({ fontScale = 1, screenReader }: PreviewOptions): void {
   // A browser cannot tell, and react-native-web always answers true.
   AccessibilityInfo.isScreenReaderEnabled = async () => screenReader !== 'off';
+
+  // A browser has no native controls to theme.
+  Object.assign(Appearance, { setColorScheme() {} });
 
   Object.assign(Linking, {
     openSettings: async () => console.info('A phone would open the system settings.'),

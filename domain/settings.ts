@@ -5,10 +5,13 @@ import type { DayStartHour } from './time/userDate';
 export const FREQUENCIES = [2, 4, 8] as const;
 export type Frequency = (typeof FREQUENCIES)[number];
 
+export const APPEARANCES = ['system', 'light', 'dark'] as const;
+
 export interface Settings extends NudgeWindow {
   characterId: CharacterId;
   frequency: Frequency;
   sound: boolean;
+  appearance: (typeof APPEARANCES)[number];
   dayStartHour: DayStartHour;
   onboarded: boolean;
   /** Null before onboarding, and for data of format 1. */
@@ -23,6 +26,7 @@ export const DEFAULT_SETTINGS: Settings = {
   windowStart: '09:00',
   windowEnd: '22:00',
   sound: true,
+  appearance: 'system',
   dayStartHour: 0,
   onboarded: false,
   onboardedAt: null,

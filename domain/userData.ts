@@ -29,6 +29,8 @@ export interface UserData extends FocusData {
   goalList: GoalList;
   statistics: Statistics;
   scheduledNudges: readonly ScheduledNudge[];
+  /** The lines that the app has shown, oldest first. */
+  shownLineIds: readonly string[];
 }
 
 export const INITIAL_USER_DATA: UserData = {
@@ -40,6 +42,7 @@ export const INITIAL_USER_DATA: UserData = {
   handledResponseIds: [],
   statistics: EMPTY_STATISTICS,
   scheduledNudges: [],
+  shownLineIds: [],
 };
 
 export function selectFocusData({ timer, journal, progress, handledResponseIds }: UserData): FocusData {

@@ -1,30 +1,27 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
-import { listMomentTexts, selectLine } from '@/domain/characters/characterLines';
-import type { Moment } from '@/domain/characters/characters';
-import { getTone } from '@/domain/nudges/nudgeLines';
-import { CHARACTER_SCRIPTS } from '@/locales/characters';
+import { canFillLine, fillLine, findLeastRecentLine } from '@/domain/characters/lines';
+import type { Remark } from '@/domain/characters/remark';
 
-import { useStoreState } from './useAppStore';
+import { useActions, useStoreState } from './useAppStore';
 
-export interface LineContext {
-  moment: Moment;
-  /** The same seed gives the same first line, such as one per session. */
-  seed: string;
-  goalTitle: string | null;
-}
-
-/** Returns the chosen character's line. It changes only with its inputs or on `showNextLine`. */
-export function useCharacterLine({ moment, seed, goalTitle }: LineContext): {
+/** Returns the remark's least recently shown line, and keeps it for as long as the remark allows. */
+export function useCharacterLine({ texts, values = {}, occasion }: Remark): {
   line: string;
   showNextLine(): void;
 } {
-  const characterId = useStoreState((state) => state.settings.characterId);
-  const tone = useStoreState((state) => getTone(state.minuteOfDay));
-  const [lineIndex, setLineIndex] = useState(0);
-  const texts = listMomentTexts(CHARACTER_SCRIPTS[characterId], moment, tone);
-  return {
-    line: selectLine(texts, { seed, lineIndex, goalTitle }),
-    showNextLine: () => setLineIndex(lineIndex + 1),
-  };
+  const { markLineShown } = useActions();
+  const seed = useStoreState((state) => state.settings.nudgeSeed);
+  const shownLineIds = useStoreState((state) => state.shownLineIds);
+  const usableTexts = texts.filter((text) => canFillLine(text, values));
+  const chooseLine = (): { text: string; occasion: Remark['occasion'] } => ({
+    text: findLeastRecentLine(usableTexts, shownLineIds, seed),
+    occasion,
+  });
+
+  const [choice, setChoice] = useState(chooseLine);
+  if (choice.occasion !== occasion || !usableTexts.includes(choice.text)) setChoice(chooseLine());
+  useEffect(() => markLineShown(choice.text), [choice, markLineShown]);
+
+  return { line: fillLine(choice.text, values), showNextLine: () => setChoice(chooseLine()) };
 }

@@ -7,6 +7,7 @@ interface LayoutMetrics {
   contentWidth: number;
   /** The width inside a full-width card's padding. */
   cardContentWidth: number;
+  windowWidth: number;
   windowHeight: number;
   /** True on the smallest phones, where illustrations shrink. */
   isCompact: boolean;
@@ -21,6 +22,7 @@ export function useLayoutMetrics(): LayoutMetrics {
   return {
     contentWidth,
     cardContentWidth: contentWidth - 2 * (CARD_PADDING + BORDER_WIDTH),
+    windowWidth: width,
     windowHeight: height,
     isCompact: width < 360 || height < 700,
     isLargeText: fontScale > 1.3,

@@ -1,5 +1,6 @@
 import { goalText } from './goalText';
 import { notificationText } from './notificationText';
+import { propHints } from './propHints';
 import { shareText } from './shareText';
 import { statsText } from './statsText';
 import { storageText } from './storageText';
@@ -50,7 +51,7 @@ export const en = {
     sister: 'Blunt Big Sister',
     ceo: 'Successful CEO',
   },
-  characterPicker: { title: 'Who gets to nag you?' },
+  characterPicker: { title: 'Who should nag you?' },
   speech: { anotherLine: 'Hear another line' },
   ranks: {
     terminalProcrastinator: 'Terminal Procrastinator',
@@ -64,7 +65,9 @@ export const en = {
   rankProgress: {
     toNext: '{{focusedDays}} / {{threshold}} days',
     top: 'Top rank',
+    hint: '{{days}} to go. Brings {{prop}}.',
   },
+  propHints,
   tabs: { home: 'Home', stats: 'Stats', goals: 'Goals', settings: 'Settings' },
   onboarding: {
     progress: 'Step {{step}} of {{stepCount}}',
@@ -92,7 +95,7 @@ export const en = {
   },
   home: {
     permissionOff: 'Nudges are off. Enable notifications in Settings.',
-    recentWeeks: 'Last 12 weeks',
+
     recentWeeksSummary: 'Last 12 weeks: {{focusedDays}}, {{minutes}}',
     recentWeeksHint: 'Shows your full history',
     activeGoal: 'Active goal: {{title}}',
@@ -113,6 +116,8 @@ export const en = {
   timer: {
     remaining: '{{minutes}} left',
     endsAt: 'Ends at {{time}}',
+    sessionNumber: 'Session {{number}} today',
+    countsTomorrow: 'Counts for tomorrow',
     paused: 'Paused',
     pause: 'Pause',
     resume: 'Resume',
@@ -126,12 +131,18 @@ export const en = {
   completion: {
     title: 'Session complete',
     credit: '+{{minutes}}',
+    todayTotal: '{{duration}} today',
+    streak: '{{number}}-day streak',
+    noStreak: 'No current streak',
+    newBest: 'New best',
+    week: '{{focusedDays}} in the week of this session',
     creditedTo: 'Credited to {{date}}',
     announcement: 'Session complete. {{minutes}} credited.',
     continue: 'Continue',
   },
   celebration: {
     subtitle: 'New rank · {{focusedDays}}',
+    newProp: 'New!',
     announcement: 'New rank: {{rank}}',
   },
   stats: statsText,
@@ -184,7 +195,11 @@ export const en = {
       denied: 'Turn on notifications first, then try again.',
       failed: 'The test nudge didn’t go out. Please try again.',
     },
+    appearanceHeading: 'Appearance',
+    appearances: { system: 'System', light: 'Light', dark: 'Dark' },
     widgetsHeading: 'Widgets',
+    widgetPreviews:
+      'Examples of the small widget, with a streak, and the medium one, with a streak and a grid',
     widgetHomeTitle: 'Home screen',
     widgetHomeIos: 'Touch and hold the Home Screen, tap Edit, then Add Widget, and search for Ahem.',
     widgetHomeAndroid: 'Touch and hold the home screen, tap Widgets, find Ahem and drag a size into place.',

@@ -9,6 +9,7 @@ export type CountUnit = 'days' | 'minutes' | 'shortMinutes' | 'sessions' | 'focu
 
 const DATE_STYLES = {
   weekday: { weekday: 'short' },
+  weekdayInitial: { weekday: 'narrow' },
   month: { month: 'short' },
   year: { year: 'numeric' },
   short: { weekday: 'short', month: 'short', day: 'numeric' },

@@ -10,6 +10,7 @@ import { addTimeouts } from '@/services/timeouts';
 import { createDataActions, type DataActions } from './actions/dataActions';
 import { createGoalActions, type GoalActions } from './actions/goalActions';
 import { createHistoryActions, type HistoryActions } from './actions/historyActions';
+import { createLineActions, type LineActions } from './actions/lineActions';
 import { createNotificationActions, type NotificationActions } from './actions/notificationActions';
 import { createSessionActions, type SessionActions } from './actions/sessionActions';
 import { createSettingsActions, type SettingsActions } from './actions/settingsActions';
@@ -23,6 +24,7 @@ import { startTicker } from './ticker';
 export type Actions = DataActions &
   GoalActions &
   HistoryActions &
+  LineActions &
   NotificationActions &
   SessionActions &
   SettingsActions & {
@@ -78,6 +80,7 @@ export function createAppStore(deviceServices: Services): AppStore {
     ...createNotificationActions(context, sessionActions),
     ...createDataActions(context, writer),
     ...createHistoryActions(context),
+    ...createLineActions(context),
     async retrySynchronization() {
       await refreshPermission(context);
       await synchronize();

@@ -23,7 +23,7 @@ export interface Palette {
   primaryGradient: Gradient;
   accent: string;
   /** Never behind white text. */
-  accentGradient: Gradient;
+  gold: string;
   onAccent: string;
   warning: string;
   warningSurface: string;
@@ -45,7 +45,7 @@ export type ColorName = {
 
 const ACCENT_COLORS = {
   accent: '#E8894A',
-  accentGradient: ['#F2B23D', '#E8894A'],
+  gold: '#F2B23D',
   onAccent: '#4A2506',
 } as const;
 

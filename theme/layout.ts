@@ -8,8 +8,10 @@ export const MIN_TOUCH_SIZE = 44;
 
 export const CONTENT_WIDTH_LIMIT = 616;
 
-export const SCREEN_PADDING = SPACING.xl;
+export const SCREEN_PADDING = SPACING.lg;
 
 export const CARD_PADDING = SPACING.lg;
 
 export const BORDER_WIDTH = 1;
+
+export const AD_HEIGHT = 50;

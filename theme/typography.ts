@@ -10,11 +10,13 @@ export const FONT_FAMILIES = {
 } as const;
 
 export const TEXT_STYLES = {
-  countdown: { fontFamily: FONT_FAMILIES.headingMedium, fontSize: 76, lineHeight: 88 },
-  display: { fontFamily: FONT_FAMILIES.headingSemiBold, fontSize: 44, lineHeight: 50 },
+  countdown: { fontFamily: FONT_FAMILIES.headingSemiBold, fontSize: 76, lineHeight: 88 },
+  display: { fontFamily: FONT_FAMILIES.headingSemiBold, fontSize: 38, lineHeight: 44 },
   title: { fontFamily: FONT_FAMILIES.headingSemiBold, fontSize: 28, lineHeight: 34 },
   heading: { fontFamily: FONT_FAMILIES.headingSemiBold, fontSize: 22, lineHeight: 28 },
   subheading: { fontFamily: FONT_FAMILIES.headingMedium, fontSize: 18, lineHeight: 23 },
+  smallHeading: { fontFamily: FONT_FAMILIES.headingMedium, fontSize: 15, lineHeight: 19 },
+  tag: { fontFamily: FONT_FAMILIES.headingSemiBold, fontSize: 13, lineHeight: 16 },
   button: { fontFamily: FONT_FAMILIES.headingSemiBold, fontSize: 18, lineHeight: 24 },
   body: { fontFamily: FONT_FAMILIES.bodyRegular, fontSize: 15, lineHeight: 22 },
   bodyStrong: { fontFamily: FONT_FAMILIES.bodyMedium, fontSize: 15, lineHeight: 22 },
@@ -32,6 +34,8 @@ export const MAX_FONT_SCALES: Record<TextVariant, number> = {
   title: 1.4,
   heading: 1.6,
   subheading: 1.7,
+  smallHeading: 1.8,
+  tag: 1.6,
   button: 1.7,
   body: 2,
   bodyStrong: 2,

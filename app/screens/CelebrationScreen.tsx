@@ -6,8 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Confetti } from '@/components/celebration/Confetti';
+import { PropReveal } from '@/components/celebration/PropReveal';
 import { Sunburst } from '@/components/celebration/Sunburst';
-import { CharacterSpeech } from '@/components/character/CharacterSpeech';
+import { useSceneHeight } from '@/components/character/useSceneHeight';
 import { RankBadge } from '@/components/rank/RankBadge';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -23,6 +24,9 @@ import { PaletteContext } from '@/hooks/usePalette';
 import { BRAND_PALETTE } from '@/theme/colors';
 import { SPACING } from '@/theme/layout';
 
+/** The titles, the speech box, the footer and the gaps between them. */
+const FIXED_CONTENT_HEIGHT = 302;
+
 export function CelebrationScreen({ rankIndex }: { rankIndex: number }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -34,7 +38,8 @@ export function CelebrationScreen({ rankIndex }: { rankIndex: number }): ReactEl
   const { contentWidth, windowHeight, isCompact } = useLayoutMetrics();
   const rank = getRank(rankIndex);
   const rankName = t(`ranks.${rank.id}`);
-  const badgeAreaHeight = windowHeight * (isCompact ? 0.27 : 0.36);
+  const badgeAreaHeight = windowHeight * (isCompact ? 0.19 : 0.25);
+  const sceneHeight = useSceneHeight(insets.top + badgeAreaHeight + FIXED_CONTENT_HEIGHT);
   const closeCelebration = (): void => dismissCelebration(rankIndex);
 
   useAndroidBack(closeCelebration, isFocused);
@@ -60,7 +65,7 @@ export function CelebrationScreen({ rankIndex }: { rankIndex: number }): ReactEl
         <View style={[styles.badgeArea, { height: badgeAreaHeight }]}>
           <Confetti radiusX={contentWidth * 0.6} radiusY={badgeAreaHeight / 2} />
           <Entrance effect="pop">
-            <RankBadge rankId={rank.id} size={badgeAreaHeight * (isCompact ? 0.7 : 0.58)} />
+            <RankBadge rankId={rank.id} size={badgeAreaHeight * 0.7} />
           </Entrance>
         </View>
         <View style={styles.titles}>
@@ -71,7 +76,7 @@ export function CelebrationScreen({ rankIndex }: { rankIndex: number }): ReactEl
             {rankName}
           </AppText>
         </View>
-        <CharacterSpeech moment="newRank" seed={rank.id} goalTitle={null} />
+        <PropReveal rankIndex={rankIndex} height={sceneHeight} />
       </Screen>
     </PaletteContext>
   );

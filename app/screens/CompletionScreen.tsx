@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CharacterSpeech } from '@/components/character/CharacterSpeech';
-import { GoalHeading } from '@/components/goals/GoalHeading';
-import { TodayMetrics } from '@/components/home/TodayMetrics';
-import { Glow } from '@/components/timer/Glow';
+import { CharacterStage } from '@/components/character/CharacterStage';
+import { useSceneHeight } from '@/components/character/useSceneHeight';
+import { StreakCard } from '@/components/completion/StreakCard';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Entrance } from '@/components/ui/Entrance';
@@ -14,56 +14,53 @@ import type { FinishedSession } from '@/domain/sessions/session';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useActions, useFormatters, useStoreState } from '@/hooks/useAppStore';
+import { useCharacterColors } from '@/hooks/useCharacter';
+import { useCompletionResult } from '@/hooks/useCompletionResult';
 import { useGoalTitle } from '@/hooks/useGoals';
-import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
-import { SPACING } from '@/theme/layout';
+import { useTodayMinutes } from '@/hooks/useProgress';
+
+/** The speech box, the credit, the streak card and the footer. */
+const FIXED_CONTENT_HEIGHT = 500;
 
 export function CompletionScreen({ session }: { session: FinishedSession }): ReactElement {
   const { t } = useTranslation();
   const { dismissCompletion } = useActions();
-  const { formatCount, formatDate } = useFormatters();
-  const { isCompact } = useLayoutMetrics();
+  const { formatCount, formatDate, formatDuration } = useFormatters();
+  const insets = useSafeAreaInsets();
+  const { wall } = useCharacterColors();
+  const sceneHeight = useSceneHeight(FIXED_CONTENT_HEIGHT, insets.top);
+  const { remark, isNewBestStreak } = useCompletionResult(session);
+  const todayMinutes = useTodayMinutes();
   const isToday = useStoreState((state) => state.today === session.localDate);
   const goalTitle = useGoalTitle(session.goalId);
   const minutes = formatCount(session.creditedMin, 'minutes');
   useAndroidBack(dismissCompletion);
   useAnnouncement(t('completion.announcement', { minutes }));
 
+  const creditText = isToday
+    ? t('completion.todayTotal', { duration: formatDuration(todayMinutes) })
+    : t('completion.creditedTo', { date: formatDate(session.localDate, 'short') });
+  const stage = <CharacterStage remark={remark} height={sceneHeight} topInset={insets.top} motion="full" />;
+
   return (
     <Screen
-      backdrop={<Glow />}
+      hero={{ color: wall, content: stage }}
       footer={<Button label={t('completion.continue')} onPress={dismissCompletion} />}
-      contentStyle={styles.content}
     >
-      <View style={[styles.summary, !isCompact && styles.spaciousSummary]}>
-        <AppText variant="label" color="secondaryText" role="heading">
+      <View>
+        <AppText variant="caption" color="mutedText" role="heading" isCentered>
           {t('completion.title')}
         </AppText>
-        <Entrance effect="pop">
+        <Entrance effect="pulse">
           <AppText variant="display" color="primary" isCentered>
             {t('completion.credit', { minutes })}
           </AppText>
         </Entrance>
-        <GoalHeading title={goalTitle} />
-        {!isToday && (
-          <AppText variant="detail" color="secondaryText" isCentered>
-            {t('completion.creditedTo', { date: formatDate(session.localDate, 'short') })}
-          </AppText>
-        )}
+        <AppText variant="detail" color="secondaryText" isCentered>
+          {goalTitle ?? t('goals.deleted')} · {creditText}
+        </AppText>
       </View>
-      <CharacterSpeech
-        moment="completion"
-        seed={session.id}
-        goalTitle={goalTitle}
-        heroSize={isCompact ? undefined : 180}
-      />
-      <TodayMetrics isHighlighted={false} />
+      <StreakCard creditedDate={session.localDate} isNewBestStreak={isNewBestStreak} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { justifyContent: 'center' },
-  summary: { alignItems: 'center', gap: SPACING.xs, paddingBottom: SPACING.sm },
-  spaciousSummary: { paddingBottom: SPACING.xxl },
-});

@@ -1,27 +1,44 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AdSlot } from '@/components/ad/AdSlot';
-import { CharacterSpeech } from '@/components/character/CharacterSpeech';
+import { CharacterStage } from '@/components/character/CharacterStage';
+import { useSceneHeight } from '@/components/character/useSceneHeight';
 import { ActiveGoalButton } from '@/components/home/ActiveGoalButton';
 import { PermissionBanner } from '@/components/home/PermissionBanner';
-import { RecentWeeksCard } from '@/components/home/RecentWeeksCard';
-import { TodayMetrics } from '@/components/home/TodayMetrics';
-import { RankCard } from '@/components/rank/RankCard';
+import { ProgressSummary } from '@/components/home/ProgressSummary';
 import { StartNowButton } from '@/components/timer/StartNowButton';
 import { Screen } from '@/components/ui/Screen';
 import { blockTouches } from '@/components/ui/TouchGuard';
-import { getHomeMoment } from '@/domain/characters/characterLines';
 import { useActions, useStoreState } from '@/hooks/useAppStore';
+import { useCharacterColors } from '@/hooks/useCharacter';
 import { useActiveGoal } from '@/hooks/useGoals';
+import { useHomeRemark } from '@/hooks/useHomeRemark';
+import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
+import { getDeliveryStatus } from '@/store/deliveryStatus';
+import { SPACING } from '@/theme/layout';
 
 import type { TabParams } from '../navigation/routes';
 
+const MIN_HEIGHT_FOR_PINNED_AD = 700;
+/** The speech box, the progress card, the footer and the tab bar. */
+const FIXED_CONTENT_HEIGHT = 452;
+/** The ad or the permission banner, with its gap. */
+const ROW_HEIGHT = 58;
+
 export function HomeScreen({ navigation }: BottomTabScreenProps<TabParams, 'Home'>): ReactElement {
   const { clearNewlyCreditedDate } = useActions();
-  const today = useStoreState((state) => state.today);
-  const hour = useStoreState((state) => Math.floor(state.minuteOfDay / 60));
-  const dayStats = useStoreState((state) => state.statistics.dayStats);
+  const insets = useSafeAreaInsets();
+  const { wall } = useCharacterColors();
+  const remark = useHomeRemark();
+  const isAdPinned = useLayoutMetrics().windowHeight >= MIN_HEIGHT_FOR_PINNED_AD;
+  const areNudgesOff = useStoreState((state) => getDeliveryStatus(state, 'nudge') === 'off');
+  const sceneHeight = useSceneHeight(
+    FIXED_CONTENT_HEIGHT + (isAdPinned ? ROW_HEIGHT : 0) + (areNudgesOff ? ROW_HEIGHT : 0),
+    insets.top,
+  );
   const goalTitle = useActiveGoal()?.title ?? null;
   // Home mounts anew after each session. It animates a new credit once.
   const [highlightedDate] = useState(useStoreState((state) => state.newlyCreditedDate));
@@ -34,23 +51,29 @@ export function HomeScreen({ navigation }: BottomTabScreenProps<TabParams, 'Home
 
   const footer = (
     <>
-      {goalTitle !== null && <ActiveGoalButton title={goalTitle} />}
+      {isAdPinned && <AdSlot />}
+      <View style={styles.goalRow}>{goalTitle !== null && <ActiveGoalButton title={goalTitle} />}</View>
       <StartNowButton />
     </>
   );
+  const stage = <CharacterStage remark={remark} height={sceneHeight} topInset={insets.top} motion="full" />;
 
   return (
-    <Screen footer={footer}>
-      <PermissionBanner />
-      <CharacterSpeech
-        moment={getHomeMoment(dayStats, today)}
-        seed={`${today} ${hour}`}
-        goalTitle={goalTitle}
-      />
-      <TodayMetrics isHighlighted={highlightedDate === today} />
-      <RankCard />
-      <RecentWeeksCard highlightedDate={highlightedDate} onPress={showStats} />
-      <AdSlot />
+    <Screen hero={{ color: wall, content: stage }} footer={footer} contentStyle={styles.content}>
+      {areNudgesOff && <PermissionBanner />}
+      <ProgressSummary highlightedDate={highlightedDate} onGridPress={showStats} />
+      {!isAdPinned && <AdSlot />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.sm, paddingVertical: SPACING.sm },
+  goalRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginVertical: -SPACING.xs,
+    paddingHorizontal: SPACING.xs,
+  },
+});

@@ -1,18 +1,14 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { CharacterPicker } from '@/components/character/CharacterPicker';
+import { CharacterStep } from '@/components/onboarding/CharacterStep';
 import { GoalStep } from '@/components/onboarding/GoalStep';
 import { PermissionStep } from '@/components/onboarding/PermissionStep';
 import { ScheduleStep } from '@/components/onboarding/ScheduleStep';
-import { StepFrame } from '@/components/onboarding/StepFrame';
-import { Button } from '@/components/ui/Button';
 import { useActions, useStoreState } from '@/hooks/useAppStore';
 import type { Preferences } from '@/store/actions/settingsActions';
 
 /** Stores nothing until the last step. */
 export function OnboardingScreen(): ReactElement {
-  const { t } = useTranslation();
   const { completeOnboarding } = useActions();
   const [stepNumber, setStepNumber] = useState(1);
   const [goalTitle, setGoalTitle] = useState('');
@@ -30,16 +26,12 @@ export function OnboardingScreen(): ReactElement {
       return <GoalStep {...navigation} title={goalTitle} onChange={setGoalTitle} />;
     case 2:
       return (
-        <StepFrame
+        <CharacterStep
           {...navigation}
-          title={t('characterPicker.title')}
-          footer={<Button label={t('onboarding.next')} onPress={navigation.onNext} />}
-        >
-          <CharacterPicker
-            value={preferences.characterId}
-            onChange={(characterId) => updatePreferences({ characterId })}
-          />
-        </StepFrame>
+          goalTitle={goalTitle}
+          characterId={preferences.characterId}
+          onChange={(characterId) => updatePreferences({ characterId })}
+        />
       );
     case 3:
       return <ScheduleStep {...navigation} preferences={preferences} onChange={updatePreferences} />;

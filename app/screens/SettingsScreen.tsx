@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
+import { AppearanceSection } from '@/components/settings/AppearanceSection';
 import { CharacterSection } from '@/components/settings/CharacterSection';
 import { NotificationSection } from '@/components/settings/NotificationSection';
 import { NudgeSection } from '@/components/settings/NudgeSection';
@@ -27,6 +28,7 @@ export function SettingsScreen(): ReactElement {
       <CharacterSection />
       <NudgeSection />
       <NotificationSection />
+      <AppearanceSection />
       <WidgetSection />
       <Section title={t('settings.dataHeading')}>
         <ListCard>

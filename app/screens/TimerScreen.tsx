@@ -1,40 +1,46 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { CharacterSpeech } from '@/components/character/CharacterSpeech';
-import { GoalHeading } from '@/components/goals/GoalHeading';
-import { DeliveryNotice } from '@/components/notifications/DeliveryNotice';
 import { Countdown } from '@/components/timer/Countdown';
+import { CountdownScreen } from '@/components/timer/CountdownScreen';
 import { GiveUpDialog } from '@/components/timer/GiveUpDialog';
-import { Glow } from '@/components/timer/Glow';
 import { SessionStatus } from '@/components/timer/SessionStatus';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { PauseIcon, PlayIcon } from '@/components/ui/icons';
-import { Screen } from '@/components/ui/Screen';
+import { buildRemark } from '@/domain/characters/remark';
 import type { ActiveSession } from '@/domain/sessions/session';
-import { useActions } from '@/hooks/useAppStore';
+import { useActions, useFormatters, useStoreState } from '@/hooks/useAppStore';
+import { useScript } from '@/hooks/useCharacter';
 import { useGoalTitle } from '@/hooks/useGoals';
-import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
-import { usePalette } from '@/hooks/usePalette';
-import { SPACING } from '@/theme/layout';
 
-const MAX_RING_SIZE = 320;
+/** Returns which of today's sessions this is, or that it will count for the next date. */
+function useSessionSubtitle(session: ActiveSession): string {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const endsTomorrow = useStoreState(
+    ({ timer, today }) => session.status === 'running' && (timer.endDate ?? today) > today,
+  );
+  const completedCount = useStoreState((state) => state.statistics.dayStats[state.today]?.sessions ?? 0);
+  return endsTomorrow
+    ? t('timer.countsTomorrow')
+    : t('timer.sessionNumber', { number: formatNumber(completedCount + 1) });
+}
 
 export function TimerScreen({ session }: { session: ActiveSession }): ReactElement {
   const { t } = useTranslation();
-  const palette = usePalette();
   const { pauseTimer, resumeTimer } = useActions();
-  const { contentWidth, windowHeight } = useLayoutMetrics();
   const goalTitle = useGoalTitle(session.goalId);
+  const subtitle = useSessionSubtitle(session);
+  const remark = buildRemark(useScript(), session.status, { goal: goalTitle });
   const [isConfirmingGiveUp, setIsConfirmingGiveUp] = useState(false);
   const isPaused = session.status === 'paused';
 
   const footer = (
     <ButtonRow>
-      <Button kind="secondary" label={t('timer.giveUp')} onPress={() => setIsConfirmingGiveUp(true)} />
+      <Button kind="plain" label={t('timer.giveUp')} onPress={() => setIsConfirmingGiveUp(true)} />
       <Button
+        kind={isPaused ? 'primary' : 'secondary'}
         label={isPaused ? t('timer.resume') : t('timer.pause')}
         glyph={isPaused ? PlayIcon : PauseIcon}
         isGlyphFilled
@@ -44,33 +50,20 @@ export function TimerScreen({ session }: { session: ActiveSession }): ReactEleme
   );
 
   return (
-    <Screen
-      backdrop={<Glow color={isPaused ? palette.accentGradient[0] : undefined} />}
-      footer={footer}
-      contentStyle={styles.content}
-    >
-      <GoalHeading title={goalTitle} />
-      <Countdown session={session} size={Math.min(MAX_RING_SIZE, contentWidth, windowHeight * 0.37)}>
-        <SessionStatus session={session} />
-      </Countdown>
-      {!isPaused && (
-        <DeliveryNotice
-          kind="completion"
-          messages={{ off: t('timer.alertOff'), failed: t('timer.alertFailed') }}
-        />
-      )}
-      <CharacterSpeech moment={session.status} seed={session.id} goalTitle={goalTitle} />
-      {isConfirmingGiveUp && (
-        <GiveUpDialog
-          sessionId={session.id}
-          goalTitle={goalTitle}
-          onClose={() => setIsConfirmingGiveUp(false)}
-        />
-      )}
-    </Screen>
+    <>
+      <CountdownScreen
+        title={goalTitle ?? t('goals.deleted')}
+        subtitle={subtitle}
+        remark={remark}
+        alertKind={isPaused ? null : 'completion'}
+        renderCountdown={(size) => (
+          <Countdown session={session} size={size}>
+            <SessionStatus session={session} />
+          </Countdown>
+        )}
+        footer={footer}
+      />
+      {isConfirmingGiveUp && <GiveUpDialog session={session} onClose={() => setIsConfirmingGiveUp(false)} />}
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { justifyContent: 'space-between', paddingTop: SPACING.xxl },
-});

@@ -4,11 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { useServices } from '@/hooks/useAppStore';
-import { SPACING } from '@/theme/layout';
+import { usePalette } from '@/hooks/usePalette';
+import { AD_HEIGHT, RADIUS, SPACING } from '@/theme/layout';
 
 /** Takes no space until the banner has loaded, and none if it fails. A failed banner is retried on resume. */
 export function AdSlot(): ReactElement | null {
   const { t } = useTranslation();
+  const palette = usePalette();
   const { AdBanner, lifecycle } = useServices();
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
 
@@ -21,19 +23,36 @@ export function AdSlot(): ReactElement | null {
 
   // A view with `display: 'none'` would not load its image.
   return (
-    <View aria-hidden={status === 'loading'} style={status === 'loading' ? styles.collapsed : styles.slot}>
+    <View
+      testID="ad-slot"
+      aria-hidden={status === 'loading'}
+      style={[
+        styles.slot,
+        { backgroundColor: palette.mutedSurface },
+        status === 'loading' && styles.collapsed,
+      ]}
+    >
       {status === 'loaded' && (
-        <AppText variant="caption" color="mutedText" style={styles.label}>
+        <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.3} style={styles.label}>
           {t('ad.label')}
         </AppText>
       )}
-      <AdBanner onStatusChange={setStatus} />
+      <View style={styles.banner}>
+        <AdBanner onStatusChange={setStatus} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   collapsed: { position: 'absolute', left: 0, right: 0, height: 0, overflow: 'hidden' },
-  slot: { marginTop: 'auto', gap: SPACING.xs },
-  label: { paddingHorizontal: SPACING.xs },
+  slot: {
+    height: AD_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: 'auto',
+    borderRadius: RADIUS.sm,
+  },
+  label: { paddingHorizontal: SPACING.sm },
+  banner: { flex: 1, marginRight: SPACING.sm },
 });

@@ -5,7 +5,7 @@ import { PressTarget } from '@/components/ui/PressTarget';
 import type { AdBannerProps } from '@/services/ads/adBanner';
 import { type Ad, fetchAd } from '@/services/ads/fetchAd';
 import { logError } from '@/services/logError';
-import { RADIUS } from '@/theme/layout';
+import { AD_HEIGHT } from '@/theme/layout';
 
 /** The real `AdBanner`. Without `adUrl` it reports `failed`. */
 export function RemoteAdBanner({
@@ -31,6 +31,7 @@ export function RemoteAdBanner({
     >
       <Image
         testID="ad-image"
+        resizeMode="contain"
         source={{ uri: ad.imageUrl }}
         onLoad={() => onStatusChange('loaded')}
         onError={() => onStatusChange('failed')}
@@ -41,5 +42,5 @@ export function RemoteAdBanner({
 }
 
 const styles = StyleSheet.create({
-  image: { width: '100%', aspectRatio: 320 / 100, borderRadius: RADIUS.md },
+  image: { width: '100%', height: AD_HEIGHT },
 });

@@ -1,30 +1,42 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CharacterScene } from '@/components/scene/CharacterScene';
+import type { SceneMotion } from '@/components/scene/sceneMotion';
 import { AppText } from '@/components/ui/AppText';
 import type { Mood } from '@/domain/characters/characters';
 import { useStoreState } from '@/hooks/useAppStore';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
-import { usePalette } from '@/hooks/usePalette';
 import { RADIUS, SPACING } from '@/theme/layout';
-
-import { CharacterFigure } from './CharacterFigure';
 
 interface CharacterMessageProps {
   mood: Mood;
+  motion?: SceneMotion;
   title: string;
   message: string;
 }
 
-/** The floating character over a title and a message, for empty and error states. */
-export function CharacterMessage({ mood, title, message }: CharacterMessageProps): ReactElement {
-  const palette = usePalette();
-  const { isCompact } = useLayoutMetrics();
+/** The character in its room over a title and a message, for empty and error states. */
+export function CharacterMessage({
+  mood,
+  motion = 'none',
+  title,
+  message,
+}: CharacterMessageProps): ReactElement {
+  const { contentWidth, isCompact } = useLayoutMetrics();
   const characterId = useStoreState((state) => state.settings.characterId);
+  const rankIndex = useStoreState((state) => state.progress.celebratedRankIndex);
   return (
     <View style={styles.container}>
-      <View style={[styles.disc, { backgroundColor: palette.characterSurfaces[characterId] }]}>
-        <CharacterFigure characterId={characterId} mood={mood} size={isCompact ? 80 : 112} isAnimated />
+      <View style={styles.frame}>
+        <CharacterScene
+          characterId={characterId}
+          mood={mood}
+          rankIndex={rankIndex}
+          width={contentWidth}
+          height={isCompact ? 150 : 250}
+          motion={motion}
+        />
       </View>
       <AppText variant="heading" role="heading" isCentered>
         {title}
@@ -38,5 +50,5 @@ export function CharacterMessage({ mood, title, message }: CharacterMessageProps
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.sm },
-  disc: { marginBottom: SPACING.md, padding: SPACING.lg, borderRadius: RADIUS.pill },
+  frame: { marginBottom: SPACING.md, borderRadius: RADIUS.lg, overflow: 'hidden' },
 });

@@ -19,7 +19,7 @@ export function ErrorScreen({ title, message, children }: ErrorScreenProps): Rea
   useTouchGuard();
   return (
     <Screen footer={children} contentStyle={styles.content}>
-      <CharacterMessage mood="disappointed" title={title} message={message} />
+      <CharacterMessage mood="disappointed" motion="calm" title={title} message={message} />
     </Screen>
   );
 }

@@ -33,12 +33,12 @@ export function ActiveGoalButton({ title }: { title: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  touchArea: { marginVertical: -SPACING.xs },
+  touchArea: { flexShrink: 1 },
   button: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
+
     gap: SPACING.sm,
   },
 });

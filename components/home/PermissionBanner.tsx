@@ -6,17 +6,14 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { BellSlashIcon, CaretRightIcon } from '@/components/ui/icons';
 import { PressTarget } from '@/components/ui/PressTarget';
-import { useActions, useStoreState } from '@/hooks/useAppStore';
+import { useActions } from '@/hooks/useAppStore';
 import { usePalette } from '@/hooks/usePalette';
-import { getDeliveryStatus } from '@/store/deliveryStatus';
 import { ICON_SIZE, RADIUS, SPACING } from '@/theme/layout';
 
-export function PermissionBanner(): ReactElement | null {
+export function PermissionBanner(): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const { enableNotifications } = useActions();
-  const areNudgesOff = useStoreState((state) => getDeliveryStatus(state, 'nudge') === 'off');
-  if (!areNudgesOff) return null;
 
   return (
     <PressTarget

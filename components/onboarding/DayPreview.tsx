@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CharacterFigure } from '@/components/character/CharacterFigure';
+import { CharacterPortrait } from '@/components/scene/CharacterPortrait';
 import { AppText } from '@/components/ui/AppText';
 import { Entrance } from '@/components/ui/Entrance';
 import { getWindowLengthMinutes } from '@/domain/nudges/nudgeWindow';
@@ -30,7 +30,7 @@ export function DayPreview({ preferences }: { preferences: Preferences }): React
     <View style={[styles.preview, { backgroundColor: palette.characterSurfaces[characterId] }]}>
       <Entrance key={frequency} effect="fade" style={styles.figures}>
         {Array.from({ length: frequency }, (_, nudgeIndex) => (
-          <CharacterFigure key={nudgeIndex} characterId={characterId} mood="nagging" size={figureSize} />
+          <CharacterPortrait key={nudgeIndex} characterId={characterId} mood="nagging" size={figureSize} />
         ))}
       </Entrance>
       <AppText variant="detail" color="secondaryText" isCentered>

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { SpeechPanel } from '@/components/character/SpeechPanel';
+import { useSceneHeight } from '@/components/character/useSceneHeight';
 import { GoalSuggestions } from '@/components/goals/GoalSuggestions';
 import { GoalTitleField } from '@/components/goals/GoalTitleField';
 import { Button } from '@/components/ui/Button';
-import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { useTitleValidation } from '@/hooks/useTitleValidation';
 
 import { StepFrame, type StepNavigation } from './StepFrame';
@@ -16,10 +15,14 @@ interface GoalStepProps extends StepNavigation {
   onChange(title: string): void;
 }
 
-/** The field comes first, so that it stays above the keyboard on the smallest phones. */
+/** The title, the speech box, the field, the suggestions and the footer. */
+const FIXED_CONTENT_HEIGHT = 510;
+
 export function GoalStep({ title, onChange, onNext, ...navigation }: GoalStepProps): ReactElement {
   const { t } = useTranslation();
-  const { isCompact } = useLayoutMetrics();
+  const sceneHeight = useSceneHeight(FIXED_CONTENT_HEIGHT);
+  // The field needs the scene's room while the keyboard is open.
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const { error, validateTitle } = useTitleValidation(title);
 
   function submitTitle(): void {
@@ -32,6 +35,12 @@ export function GoalStep({ title, onChange, onNext, ...navigation }: GoalStepPro
   return (
     <StepFrame
       {...navigation}
+      characterId="default"
+      scene={
+        isKeyboardVisible
+          ? null
+          : { mood: 'nagging', height: sceneHeight, line: t('onboarding.goal.greeting') }
+      }
       title={t('onboarding.goal.title')}
       footer={<Button label={t('onboarding.next')} onPress={submitTitle} />}
     >
@@ -44,18 +53,6 @@ export function GoalStep({ title, onChange, onNext, ...navigation }: GoalStepPro
         onSubmitEditing={submitTitle}
       />
       <GoalSuggestions onSelect={onChange} />
-      <View style={styles.greeting}>
-        <SpeechPanel
-          characterId="default"
-          mood="nagging"
-          line={t('onboarding.goal.greeting')}
-          heroSize={isCompact ? undefined : 160}
-        />
-      </View>
     </StepFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  greeting: { marginTop: 'auto' },
-});

@@ -2,42 +2,34 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CharacterFigure } from '@/components/character/CharacterFigure';
-import { CharacterTile } from '@/components/character/CharacterTile';
+import { CharacterPortrait } from '@/components/scene/CharacterPortrait';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import type { CharacterId } from '@/domain/characters/characters';
-import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
-import { usePalette } from '@/hooks/usePalette';
 import { CHARACTER_SCRIPTS } from '@/locales/characters';
-import { RADIUS, SPACING } from '@/theme/layout';
+import { SPACING } from '@/theme/layout';
 
-/** The chosen character above a picture of one of its notifications. */
+/** A picture of one of the character's notifications. */
 export function NudgePreview({ characterId }: { characterId: CharacterId }): ReactElement {
   const { t } = useTranslation();
-  const palette = usePalette();
-  const { isCompact } = useLayoutMetrics();
+
   return (
-    <View style={[styles.preview, { backgroundColor: palette.characterSurfaces[characterId] }]}>
-      {!isCompact && <CharacterFigure characterId={characterId} mood="nagging" size={140} isAnimated />}
-      <Card accessible style={styles.notification}>
-        <CharacterTile characterId={characterId} size={44} />
-        <View style={styles.texts}>
-          <View style={styles.header}>
-            <AppText variant="label">{t(`characters.${characterId}`)}</AppText>
-            <AppText variant="caption" color="mutedText">
-              {t('onboarding.permission.previewTime')}
-            </AppText>
-          </View>
-          <AppText variant="detail">{CHARACTER_SCRIPTS[characterId].sample}</AppText>
+    <Card accessible style={styles.notification}>
+      <CharacterPortrait mood="nagging" characterId={characterId} size={44} />
+      <View style={styles.texts}>
+        <View style={styles.header}>
+          <AppText variant="label">{t(`characters.${characterId}`)}</AppText>
+          <AppText variant="caption" color="mutedText">
+            {t('onboarding.permission.previewTime')}
+          </AppText>
         </View>
-      </Card>
-    </View>
+        <AppText variant="detail">{CHARACTER_SCRIPTS[characterId].sample}</AppText>
+      </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  preview: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.md, borderRadius: RADIUS.lg },
   notification: {
     alignSelf: 'stretch',
     flexDirection: 'row',

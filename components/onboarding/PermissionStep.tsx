@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useSceneHeight } from '@/components/character/useSceneHeight';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -13,6 +14,9 @@ import { SPACING } from '@/theme/layout';
 import { NudgePreview } from './NudgePreview';
 import { StepFrame, type StepNavigation } from './StepFrame';
 
+/** The titles, the sample nudge, the assurances and the footer. */
+const FIXED_CONTENT_HEIGHT = 530;
+
 /** `onNext` follows whatever the user answers. */
 export function PermissionStep({
   preferences,
@@ -22,6 +26,7 @@ export function PermissionStep({
   const { t } = useTranslation();
   const { requestPermission } = useActions();
   const { formatTimeOfDay } = useFormatters();
+  const sceneHeight = useSceneHeight(FIXED_CONTENT_HEIGHT);
   const [isRequesting, setIsRequesting] = useState(false);
   const window = {
     start: formatTimeOfDay(preferences.windowStart),
@@ -55,6 +60,8 @@ export function PermissionStep({
   return (
     <StepFrame
       {...navigation}
+      characterId={preferences.characterId}
+      scene={{ mood: 'alarmed', height: sceneHeight }}
       title={t('onboarding.permission.title')}
       description={t('onboarding.permission.description')}
       footer={footer}
@@ -73,5 +80,5 @@ export function PermissionStep({
 }
 
 const styles = StyleSheet.create({
-  assurance: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingHorizontal: SPACING.xs },
+  assurance: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.xs },
 });

@@ -1,16 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSceneHeight } from '@/components/character/useSceneHeight';
 import { FrequencyPicker } from '@/components/settings/FrequencyPicker';
 import { WindowErrorNotice } from '@/components/settings/WindowErrorNotice';
 import { WindowPicker } from '@/components/settings/WindowPicker';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
 import { findWindowError } from '@/domain/nudges/nudgeWindow';
+import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import type { Preferences } from '@/store/actions/settingsActions';
 
 import { DayPreview } from './DayPreview';
 import { StepFrame, type StepNavigation } from './StepFrame';
+
+/** The titles, the pickers, the timeline and the footer. */
+const FIXED_CONTENT_HEIGHT = 640;
 
 interface ScheduleStepProps extends StepNavigation {
   preferences: Preferences;
@@ -24,10 +29,14 @@ export function ScheduleStep({
   ...navigation
 }: ScheduleStepProps): ReactElement {
   const { t } = useTranslation();
+  const { isCompact } = useLayoutMetrics();
+  const sceneHeight = useSceneHeight(FIXED_CONTENT_HEIGHT);
   const isWindowValid = findWindowError(preferences) === null;
   return (
     <StepFrame
       {...navigation}
+      characterId={preferences.characterId}
+      scene={isCompact ? null : { mood: 'watching', height: sceneHeight }}
       title={t('onboarding.schedule.title')}
       description={t('onboarding.schedule.description')}
       footer={
@@ -37,9 +46,8 @@ export function ScheduleStep({
         </>
       }
     >
-      <Section title={t('schedule.frequency')}>
-        <FrequencyPicker value={preferences.frequency} onChange={(frequency) => onChange({ frequency })} />
-      </Section>
+      <FrequencyPicker value={preferences.frequency} onChange={(frequency) => onChange({ frequency })} />
+
       <Section title={t('onboarding.schedule.window')}>
         <WindowPicker value={preferences} onChange={onChange} />
         {isWindowValid && <DayPreview preferences={preferences} />}

@@ -9,6 +9,7 @@ import { CheckIcon } from '@/components/ui/icons';
 import { type Rank, RANKS } from '@/domain/progress/rank';
 import { useFormatters, useStoreState } from '@/hooks/useAppStore';
 import { usePalette } from '@/hooks/usePalette';
+import { useFocusedDayCount } from '@/hooks/useProgress';
 import { ICON_SIZE, RADIUS, SPACING } from '@/theme/layout';
 
 import { RankBadge } from './RankBadge';
@@ -20,7 +21,14 @@ function getStepStatus(rankIndex: number, currentRankIndex: number): StepStatus 
   return rankIndex < currentRankIndex ? 'reached' : 'unreached';
 }
 
-function LadderStep({ rank, status }: { rank: Rank; status: StepStatus }): ReactElement {
+interface LadderStepProps {
+  rank: Rank;
+  status: StepStatus;
+  /** Set for the next rank only. */
+  hint: string | null;
+}
+
+function LadderStep({ rank, status, hint }: LadderStepProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const { formatCount } = useFormatters();
@@ -36,7 +44,7 @@ function LadderStep({ rank, status }: { rank: Rank; status: StepStatus }): React
     <View
       accessible
       role="group"
-      aria-label={`${name}, ${statusText}`}
+      aria-label={hint === null ? `${name}, ${statusText}` : `${name}, ${statusText}. ${hint}`}
       style={[styles.step, isCurrent && { backgroundColor: palette.primarySurface }]}
     >
       <RankBadge rankId={rank.id} size={36} isReached={status !== 'unreached'} />
@@ -52,7 +60,12 @@ function LadderStep({ rank, status }: { rank: Rank; status: StepStatus }): React
             {statusText}
           </AppText>
         )}
-      </View>
+        {hint !== null && (
+          <AppText variant="caption" color="warning" style={styles.hint}>
+            {hint}
+          </AppText>
+        )}
+      </View>{' '}
       {status === 'reached' && <Icon glyph={CheckIcon} color="primary" size={ICON_SIZE.sm} />}
     </View>
   );
@@ -60,10 +73,29 @@ function LadderStep({ rank, status }: { rank: Rank; status: StepStatus }): React
 
 export function RankLadder(): ReactElement {
   const currentRankIndex = useStoreState((state) => state.progress.rankIndex);
+  const { t } = useTranslation();
+  const { formatCount } = useFormatters();
+  const characterId = useStoreState((state) => state.settings.characterId);
+  const focusedDays = useFocusedDayCount();
+
+  function getHint(rank: Rank, rankIndex: number): string | null {
+    const prop = t(`propHints.${characterId}`, { returnObjects: true })[currentRankIndex];
+    if (prop === undefined || rankIndex !== currentRankIndex + 1) return null;
+    return t('rankProgress.hint', {
+      days: formatCount(rank.minFocusedDays - focusedDays, 'focusedDays'),
+      prop,
+    });
+  }
+
   return (
     <Card style={styles.card}>
       {RANKS.map((rank, rankIndex) => (
-        <LadderStep key={rank.id} rank={rank} status={getStepStatus(rankIndex, currentRankIndex)} />
+        <LadderStep
+          key={rank.id}
+          rank={rank}
+          status={getStepStatus(rankIndex, currentRankIndex)}
+          hint={getHint(rank, rankIndex)}
+        />
       ))}
     </Card>
   );
@@ -71,6 +103,7 @@ export function RankLadder(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { padding: SPACING.sm },
+  hint: { width: '100%' },
   step: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -21,6 +21,8 @@ export interface CharacterSceneProps {
   rankIndex: number;
   width: number;
   height: number;
+  /** The part of `height` that lies under the status bar. The character stays below it. */
+  topInset?: number;
   /** Pass `none` while the scene is out of view. Reduced motion always means `none`. */
   motion: SceneMotion;
   /** Each increase plays a short reaction, if `motion` is `full`. */
@@ -40,6 +42,7 @@ export function CharacterScene({
   rankIndex,
   width,
   height,
+  topInset,
   motion: requestedMotion,
   reactionCount = 0,
   isNewestPropRevealed = false,
@@ -56,7 +59,7 @@ export function CharacterScene({
   const isRevealing = useIsRevealing(newestProp, isNewestPropRevealed && isAnimated);
   const onDisplay = useDisplayTracker(listSceneLayers(characterId, { mood, rankIndex, scheme }), onLoad);
 
-  const viewport = getViewport(width, height);
+  const viewport = getViewport(width, height, topInset);
   const isWiderThanBackdrop = width > backdrop.frame.width * viewport.scale;
   const layerProps = { viewport, isAnimated, onDisplay };
   return (

@@ -19,8 +19,11 @@ export interface Bounds {
 }
 
 /** Centers the art at the bottom of the scene, as large as fits when only `CROPPABLE_HEIGHT` may be cropped. */
-export function getViewport(width: number, height: number): Viewport {
-  const scale = Math.min(width / ART_FRAME.width, height / (ART_FRAME.height - CROPPABLE_HEIGHT));
+export function getViewport(width: number, height: number, topInset = 0): Viewport {
+  const scale = Math.min(
+    width / ART_FRAME.width,
+    (height - topInset) / (ART_FRAME.height - CROPPABLE_HEIGHT),
+  );
   return {
     scale,
     origin: { x: (width - ART_FRAME.width * scale) / 2, y: height - ART_FRAME.height * scale },

@@ -2,11 +2,10 @@ import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CharacterFigure } from '@/components/character/CharacterFigure';
 import { getCellSize } from '@/components/grid/cellGeometry';
 import { RecentGrid } from '@/components/grid/RecentGrid';
-import { StreakMetrics } from '@/components/home/StreakMetrics';
 import { RankBadge } from '@/components/rank/RankBadge';
+import { CharacterPortrait } from '@/components/scene/CharacterPortrait';
 import { AppText } from '@/components/ui/AppText';
 import { GradientFill } from '@/components/ui/GradientFill';
 import { RECENT_WEEK_COUNT } from '@/domain/progress/grid';
@@ -17,6 +16,8 @@ import { useFocusedDayCount } from '@/hooks/useProgress';
 import { CARD_HEIGHT_PX, CARD_WIDTH_PX } from '@/services/cardExporter/cardExporter';
 import { BRAND_COLORS, BRAND_PALETTE } from '@/theme/colors';
 import { SPACING } from '@/theme/layout';
+
+import { StreakMetrics } from './StreakMetrics';
 
 export const CARD_ASPECT_RATIO = CARD_WIDTH_PX / CARD_HEIGHT_PX;
 
@@ -59,10 +60,10 @@ export function ProgressCard({ ref, width }: ProgressCardProps): ReactElement {
           </View>
           <RecentGrid cellSize={getCellSize(LAYOUT_WIDTH - 2 * PADDING, RECENT_WEEK_COUNT)} />
           <View style={styles.row}>
-            <StreakMetrics isOnShareCard />
+            <StreakMetrics />
           </View>
           <View style={styles.row}>
-            <CharacterFigure characterId="default" mood="nagging" size={32} />
+            <CharacterPortrait characterId="default" mood="nagging" size={32} />
             <AppText variant="heading" allowFontScaling={false} style={styles.fill}>
               {t('app.name')}
             </AppText>

@@ -14,7 +14,7 @@ import { CountdownRing } from './CountdownRing';
 /** Cell widths in em. The font's digits differ in width, so the text would shift on each tick. */
 const DIGIT_WIDTH_EM = 0.6;
 const COLON_WIDTH_EM = 0.26;
-const MAX_TEXT_WIDTH_RATIO = 0.7;
+const MAX_TEXT_WIDTH_RATIO = 0.62;
 
 function getCellWidthEm(symbol: string): number {
   return symbol === ':' ? COLON_WIDTH_EM : DIGIT_WIDTH_EM;

@@ -3,12 +3,13 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
+import { useCharacterColors } from '@/hooks/useCharacter';
 import { usePalette } from '@/hooks/usePalette';
 import { DURATION_MS } from '@/theme/motion';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
-const RADIUS = 47;
+const RADIUS = 42.5;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const CIRCLE_PROPS = { cx: 50, cy: 50, r: RADIUS, fill: 'none', strokeWidth: 6 } as const;
 
@@ -21,7 +22,8 @@ interface CountdownRingProps {
 
 export function CountdownRing({ size, remainingFraction, isPaused }: CountdownRingProps): ReactElement {
   const palette = usePalette();
-  const color = isPaused ? palette.accent : palette.primary;
+  const { accent } = useCharacterColors();
+  const color = isPaused ? palette.controlBorder : accent;
   const shownFraction = useSharedValue(remainingFraction);
   const arcProps = useAnimatedProps(() => ({ strokeDashoffset: CIRCUMFERENCE * (1 - shownFraction.get()) }));
 
@@ -31,6 +33,7 @@ export function CountdownRing({ size, remainingFraction, isPaused }: CountdownRi
 
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 100 100" style={styles.ring}>
+      <Circle cx={50} cy={50} r={50} fill={palette.card} fillOpacity={0.85} />
       <Circle {...CIRCLE_PROPS} stroke={color} strokeOpacity={0.15} />
       <AnimatedCircle
         {...CIRCLE_PROPS}

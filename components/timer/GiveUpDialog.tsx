@@ -1,24 +1,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SpeechPanel } from '@/components/character/SpeechPanel';
+import { RemarkBubble } from '@/components/character/CharacterBubble';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { MOOD_BY_MOMENT } from '@/domain/characters/characterLines';
-import { useActions, useStoreState } from '@/hooks/useAppStore';
-import { useCharacterLine } from '@/hooks/useCharacterLine';
+import { buildRemark } from '@/domain/characters/remark';
+import type { ActiveSession } from '@/domain/sessions/session';
+import { useActions } from '@/hooks/useAppStore';
+import { useScript } from '@/hooks/useCharacter';
+import { useGoalTitle } from '@/hooks/useGoals';
 
 interface GiveUpDialogProps {
-  sessionId: string;
-  goalTitle: string | null;
+  session: ActiveSession;
   onClose(): void;
 }
 
-export function GiveUpDialog({ sessionId, goalTitle, onClose }: GiveUpDialogProps): ReactElement {
+export function GiveUpDialog({ session, onClose }: GiveUpDialogProps): ReactElement {
   const { t } = useTranslation();
   const { giveUpTimer } = useActions();
-  const characterId = useStoreState((state) => state.settings.characterId);
-  const { line } = useCharacterLine({ moment: 'giveUp', seed: sessionId, goalTitle });
+  const remark = buildRemark(useScript(), 'giveUp', { goal: useGoalTitle(session.goalId) });
   return (
     <Dialog
       title={t('timer.giveUpTitle')}
@@ -27,7 +27,7 @@ export function GiveUpDialog({ sessionId, goalTitle, onClose }: GiveUpDialogProp
       onCancel={onClose}
       confirmButton={<Button kind="destructive" label={t('timer.giveUp')} onPress={giveUpTimer} />}
     >
-      <SpeechPanel characterId={characterId} mood={MOOD_BY_MOMENT.giveUp} line={line} heroSize={96} />
+      <RemarkBubble remark={remark} />
     </Dialog>
   );
 }

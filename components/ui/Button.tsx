@@ -6,7 +6,6 @@ import type { ColorName } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/layout';
 
 import { AppText } from './AppText';
-import { GradientFill } from './GradientFill';
 import { type Glyph, Icon } from './Icon';
 import { PressTarget } from './PressTarget';
 
@@ -20,6 +19,8 @@ const COLORS_BY_KIND = {
 
 interface ButtonProps {
   label: string;
+  /** Replaces an abbreviated `label` for screen readers. */
+  spokenLabel?: string;
   onPress(): void;
   kind?: keyof typeof COLORS_BY_KIND;
   glyph?: Glyph;
@@ -31,6 +32,7 @@ interface ButtonProps {
 
 export function Button({
   label,
+  spokenLabel = label,
   kind = 'primary',
   glyph,
   isGlyphFilled,
@@ -42,10 +44,9 @@ export function Button({
   return (
     <PressTarget
       {...props}
-      label={label}
+      label={spokenLabel}
       style={[styles.button, surface === null ? styles.plain : { backgroundColor: palette[surface] }]}
     >
-      {kind === 'primary' && <GradientFill colors={palette.primaryGradient} />}
       {isBusy && <ActivityIndicator aria-hidden color={palette[content]} />}
       {!isBusy && glyph && <Icon glyph={glyph} color={content} isFilled={isGlyphFilled} />}
       <AppText variant="button" color={content} isCentered>
@@ -57,7 +58,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: 56,
+    minHeight: 54,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -65,7 +66,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.md,
-    overflow: 'hidden',
   },
   plain: { minHeight: 48 },
 });

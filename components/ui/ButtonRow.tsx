@@ -15,6 +15,6 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   item: { flexGrow: 1, minWidth: '35%', maxWidth: '100%' },
 });

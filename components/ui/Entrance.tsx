@@ -5,8 +5,8 @@ import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { DURATION_MS } from '@/theme/motion';
 
 interface EntranceProps {
-  /** `pop` moves its content, so it must not contain a control. Reduced motion turns it into `fade`. */
-  effect: 'fade' | 'pop' | 'none';
+  /** `pop` and `pulse` move the content, so it must not contain a control. Reduced motion makes them fade. */
+  effect: 'fade' | 'pop' | 'pulse' | 'none';
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -14,7 +14,7 @@ interface EntranceProps {
 /** Animates its content once, when it mounts. */
 export function Entrance({ effect, style, children }: EntranceProps): ReactElement {
   const isMotionReduced = useReducedMotion();
-  const animation = animations[effect === 'pop' && isMotionReduced ? 'fade' : effect];
+  const animation = animations[effect !== 'none' && isMotionReduced ? 'fade' : effect];
   return <Animated.View style={[style, animation]}>{children}</Animated.View>;
 }
 
@@ -25,6 +25,7 @@ const animations = css.create({
     animationName: { from: { opacity: 0.05 }, to: { opacity: 1 } },
     animationDuration: DURATION_MS.normal,
   },
+  pulse: { animationName: { '40%': { transform: [{ scale: 1.12 }] } }, animationDuration: DURATION_MS.fill },
   pop: {
     animationName: {
       from: { opacity: 0, transform: [{ scale: 0.3 }] },

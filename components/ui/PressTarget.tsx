@@ -15,8 +15,8 @@ export interface PressTargetProps {
   /** For the roles `tab` and `button`. */
   isSelected?: boolean;
   isDisabled?: boolean;
-  /** A small control shrinks by a larger fraction, so that its press is as visible. */
-  size?: 'large' | 'small';
+  /** A small control shrinks by a larger fraction, so that its press is as visible. A full-bleed one only dims. */
+  size?: keyof typeof pressedStyles;
   onPress(): void;
   /** Positions the touch area, which never moves. */
   layoutStyle?: StyleProp<ViewStyle>;
@@ -39,7 +39,6 @@ export function PressTarget({
   style,
   children,
 }: PressTargetProps): ReactElement {
-  const pressedStyle = size === 'large' ? styles.pressedLarge : styles.pressedSmall;
   return (
     <Pressable
       role={role}
@@ -54,7 +53,7 @@ export function PressTarget({
       style={layoutStyle}
     >
       {({ pressed }) => (
-        <View style={[styles.surface, style, pressed && pressedStyle, isDisabled && styles.disabled]}>
+        <View style={[styles.surface, style, pressed && pressedStyles[size], isDisabled && styles.disabled]}>
           {children}
         </View>
       )}
@@ -64,7 +63,11 @@ export function PressTarget({
 
 const styles = StyleSheet.create({
   surface: { pointerEvents: 'none' },
-  pressedLarge: { opacity: 0.8, transform: [{ scale: 0.98 }] },
-  pressedSmall: { opacity: 0.8, transform: [{ scale: 0.94 }] },
   disabled: { opacity: 0.4 },
+});
+
+const pressedStyles = StyleSheet.create({
+  fullBleed: { opacity: 0.9 },
+  large: { opacity: 0.8, transform: [{ scale: 0.98 }] },
+  small: { opacity: 0.8, transform: [{ scale: 0.94 }] },
 });

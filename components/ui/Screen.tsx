@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactElement, type ReactNode, use } from 'react';
+import { type ReactElement, type ReactNode, use, useState } from 'react';
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +12,8 @@ import { EdgeFade } from './EdgeFade';
 interface ScreenProps {
   /** Drawn behind everything, edge to edge. */
   backdrop?: ReactNode;
+  /** Scrolls with the content, edge to edge and under the status bar. `color` is its background. */
+  hero?: { color: string; content: ReactNode };
   /** Pinned above the content. */
   header?: ReactNode;
   /** Pinned below the content, and above the keyboard. */
@@ -19,20 +21,18 @@ interface ScreenProps {
   /** False when `children` is a list that scrolls by itself. */
   isScrollable?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** The frame of every screen: background, safe area, width limit, scrolling and keyboard avoidance. */
 export function Screen(props: ScreenProps): ReactElement {
-  const { backdrop, header, footer, isScrollable = true, contentStyle, children } = props;
+  const { backdrop, hero, header, footer, isScrollable = true, contentStyle, children } = props;
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
 
-  const padding = {
-    paddingTop: insets.top,
-    paddingBottom: hasTabBar ? 0 : insets.bottom,
-  };
+  const [isScrolled, setIsScrolled] = useState(false);
+  const padding = { paddingTop: hero ? 0 : insets.top, paddingBottom: hasTabBar ? 0 : insets.bottom };
 
   return (
     <View style={[styles.screen, padding, { backgroundColor: palette.background }]}>
@@ -48,14 +48,23 @@ export function Screen(props: ScreenProps): ReactElement {
           {isScrollable ? (
             <ScrollView
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[SCREEN_CONTENT_STYLE, contentStyle]}
+              onScroll={hero && ((event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0))}
+              scrollEventThrottle={32}
+              contentContainerStyle={styles.scrollContent}
             >
-              {children}
+              {hero?.content}
+              {children !== undefined && <View style={[SCREEN_CONTENT_STYLE, contentStyle]}>{children}</View>}
             </ScrollView>
           ) : (
             children
           )}
-          {backdrop === undefined && <EdgeFade edge="top" />}
+          {backdrop === undefined && !hero && <EdgeFade edge="top" />}
+          {hero && isScrolled && (
+            <View
+              testID="status-bar-cover"
+              style={[styles.statusBarCover, { height: insets.top, backgroundColor: hero.color }]}
+            />
+          )}
           {backdrop === undefined && footer !== undefined && <EdgeFade edge="bottom" />}
         </View>
         {footer !== undefined && <View style={[styles.column, styles.footer]}>{footer}</View>}
@@ -67,6 +76,8 @@ export function Screen(props: ScreenProps): ReactElement {
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
   fill: { flex: 1 },
+  scrollContent: { flexGrow: 1 },
+  statusBarCover: { position: 'absolute', left: 0, right: 0 },
   backdrop: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   column: {
     width: '100%',

@@ -4,7 +4,7 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { usePalette } from '@/hooks/usePalette';
-import { RADIUS, SPACING } from '@/theme/layout';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
 import { DURATION_MS } from '@/theme/motion';
 
 import { AppText } from './AppText';
@@ -13,7 +13,7 @@ import { PressTarget } from './PressTarget';
 
 interface SegmentedPickerProps<Value> {
   label: string;
-  options: readonly { value: Value; title: string; detail: string }[];
+  options: readonly { value: Value; title: string; detail?: string }[];
   value: Value;
   onChange(value: Value): void;
 }
@@ -54,7 +54,7 @@ export function SegmentedPicker<Value>({
           <PressTarget
             key={option.title}
             role="radio"
-            label={`${option.title}, ${option.detail}`}
+            label={option.detail ? `${option.title}, ${option.detail}` : option.title}
             isChecked={option.value === value}
             onPress={() => onChange(option.value)}
             size="small"
@@ -64,9 +64,11 @@ export function SegmentedPicker<Value>({
             <AppText variant="subheading" color={option.value === value ? 'primary' : 'text'}>
               {option.title}
             </AppText>
-            <AppText variant="caption" color="secondaryText">
-              {option.detail}
-            </AppText>
+            {option.detail !== undefined && (
+              <AppText variant="caption" color="secondaryText">
+                {option.detail}
+              </AppText>
+            )}
           </PressTarget>
         ))}
       </View>
@@ -79,5 +81,10 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   indicator: { position: 'absolute' },
   segmentArea: { flex: 1 },
-  segment: { alignItems: 'center', justifyContent: 'center', paddingVertical: SPACING.sm },
+  segment: {
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: SPACING.sm,
+  },
 });

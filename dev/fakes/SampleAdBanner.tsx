@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { PlantIcon } from '@/components/ui/icons';
 import { usePalette } from '@/hooks/usePalette';
 import type { AdBannerProps } from '@/services/ads/adBanner';
-import { RADIUS, SPACING } from '@/theme/layout';
+import { AD_HEIGHT, RADIUS, SPACING } from '@/theme/layout';
 
 import { failureStore } from './failures';
 
@@ -20,8 +20,8 @@ export function SampleAdBanner({ onStatusChange }: AdBannerProps): ReactElement 
 
   return (
     <View style={[styles.banner, { backgroundColor: palette.mutedSurface }]}>
-      <Icon glyph={PlantIcon} color="secondaryText" size={40} isFilled />
-      <AppText variant="subheading" color="secondaryText" allowFontScaling={false}>
+      <Icon glyph={PlantIcon} color="secondaryText" size={24} isFilled />
+      <AppText variant="smallHeading" color="secondaryText" allowFontScaling={false}>
         Sample banner
       </AppText>
     </View>
@@ -30,7 +30,7 @@ export function SampleAdBanner({ onStatusChange }: AdBannerProps): ReactElement 
 
 const styles = StyleSheet.create({
   banner: {
-    aspectRatio: 320 / 100,
+    height: AD_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,5 +1,6 @@
-import { selectLine } from '../characters/characterLines';
-import type { CharacterScript, Mood } from '../characters/characters';
+import type { Mood } from '../characters/characters';
+import { findLeastRecentLine } from '../characters/lines';
+import type { CharacterScript } from '../characters/script';
 import type { ActiveSession } from '../sessions/session';
 import type { LocalDate } from '../time/localDate';
 import type { ScheduledNudge, UserData } from '../userData';
@@ -50,7 +51,7 @@ export function getCompletionAlertId(session: Pick<ActiveSession, 'id'>): string
 /** The alert stays in the plan after `endAt`, so a late delivery is not cancelled. */
 function planCompletionAlerts(session: ActiveSession | null, script: CharacterScript): PlannedNotification[] {
   if (session?.status !== 'running') return [];
-  const body = selectLine(script.completionAlerts, { seed: session.id, lineIndex: 0, goalTitle: null });
+  const body = findLeastRecentLine(script.completionAlerts, [], session.id);
   return [
     { id: getCompletionAlertId(session), kind: 'completion', fireAt: session.endAt, body, mood: 'proud' },
   ];

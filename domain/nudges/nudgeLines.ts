@@ -1,10 +1,6 @@
-import { getLineId } from '../characters/characterLines';
-import {
-  type CharacterId,
-  type CharacterScript,
-  NUDGE_TONES,
-  type NudgeTone,
-} from '../characters/characters';
+import type { CharacterId } from '../characters/characters';
+import { getLineId } from '../characters/lines';
+import { type CharacterScript, NUDGE_TONES, type NudgeTone } from '../characters/script';
 import { shuffleItems } from '../hash';
 import type { Settings } from '../settings';
 import type { ScheduledNudge } from '../userData';
@@ -70,4 +66,8 @@ export function assignLines(
     lineQueue = [...lineQueue.filter((candidate) => candidate !== line), line];
     return { slot, line };
   });
+}
+
+export function listNudgeTexts(script: CharacterScript, tone: NudgeTone): readonly string[] {
+  return tone === 'any' ? script.nudges.any : [...script.nudges.any, ...script.nudges[tone]];
 }

@@ -1,9 +1,12 @@
+import type { LocalDate } from '../time/localDate';
 import { getRankIndex } from './rank';
 import { countFocusedDays, type DayStats } from './statistics';
 import { getLongestStreak } from './streak';
 
 export interface Progress {
   bestStreak: number;
+  /** The date of the session that set `bestStreak`, if known. */
+  bestStreakDate: LocalDate | null;
   rankIndex: number;
   /** The highest rank whose Celebration was dismissed. */
   celebratedRankIndex: number;
@@ -12,6 +15,7 @@ export interface Progress {
 
 export const INITIAL_PROGRESS: Progress = {
   bestStreak: 0,
+  bestStreakDate: null,
   rankIndex: 0,
   celebratedRankIndex: 0,
   lastCompletedAt: null,

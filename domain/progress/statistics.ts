@@ -1,5 +1,5 @@
 import type { FinishedSession } from '../sessions/session';
-import type { LocalDate } from '../time/localDate';
+import { countDaysBetween, type LocalDate } from '../time/localDate';
 
 export interface DayStat {
   minutes: number;
@@ -52,4 +52,13 @@ export function findFirstFocusedDate(dayStats: DayStats): LocalDate | null {
     (firstDate, date) => (firstDate === null || date < firstDate ? date : firstDate),
     null,
   );
+}
+
+/** Returns the days from the last focused date before `date` to `date`, or null if there is none. */
+export function countDaysAway(dayStats: DayStats, date: LocalDate): number | null {
+  const lastDate = Object.keys(dayStats).reduce(
+    (latestDate, focusedDate) => (focusedDate < date && focusedDate > latestDate ? focusedDate : latestDate),
+    '',
+  );
+  return lastDate === '' ? null : countDaysBetween(lastDate, date);
 }

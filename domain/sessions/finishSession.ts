@@ -33,11 +33,17 @@ export function projectCompletedSession(
 export function recordCompletedSession(userData: UserData, session: FinishedSession): Partial<UserData> {
   const { timer, journal } = moveToJournal(userData, session);
   const statistics = creditSessions(userData.statistics, [session]);
+  const progress = raiseProgress(userData.progress, statistics.dayStats);
+  const isNewBest = progress.bestStreak > userData.progress.bestStreak;
   return {
     timer: { ...timer, pendingCompletion: session },
     journal,
     statistics,
-    progress: raiseProgress({ ...userData.progress, lastCompletedAt: session.endAt }, statistics.dayStats),
+    progress: {
+      ...progress,
+      bestStreakDate: isNewBest ? session.localDate : progress.bestStreakDate,
+      lastCompletedAt: session.endAt,
+    },
   };
 }
 

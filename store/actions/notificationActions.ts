@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
-import { listNudgeTexts, selectLine } from '@/domain/characters/characterLines';
-import { getTone } from '@/domain/nudges/nudgeLines';
+import { findLeastRecentLine } from '@/domain/characters/lines';
+import { getTone, listNudgeTexts } from '@/domain/nudges/nudgeLines';
 import { CHARACTER_SCRIPTS } from '@/locales/characters';
 import { i18n } from '@/locales/i18n';
 import { logError } from '@/services/logError';
@@ -61,7 +61,7 @@ export function createNotificationActions(
           id: 'test-nudge',
           kind: 'nudge',
           title: i18n.t(`characters.${settings.characterId}`),
-          body: selectLine(texts, { seed: randomUUID(), lineIndex: 0, goalTitle: null }),
+          body: findLeastRecentLine(texts, [], randomUUID()),
           characterId: settings.characterId,
           mood: 'nagging',
           sound: settings.sound,

@@ -21,7 +21,7 @@ function convertLineId(lineId: unknown): unknown {
 }
 
 const FORMAT_1_TO_2: Migration = {
-  settings: (fields) => ({ ...fields, dayStartHour: 0, onboardedAt: null }),
+  settings: (fields) => ({ ...fields, appearance: 'system', dayStartHour: 0, onboardedAt: null }),
   focus: (fields) => ({
     timer: {
       activeSession: fields.activeSession,
@@ -33,6 +33,7 @@ const FORMAT_1_TO_2: Migration = {
     journal: fields.journal,
     progress: {
       bestStreak: fields.bestStreak,
+      bestStreakDate: null,
       rankIndex: fields.rankIndex,
       celebratedRankIndex: fields.celebratedRankIndex,
       lastCompletedAt: fields.lastCompletedAt,
@@ -40,6 +41,7 @@ const FORMAT_1_TO_2: Migration = {
     handledResponseIds: fields.handledResponseIds,
   }),
   nudges: (fields) => ({
+    shownLineIds: [],
     scheduledNudges: mapItems(fields.scheduledNudges, (nudge) => ({
       ...nudge,
       lineId: convertLineId(nudge.lineId),

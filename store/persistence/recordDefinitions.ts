@@ -6,7 +6,7 @@ import { findWindowError, type NudgeWindow } from '@/domain/nudges/nudgeWindow';
 import { TOP_RANK_INDEX } from '@/domain/progress/rank';
 import type { DayStats, Statistics } from '@/domain/progress/statistics';
 import { type FinishedSession, isValidDuration } from '@/domain/sessions/session';
-import { FREQUENCIES, type Settings } from '@/domain/settings';
+import { APPEARANCES, FREQUENCIES, type Settings } from '@/domain/settings';
 import type { LocalMonth } from '@/domain/time/localDate';
 import { TIME_OF_DAY_PATTERN } from '@/domain/time/timeOfDay';
 import { DAY_START_HOURS } from '@/domain/time/userDate';
@@ -70,6 +70,7 @@ export const SETTINGS_RECORD: RecordDefinition<Settings> = {
       windowStart: timeOfDaySchema,
       windowEnd: timeOfDaySchema,
       sound: z.boolean(),
+      appearance: z.enum(APPEARANCES),
       dayStartHour: z.literal(DAY_START_HOURS),
       onboarded: z.boolean(),
       onboardedAt: z.nullable(instantSchema),
@@ -115,6 +116,7 @@ export const FOCUS_RECORD: RecordDefinition<FocusData> = {
     journal: z.array(finishedSessionSchema),
     progress: z.object({
       bestStreak: countSchema,
+      bestStreakDate: z.nullable(localDateSchema),
       rankIndex: rankIndexSchema,
       celebratedRankIndex: rankIndexSchema,
       lastCompletedAt: z.nullable(instantSchema),
@@ -156,11 +158,15 @@ export const STATISTICS_RECORD: RecordDefinition<StoredStatistics> = {
   }),
 };
 
-export const NUDGES_RECORD: RecordDefinition<Pick<UserData, 'scheduledNudges'>> = {
+export const NUDGES_RECORD: RecordDefinition<Pick<UserData, 'scheduledNudges' | 'shownLineIds'>> = {
   name: 'nudges',
   key: `${KEY_PREFIX}nudges`,
-  defaultData: { scheduledNudges: INITIAL_USER_DATA.scheduledNudges },
+  defaultData: {
+    scheduledNudges: INITIAL_USER_DATA.scheduledNudges,
+    shownLineIds: INITIAL_USER_DATA.shownLineIds,
+  },
   schema: z.object({
+    shownLineIds: z.array(z.string()),
     scheduledNudges: z.array(
       z.object({
         notificationId: z.string(),

@@ -41,7 +41,7 @@ async function writeChanges(
 ): Promise<void> {
   const { storage } = context.services;
   const state = context.getState();
-  const { goalList, settings, journal, statistics, scheduledNudges } = state;
+  const { goalList, settings, journal, statistics, scheduledNudges, shownLineIds } = state;
 
   /** `metadata` is stored with `data`, but a change to it alone causes no write. */
   async function writeIfChanged<Data>(
@@ -76,7 +76,7 @@ async function writeChanges(
     }));
   }
   // The user loses nothing with this record, so its failure shows no notice.
-  await writeIfChanged(NUDGES_RECORD, { scheduledNudges }).catch((error: unknown) =>
+  await writeIfChanged(NUDGES_RECORD, { scheduledNudges, shownLineIds }).catch((error: unknown) =>
     logError('Writing the line history', error),
   );
 }

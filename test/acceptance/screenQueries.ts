@@ -4,7 +4,7 @@ import { Path } from 'react-native-svg';
 import type { ReactTestInstance } from 'react-test-renderer';
 
 import { GridDrawing } from '@/components/grid/GridDrawing';
-import type { Moment } from '@/domain/characters/characters';
+import type { Moment } from '@/domain/characters/script';
 import { GRID_LEVELS } from '@/domain/progress/grid';
 import { defaultScript } from '@/locales/characters/default';
 import { LIGHT_PALETTE } from '@/theme/colors';

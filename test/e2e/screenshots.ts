@@ -6,6 +6,7 @@ const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, 
 
 const DEVICES = {
   '320x568': SMALL_PHONE,
+  '375x667': { ...SMALL_PHONE, viewport: { width: 375, height: 667 } },
   '390x844': { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 }, fontScale: 1 },
   '430x932': { viewport: { width: 430, height: 932 }, insets: { top: 59, bottom: 34 }, fontScale: 1 },
   '320x568-large-text': { ...SMALL_PHONE, fontScale: 2 },

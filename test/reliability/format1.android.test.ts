@@ -1,4 +1,4 @@
-import { getLineId } from '@/domain/characters/characterLines';
+import { getLineId } from '@/domain/characters/lines';
 import { formatCountdown } from '@/domain/sessions/countdown';
 import { getRemainingMs } from '@/domain/sessions/session';
 import fixture from '@/test/fixtures/storage-format-1.json';

@@ -1,6 +1,7 @@
 import { englishDataset, englishRecommendedTransformers, RegExpMatcher } from 'obscenity';
 
-import { CHARACTER_IDS, type CharacterScript } from '@/domain/characters/characters';
+import { CHARACTER_IDS } from '@/domain/characters/characters';
+import type { CharacterScript } from '@/domain/characters/script';
 
 import { CHARACTER_SCRIPTS } from '../index';
 

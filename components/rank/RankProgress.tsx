@@ -3,32 +3,31 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { findNextRank, getRank } from '@/domain/progress/rank';
-import { useFormatters, useStoreState } from '@/hooks/useAppStore';
-import { usePalette } from '@/hooks/usePalette';
-import { useFocusedDayCount } from '@/hooks/useProgress';
+import { useFormatters } from '@/hooks/useAppStore';
+import { RANK_GRADIENTS } from '@/theme/colors';
 import { SPACING } from '@/theme/layout';
 
 import { RankBadge } from './RankBadge';
 
-/** The current rank and the progress toward the next one. */
-export function RankCard(): ReactElement {
+interface RankProgressProps {
+  rankIndex: number;
+  focusedDays: number;
+}
+
+/** A rank and the progress toward the next one. */
+export function RankProgress({ rankIndex, focusedDays }: RankProgressProps): ReactElement {
   const { t } = useTranslation();
-  const palette = usePalette();
   const { formatNumber } = useFormatters();
-  const rankIndex = useStoreState((state) => state.progress.rankIndex);
-  const focusedDays = useFocusedDayCount();
   const rank = getRank(rankIndex);
   const threshold = findNextRank(rankIndex)?.minFocusedDays;
-
   return (
-    <Card accessible style={styles.card}>
-      <RankBadge rankId={rank.id} size={48} />
+    <View accessible style={styles.row}>
+      <RankBadge rankId={rank.id} size={40} />
       <View style={styles.progress}>
         <View style={styles.labels}>
-          <AppText variant="subheading" testID="rank-name">
+          <AppText variant="smallHeading" testID="rank-name">
             {t(`ranks.${rank.id}`)}
           </AppText>
           <AppText variant="caption" color={threshold === undefined ? 'warning' : 'mutedText'}>
@@ -41,23 +40,17 @@ export function RankCard(): ReactElement {
           </AppText>
         </View>
         <ProgressBar
-          fraction={threshold === undefined ? 1 : focusedDays / threshold}
-          colors={palette.accentGradient}
+          fraction={threshold === undefined ? 1 : Math.min(focusedDays / threshold, 1)}
+          colors={RANK_GRADIENTS[rank.id]}
         />
       </View>
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingVertical: SPACING.md,
-    paddingLeft: SPACING.md,
-  },
-  progress: { flex: 1, gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  progress: { flex: 1, gap: 6 },
   labels: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -6,13 +6,7 @@ import { Metric } from '@/components/ui/Metric';
 import { useFormatters, useStoreState } from '@/hooks/useAppStore';
 import { useCurrentStreak } from '@/hooks/useProgress';
 
-interface StreakMetricsProps {
-  isHighlighted?: boolean;
-  /** The share card has a fixed text size, and no test ids: it is mounted while Home is. */
-  isOnShareCard?: boolean;
-}
-
-export function StreakMetrics({ isHighlighted, isOnShareCard = false }: StreakMetricsProps): ReactElement {
+export function StreakMetrics(): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const currentStreak = useCurrentStreak();
@@ -24,17 +18,14 @@ export function StreakMetrics({ isHighlighted, isOnShareCard = false }: StreakMe
         color={currentStreak > 0 ? 'accent' : 'mutedText'}
         value={formatNumber(currentStreak)}
         label={t('metrics.currentStreak')}
-        testID={isOnShareCard ? undefined : 'current-streak'}
-        isHighlighted={isHighlighted}
-        hasFixedSize={isOnShareCard}
+        hasFixedSize
       />
       <Metric
         glyph={TrophyIcon}
         color="mutedText"
         value={formatNumber(bestStreak)}
         label={t('metrics.bestStreak')}
-        testID={isOnShareCard ? undefined : 'best-streak'}
-        hasFixedSize={isOnShareCard}
+        hasFixedSize
       />
     </>
   );

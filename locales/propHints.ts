@@ -1,0 +1,51 @@
+/** Hints at the prop of each rank from 1 to 6, without naming it. */
+export const propHints = {
+  default: [
+    'a hard-boiled relative',
+    'something sandy',
+    'a noisy neighbor',
+    'something that keeps the beat',
+    'something that grows slowly',
+    'something festive',
+  ],
+  tsundere: [
+    'something that purrs',
+    'something with a lid',
+    'something full of pins',
+    'something lucky',
+    'something that blooms',
+    'something folded with care',
+  ],
+  sergeant: [
+    'a recruit with feathers',
+    'something to peel',
+    'something with an X on it',
+    'very light armor',
+    'something prickly',
+    'something that clinks',
+  ],
+  boss: [
+    'a new hire with leaves',
+    'something that binds',
+    'something that trends upward',
+    'something from the break room',
+    'a colleague as cold as he is',
+    'something adhesive',
+  ],
+  sister: [
+    'a masked roommate',
+    'something on ice',
+    'some evidence',
+    'something groovy',
+    'something leafy',
+    'something that glows',
+  ],
+  ceo: [
+    'an associate with talons',
+    'something that floats',
+    'a very familiar face',
+    'something that launches',
+    'a growing asset',
+    'something with five points',
+  ],
+} as const;
