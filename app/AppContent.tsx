@@ -4,17 +4,17 @@ import { type ReactElement, useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import { StorageNotices } from '@/components/storage/StorageNotices';
-import { SetupSheet } from '@/components/timer/SetupSheet';
 import { useActions, useStoreState } from '@/hooks/useAppStore';
 import { FONT_ASSETS } from '@/theme/fonts';
 
 import { RootNavigator } from './navigation/RootNavigator';
+import { RootSheets } from './navigation/RootSheets';
 import { CrashScreen } from './screens/CrashScreen';
 import { LoadErrorScreen } from './screens/LoadErrorScreen';
 
 /** Keeps the splash screen up until the fonts and the stored data have loaded. */
 export function AppContent(): ReactElement | null {
-  const { closeSetupSheet } = useActions();
+  const { closeSheet } = useActions();
   const loadStatus = useStoreState((state) => state.loadStatus);
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isLoading = loadStatus === 'loading' || (!areFontsLoaded && fontError === null);
@@ -26,11 +26,11 @@ export function AppContent(): ReactElement | null {
   if (isLoading) return null;
   if (loadStatus !== 'ready') return <LoadErrorScreen failure={loadStatus} />;
   return (
-    <ErrorBoundary FallbackComponent={CrashScreen} onReset={closeSetupSheet}>
+    <ErrorBoundary FallbackComponent={CrashScreen} onReset={closeSheet}>
       <StorageNotices>
         <RootNavigator />
       </StorageNotices>
-      <SetupSheet />
+      <RootSheets />
     </ErrorBoundary>
   );
 }

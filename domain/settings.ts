@@ -1,5 +1,6 @@
 import type { CharacterId } from './characters/characters';
-import type { NudgeWindow } from './nudges/nudgeWindow';
+import type { NudgeWindow, SecondWindow } from './nudges/nudgeWindow';
+import type { LocalDate } from './time/localDate';
 import type { DayStartHour } from './time/userDate';
 
 export const FREQUENCIES = [2, 4, 8] as const;
@@ -10,6 +11,9 @@ export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export interface Settings extends NudgeWindow {
   characterId: CharacterId;
   frequency: Frequency;
+  secondWindow: SecondWindow | null;
+  /** The first date with nudges after the latest mute. */
+  muteEndDate: LocalDate | null;
   sound: boolean;
   appearance: (typeof APPEARANCES)[number];
   dayStartHour: DayStartHour;
@@ -25,6 +29,8 @@ export const DEFAULT_SETTINGS: Settings = {
   frequency: 4,
   windowStart: '09:00',
   windowEnd: '22:00',
+  secondWindow: null,
+  muteEndDate: null,
   sound: true,
   appearance: 'system',
   dayStartHour: 0,

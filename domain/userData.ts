@@ -1,4 +1,5 @@
 import { EMPTY_GOAL_LIST, type GoalList } from './goals/goals';
+import { type Commitments, NO_COMMITMENTS } from './nudges/commitments';
 import { INITIAL_PROGRESS, type Progress } from './progress/progress';
 import { EMPTY_STATISTICS, type Statistics } from './progress/statistics';
 import type { FinishedSession } from './sessions/session';
@@ -19,6 +20,7 @@ export interface FocusData {
   /** Finished sessions that are not yet in their month's record. */
   journal: readonly FinishedSession[];
   progress: Progress;
+  commitments: Commitments;
   /** Oldest first. After process death, Android can deliver an earlier notification response again. */
   handledResponseIds: readonly string[];
 }
@@ -39,12 +41,19 @@ export const INITIAL_USER_DATA: UserData = {
   timer: IDLE_TIMER,
   journal: [],
   progress: INITIAL_PROGRESS,
+  commitments: NO_COMMITMENTS,
   handledResponseIds: [],
   statistics: EMPTY_STATISTICS,
   scheduledNudges: [],
   shownLineIds: [],
 };
 
-export function selectFocusData({ timer, journal, progress, handledResponseIds }: UserData): FocusData {
-  return { timer, journal, progress, handledResponseIds };
+export function selectFocusData({
+  timer,
+  journal,
+  progress,
+  commitments,
+  handledResponseIds,
+}: UserData): FocusData {
+  return { timer, journal, progress, commitments, handledResponseIds };
 }

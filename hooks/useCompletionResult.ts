@@ -10,7 +10,8 @@ export function useCompletionResult(session: FinishedSession): { remark: Remark;
   const { formatNumber } = useFormatters();
   const statistics = useStoreState((state) => state.statistics);
   const progress = useStoreState((state) => state.progress);
-  const data = { statistics, progress };
+  const commitments = useStoreState((state) => state.commitments);
+  const data = { statistics, progress, commitments };
   const values = { goal: useGoalTitle(session.goalId), streak: formatNumber(progress.bestStreak) };
   return {
     remark: buildRemark(useScript(), getCompletionMoment(data, session), values),

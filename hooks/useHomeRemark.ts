@@ -5,8 +5,9 @@ import { MIN_LIVE_STREAK } from '@/domain/progress/streakRisk';
 
 import { useFormatters, useStoreState } from './useAppStore';
 import { useScript } from './useCharacter';
+import { useMuteEndDate, usePendingCommitment } from './useCommitment';
 import { useActiveGoal } from './useGoals';
-import { useCurrentStreak } from './useProgress';
+import { useCurrentStreak, useMinutesAtRisk } from './useProgress';
 
 /** Returns what the character says on Home. The line changes each hour. */
 export function useHomeRemark(): Remark {
@@ -18,17 +19,22 @@ export function useHomeRemark(): Remark {
   const streak = useCurrentStreak();
   const goal = useActiveGoal()?.title;
 
+  const commitment = usePendingCommitment();
+  const isAtRisk = useMinutesAtRisk() !== null;
+  const isMuted = useMuteEndDate() !== null;
+  const values = { goal, streak: formatNumber(streak), time: commitment?.time };
+
   function chooseRemark(): Remark {
     if (today in dayStats) return buildRemark(script, 'todayDone');
+    if (commitment?.isDue) return { mood: 'alarmed', texts: script.situations.commitmentDue };
+    if (isAtRisk) return buildRemark(script, 'streakAtRisk');
+    if (commitment !== null) return buildRemark(script, 'commitmentPending');
+    if (isMuted) return buildRemark(script, 'muted');
     if (streak === 0 && countDaysAway(dayStats, today) !== null) return buildRemark(script, 'streakBroken');
     const texts =
       streak >= MIN_LIVE_STREAK ? script.situations.liveStreak : listNudgeTexts(script, getTone(hour * 60));
-    return {
-      mood: 'nagging',
-      texts: [...script.moments.goalPending, ...texts],
-      values: { goal, streak: formatNumber(streak) },
-    };
+    return { mood: 'nagging', texts: [...script.moments.goalPending, ...texts] };
   }
 
-  return { ...chooseRemark(), occasion: `${today} ${hour}` };
+  return { ...chooseRemark(), values, occasion: `${today} ${hour}` };
 }

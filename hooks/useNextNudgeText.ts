@@ -1,18 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
 import { addDays } from '@/domain/time/localDate';
+import { getLocalTime } from '@/domain/time/timeZone';
 import { getDeliveryStatus } from '@/store/deliveryStatus';
 
 import { useFormatters, useStoreState } from './useAppStore';
+import { useMuteEndDate } from './useCommitment';
 
 /** Returns when the next nudge comes, or why there is none. Null when the app cannot tell. */
 export function useNextNudgeText(): string | null {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatters();
-  const today = useStoreState((state) => state.today);
+  const today = useStoreState((state) => getLocalTime(state.now, state.timeZone).date);
   const timeZone = useStoreState((state) => state.timeZone);
   const status = useStoreState((state) => getDeliveryStatus(state, 'nudge'));
   const isTodayDone = useStoreState((state) => state.today in state.statistics.dayStats);
+  const isMuted = useMuteEndDate() !== null;
   const nextNudge = useStoreState(({ scheduledNudges, now }) =>
     scheduledNudges.find((nudge) => Date.parse(nudge.fireAt) > now.getTime()),
   );
@@ -21,10 +24,13 @@ export function useNextNudgeText(): string | null {
   if (status !== 'on') return null;
   if (nextNudge === undefined) return t('settings.nextNudge.nonePlanned');
   const time = formatTime(new Date(nextNudge.fireAt), timeZone);
-  if (nextNudge.date === today) return t('settings.nextNudge.today', { time });
+  // Beside a clock time, "today" and "tomorrow" mean the calendar's dates, whenever the user's day starts.
+  const { date } = getLocalTime(new Date(nextNudge.fireAt), timeZone);
+  if (date === today) return t('settings.nextNudge.today', { time });
   const text =
-    nextNudge.date === addDays(today, 1)
+    date === addDays(today, 1)
       ? t('settings.nextNudge.tomorrow', { time })
-      : t('settings.nextNudge.later', { time, date: formatDate(nextNudge.date, 'short') });
+      : t('settings.nextNudge.later', { time, date: formatDate(date, 'short') });
+  if (isMuted) return `${t('settings.nextNudge.muted')} ${text}`;
   return isTodayDone ? `${t('settings.nextNudge.todayDone')} ${text}` : text;
 }

@@ -1,5 +1,8 @@
 import { countFocusedDays, getMinutesOnDate } from '@/domain/progress/statistics';
 import { getCurrentStreak } from '@/domain/progress/streak';
+import { getRiskStart, MIN_LIVE_STREAK } from '@/domain/progress/streakRisk';
+import { MS_PER_MINUTE } from '@/domain/time/localDate';
+import { getEndOfDate } from '@/domain/time/userDate';
 
 import { useStoreState } from './useAppStore';
 
@@ -15,4 +18,18 @@ export function useCurrentStreak(): number {
 
 export function useTodayMinutes(): number {
   return useStoreState((state) => getMinutesOnDate(state.statistics.dayStats, state.today));
+}
+
+/** Returns the minutes left to keep a streak that is at risk, or null if none is. */
+export function useMinutesAtRisk(): number | null {
+  const today = useStoreState((state) => state.today);
+  const timeZone = useStoreState((state) => state.timeZone);
+  const dayStartHour = useStoreState((state) => state.settings.dayStartHour);
+  const isTodayUnfocused = useTodayMinutes() === 0;
+  const canBeLost = useCurrentStreak() >= MIN_LIVE_STREAK && isTodayUnfocused;
+  const riskStart = getRiskStart(today, timeZone, dayStartHour);
+  const endMs = getEndOfDate(today, timeZone, dayStartHour).getTime();
+  return useStoreState(({ now }) =>
+    canBeLost && now >= riskStart ? Math.ceil((endMs - now.getTime()) / MS_PER_MINUTE) : null,
+  );
 }

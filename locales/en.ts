@@ -1,3 +1,4 @@
+import { commitmentText, muteText } from './commitmentText';
 import { goalText } from './goalText';
 import { notificationText } from './notificationText';
 import { propHints } from './propHints';
@@ -78,9 +79,9 @@ export const en = {
     },
     schedule: {
       title: 'How much can you take?',
-      description: 'Nudges stop for the day as soon as you finish one session.',
-      window: 'While you’re awake',
-      interval: 'About one nudge every {{duration}}',
+      description: 'Finish one session and the day’s nudges stop.',
+      window: 'When could you actually start?',
+      timeline: 'A day’s nudges: {{times}}',
     },
     permission: {
       title: 'Let the nagging in',
@@ -96,11 +97,14 @@ export const en = {
   home: {
     permissionOff: 'Nudges are off. Enable notifications in Settings.',
 
+    timeLeft: '{{duration}} left',
     recentWeeksSummary: 'Last 12 weeks: {{focusedDays}}, {{minutes}}',
     recentWeeksHint: 'Shows your full history',
     activeGoal: 'Active goal: {{title}}',
     activeGoalHint: 'Chooses another goal',
   },
+  commitment: commitmentText,
+  mute: muteText,
   setup: {
     title: 'How long?',
     doneAt: 'Done at {{time}}',
@@ -162,6 +166,9 @@ export const en = {
     },
     windowLength: 'A window of {{duration}}',
     hours: 'Nudge hours',
+    secondWindow: 'Other hours on some days',
+    secondWindowRow: 'On {{weekdays}}',
+    noWeekdays: 'Choose at least one day for the other hours.',
     range: '{{start}} – {{end}}',
   },
   settings: {
@@ -173,6 +180,7 @@ export const en = {
       today: 'Next nudge today at {{time}}.',
       tomorrow: 'Next nudge tomorrow at {{time}}.',
       later: 'Next nudge on {{date}} at {{time}}.',
+      muted: 'Nudges are muted.',
       todayDone: 'Today is done, so it stays quiet.',
       failed: 'Ahem couldn’t schedule your nudges, so some won’t come.',
       unknown: 'Ahem couldn’t check whether notifications are on.',

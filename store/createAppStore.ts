@@ -7,6 +7,7 @@ import { readRegionalSettings } from '@/services/regionalSettings';
 import type { Services } from '@/services/services';
 import { addTimeouts } from '@/services/timeouts';
 
+import { type CommitmentActions, createCommitmentActions } from './actions/commitmentActions';
 import { createDataActions, type DataActions } from './actions/dataActions';
 import { createGoalActions, type GoalActions } from './actions/goalActions';
 import { createHistoryActions, type HistoryActions } from './actions/historyActions';
@@ -21,7 +22,8 @@ import { INITIAL_UI_STATE, type StoreContext, type StoreState } from './storeSta
 import { createSynchronization } from './synchronization/synchronization';
 import { startTicker } from './ticker';
 
-export type Actions = DataActions &
+export type Actions = CommitmentActions &
+  DataActions &
   GoalActions &
   HistoryActions &
   LineActions &
@@ -72,12 +74,14 @@ export function createAppStore(deviceServices: Services): AppStore {
   startTicker(context);
 
   const goalActions = createGoalActions(context);
+  const commitmentActions = createCommitmentActions(context);
   const sessionActions = createSessionActions(context);
   const actions: Actions = {
+    ...commitmentActions,
     ...goalActions,
     ...sessionActions,
     ...createSettingsActions(context, goalActions),
-    ...createNotificationActions(context, sessionActions),
+    ...createNotificationActions(context, sessionActions, commitmentActions),
     ...createDataActions(context, writer),
     ...createHistoryActions(context),
     ...createLineActions(context),

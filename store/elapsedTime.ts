@@ -1,3 +1,4 @@
+import { expireCommitment } from '@/domain/nudges/commitments';
 import { projectCompletedSession, recordCompletedSession } from '@/domain/sessions/finishSession';
 
 import { refreshTime } from './deviceState';
@@ -25,5 +26,8 @@ function completeEndedSession({ services, getState, setState }: StoreContext): v
 export function applyElapsedTime(context: StoreContext): StoreState {
   refreshTime(context);
   completeEndedSession(context);
+  context.setState(({ commitments, timer, now }) => ({
+    commitments: expireCommitment(commitments, timer.activeSession, now),
+  }));
   return context.getState();
 }

@@ -27,7 +27,8 @@ interface UiState {
   corruptRecordNames: readonly RecordName[];
   /** The kinds of which a planned notification could not be scheduled. */
   unscheduledKinds: readonly NotificationKind[];
-  isSetupSheetOpen: boolean;
+  /** The sheets that a notification can open. */
+  openSheet: 'setup' | 'commitment' | null;
   /** The title typed in the setup sheet. It outlives the sheet, so a swipe loses no text. */
   goalTitleDraft: string;
   /** The date of a session that Home has not animated yet. */
@@ -38,7 +39,7 @@ export const INITIAL_UI_STATE: UiState = {
   writeFailure: null,
   corruptRecordNames: [],
   unscheduledKinds: [],
-  isSetupSheetOpen: false,
+  openSheet: null,
   goalTitleDraft: '',
   newlyCreditedDate: null,
 };

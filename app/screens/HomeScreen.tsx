@@ -7,6 +7,7 @@ import { AdSlot } from '@/components/ad/AdSlot';
 import { CharacterStage } from '@/components/character/CharacterStage';
 import { useSceneHeight } from '@/components/character/useSceneHeight';
 import { ActiveGoalButton } from '@/components/home/ActiveGoalButton';
+import { NotNowButton } from '@/components/home/NotNowButton';
 import { PermissionBanner } from '@/components/home/PermissionBanner';
 import { ProgressSummary } from '@/components/home/ProgressSummary';
 import { StartNowButton } from '@/components/timer/StartNowButton';
@@ -52,7 +53,10 @@ export function HomeScreen({ navigation }: BottomTabScreenProps<TabParams, 'Home
   const footer = (
     <>
       {isAdPinned && <AdSlot />}
-      <View style={styles.goalRow}>{goalTitle !== null && <ActiveGoalButton title={goalTitle} />}</View>
+      <View style={styles.goalRow}>
+        {goalTitle !== null && <ActiveGoalButton title={goalTitle} />}
+        <NotNowButton />
+      </View>
       <StartNowButton />
     </>
   );

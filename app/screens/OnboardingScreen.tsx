@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 
 import { CharacterStep } from '@/components/onboarding/CharacterStep';
@@ -12,7 +13,11 @@ export function OnboardingScreen(): ReactElement {
   const { completeOnboarding } = useActions();
   const [stepNumber, setStepNumber] = useState(1);
   const [goalTitle, setGoalTitle] = useState('');
-  const [preferences, setPreferences] = useState<Preferences>(useStoreState((state) => state.settings));
+  const settings = useStoreState((state) => state.settings);
+  const [preferences, setPreferences] = useState<Preferences>(() => ({
+    ...settings,
+    nudgeSeed: randomUUID(),
+  }));
   const updatePreferences = (changes: Partial<Preferences>): void =>
     setPreferences({ ...preferences, ...changes });
   const navigation = {

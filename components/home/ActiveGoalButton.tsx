@@ -22,7 +22,7 @@ export function ActiveGoalButton({ title }: { title: string }): ReactElement {
         style={styles.button}
       >
         <Icon glyph={TargetIcon} color="primary" />
-        <AppText variant="bodyStrong" color="secondaryText" numberOfLines={1}>
+        <AppText variant="bodyStrong" color="secondaryText" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {title}
         </AppText>
         <Icon glyph={CaretDownIcon} color="mutedText" size={ICON_SIZE.sm} />

@@ -7,7 +7,7 @@ import { type Glyph, Icon } from '@/components/ui/Icon';
 import { FireIcon, TimerIcon, TrophyIcon } from '@/components/ui/icons';
 import { useFormatters, useStoreState } from '@/hooks/useAppStore';
 import { usePalette } from '@/hooks/usePalette';
-import { useCurrentStreak, useTodayMinutes } from '@/hooks/useProgress';
+import { useCurrentStreak, useMinutesAtRisk, useTodayMinutes } from '@/hooks/useProgress';
 import type { ColorName } from '@/theme/colors';
 import { ICON_SIZE, SPACING } from '@/theme/layout';
 
@@ -32,7 +32,7 @@ function Figure({ glyph, color, value, label, testID, warning }: FigureProps): R
       style={[styles.figure, warning ? { backgroundColor: palette.warningSurface } : null]}
     >
       <View style={styles.value}>
-        <Icon glyph={glyph} color={color} size={ICON_SIZE.sm} isFilled />
+        <Icon glyph={glyph} color={warning ? 'warning' : color} size={ICON_SIZE.sm} isFilled />
         <AppText variant="button" color={warning ? 'warning' : 'text'} testID={testID}>
           {valueText}
         </AppText>
@@ -47,6 +47,8 @@ function Figure({ glyph, color, value, label, testID, warning }: FigureProps): R
 export function TodayMetrics(): ReactElement {
   const { t } = useTranslation();
   const currentStreak = useCurrentStreak();
+  const { formatDuration } = useFormatters();
+  const minutesAtRisk = useMinutesAtRisk();
   const todayMinutes = useTodayMinutes();
   const bestStreak = useStoreState((state) => state.progress.bestStreak);
   return (
@@ -57,6 +59,9 @@ export function TodayMetrics(): ReactElement {
         value={currentStreak}
         label={t('metrics.currentStreak')}
         testID="current-streak"
+        warning={
+          minutesAtRisk === null ? null : t('home.timeLeft', { duration: formatDuration(minutesAtRisk) })
+        }
       />
       <Figure
         glyph={TimerIcon}

@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import type { CharacterId } from '@/domain/characters/characters';
 import { CHARACTER_SCRIPTS } from '@/locales/characters';
+import { getNotificationTitle } from '@/locales/notificationFormat';
 import { SPACING } from '@/theme/layout';
 
 /** A picture of one of the character's notifications. */
@@ -18,7 +19,7 @@ export function NudgePreview({ characterId }: { characterId: CharacterId }): Rea
       <CharacterPortrait mood="nagging" characterId={characterId} size={44} />
       <View style={styles.texts}>
         <View style={styles.header}>
-          <AppText variant="label">{t(`characters.${characterId}`)}</AppText>
+          <AppText variant="label">{getNotificationTitle(characterId)}</AppText>
           <AppText variant="caption" color="mutedText">
             {t('onboarding.permission.previewTime')}
           </AppText>

@@ -11,7 +11,7 @@ import { findWindowError } from '@/domain/nudges/nudgeWindow';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import type { Preferences } from '@/store/actions/settingsActions';
 
-import { DayPreview } from './DayPreview';
+import { NudgeTimeline } from './NudgeTimeline';
 import { StepFrame, type StepNavigation } from './StepFrame';
 
 /** The titles, the pickers, the timeline and the footer. */
@@ -50,7 +50,7 @@ export function ScheduleStep({
 
       <Section title={t('onboarding.schedule.window')}>
         <WindowPicker value={preferences} onChange={onChange} />
-        {isWindowValid && <DayPreview preferences={preferences} />}
+        {isWindowValid && <NudgeTimeline preferences={preferences} />}
       </Section>
     </StepFrame>
   );

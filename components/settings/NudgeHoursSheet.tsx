@@ -3,10 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { CalendarCheckIcon } from '@/components/ui/icons';
+import { ListCard } from '@/components/ui/ListCard';
+import { SwitchRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
 import { Sheet, type SheetControls } from '@/components/ui/Sheet';
-import { findWindowError, type NudgeWindow } from '@/domain/nudges/nudgeWindow';
+import { findWindowError, INITIAL_SECOND_WINDOW } from '@/domain/nudges/nudgeWindow';
 import { useActions, useStoreState } from '@/hooks/useAppStore';
 
+import { WeekdayPicker } from './WeekdayPicker';
 import { WindowErrorNotice } from './WindowErrorNotice';
 import { WindowPicker } from './WindowPicker';
 
@@ -15,10 +20,14 @@ export function NudgeHoursSheet({ onClose }: { onClose(): void }): ReactElement 
   const { t } = useTranslation();
   const { updateSettings } = useActions();
   const sheetRef = useRef<SheetControls>(null);
-  const [window, setWindow] = useState<NudgeWindow>(useStoreState((state) => state.settings));
+  const settings = useStoreState((state) => state.settings);
+  const [window, setWindow] = useState({ windowStart: settings.windowStart, windowEnd: settings.windowEnd });
+  const [secondWindow, setSecondWindow] = useState(settings.secondWindow);
+  const windows = secondWindow === null ? [window] : [window, secondWindow];
+  const lacksWeekdays = secondWindow?.weekdays.length === 0;
 
   function saveDraft(): void {
-    updateSettings(window);
+    updateSettings({ ...window, secondWindow });
     sheetRef.current?.close();
   }
 
@@ -29,7 +38,33 @@ export function NudgeHoursSheet({ onClose }: { onClose(): void }): ReactElement 
       </AppText>
       <WindowPicker value={window} onChange={setWindow} />
       <WindowErrorNotice window={window} />
-      <Button label={t('common.save')} isDisabled={findWindowError(window) !== null} onPress={saveDraft} />
+      <ListCard>
+        <SwitchRow
+          glyph={CalendarCheckIcon}
+          label={t('schedule.secondWindow')}
+          isOn={secondWindow !== null}
+          onChange={(isOn) => setSecondWindow(isOn ? (settings.secondWindow ?? INITIAL_SECOND_WINDOW) : null)}
+        />
+      </ListCard>
+      {secondWindow !== null && (
+        <>
+          <WeekdayPicker
+            value={secondWindow.weekdays}
+            onChange={(weekdays) => setSecondWindow({ ...secondWindow, weekdays })}
+          />
+          <WindowPicker
+            value={secondWindow}
+            onChange={(times) => setSecondWindow({ ...secondWindow, ...times })}
+          />
+          <WindowErrorNotice window={secondWindow} />
+        </>
+      )}
+      {lacksWeekdays && <Notice kind="error" message={t('schedule.noWeekdays')} />}
+      <Button
+        label={t('common.save')}
+        isDisabled={lacksWeekdays || windows.some(findWindowError)}
+        onPress={saveDraft}
+      />
     </Sheet>
   );
 }

@@ -1,12 +1,16 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MuteRow } from '@/components/commitment/MuteRow';
 import { DeliveryNotice } from '@/components/notifications/DeliveryNotice';
-import { SunIcon } from '@/components/ui/icons';
+import { CalendarCheckIcon, SunIcon } from '@/components/ui/icons';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section, SectionNote } from '@/components/ui/Section';
+import type { NudgeWindow } from '@/domain/nudges/nudgeWindow';
+import { getWeekday } from '@/domain/time/localDate';
 import { useActions, useFormatters, useStoreState } from '@/hooks/useAppStore';
+import { useCurrentWeekDates } from '@/hooks/useCalendar';
 import { useNextNudgeText } from '@/hooks/useNextNudgeText';
 
 import { FrequencyPicker } from './FrequencyPicker';
@@ -15,10 +19,16 @@ import { NudgeHoursSheet } from './NudgeHoursSheet';
 export function NudgeSection(): ReactElement {
   const { t } = useTranslation();
   const { updateSettings } = useActions();
-  const { formatTimeOfDay } = useFormatters();
+  const { formatDate, formatTimeOfDay } = useFormatters();
   const settings = useStoreState((state) => state.settings);
   const nextNudgeText = useNextNudgeText();
   const [isEditingHours, setIsEditingHours] = useState(false);
+
+  const secondWeekdayNames = useCurrentWeekDates()
+    .filter((date) => settings.secondWindow?.weekdays.includes(getWeekday(date)))
+    .map((date) => formatDate(date, 'weekday'));
+  const formatWindow = ({ windowStart, windowEnd }: NudgeWindow): string =>
+    t('schedule.range', { start: formatTimeOfDay(windowStart), end: formatTimeOfDay(windowEnd) });
 
   return (
     <Section title={t('settings.nudgesHeading')}>
@@ -27,12 +37,18 @@ export function NudgeSection(): ReactElement {
         <ListRow
           glyph={SunIcon}
           label={t('schedule.hours')}
-          value={t('schedule.range', {
-            start: formatTimeOfDay(settings.windowStart),
-            end: formatTimeOfDay(settings.windowEnd),
-          })}
+          value={formatWindow(settings)}
           onPress={() => setIsEditingHours(true)}
         />
+        {settings.secondWindow !== null && (
+          <ListRow
+            glyph={CalendarCheckIcon}
+            label={t('schedule.secondWindowRow', { weekdays: secondWeekdayNames.join(', ') })}
+            value={formatWindow(settings.secondWindow)}
+            onPress={() => setIsEditingHours(true)}
+          />
+        )}
+        <MuteRow />
       </ListCard>
       <DeliveryNotice
         kind="nudge"

@@ -5,12 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { MinusIcon, PlusIcon } from '@/components/ui/icons';
-import { PressTarget } from '@/components/ui/PressTarget';
+import { OptionTile, OptionTileRow } from '@/components/ui/OptionTile';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { DURATION_STEP_MINUTES, isValidDuration, PRESET_DURATIONS_MINUTES } from '@/domain/sessions/session';
 import { useChangeAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatters, useServices } from '@/hooks/useAppStore';
-import { usePalette } from '@/hooks/usePalette';
 import { CARD_PADDING, RADIUS, SPACING } from '@/theme/layout';
 
 interface DurationPickerProps {
@@ -20,7 +19,7 @@ interface DurationPickerProps {
 
 export function DurationPicker({ plannedMin, onChange }: DurationPickerProps): ReactElement {
   const { t } = useTranslation();
-  const palette = usePalette();
+
   const { feedback } = useServices();
   const { formatCount, formatNumber } = useFormatters();
   const shorterMinutes = plannedMin - DURATION_STEP_MINUTES;
@@ -34,33 +33,21 @@ export function DurationPicker({ plannedMin, onChange }: DurationPickerProps): R
   }
 
   function renderPreset(presetMinutes: number): ReactElement {
-    const isSelected = presetMinutes === plannedMin;
-    const colors = isSelected
-      ? { backgroundColor: palette.primarySurface, borderColor: palette.primary }
-      : { backgroundColor: palette.mutedSurface, borderColor: palette.mutedSurface };
     return (
-      <PressTarget
+      <OptionTile
         key={presetMinutes}
         label={formatCount(presetMinutes, 'minutes')}
-        isSelected={isSelected}
+        title={formatNumber(presetMinutes)}
+        detail={t('setup.minuteUnit')}
+        isSelected={presetMinutes === plannedMin}
         onPress={() => selectDuration(presetMinutes)}
-        size="small"
-        layoutStyle={styles.presetArea}
-        style={[styles.preset, colors]}
-      >
-        <AppText variant="title" color={isSelected ? 'primary' : 'text'}>
-          {formatNumber(presetMinutes)}
-        </AppText>
-        <AppText variant="caption" color="secondaryText">
-          {t('setup.minuteUnit')}
-        </AppText>
-      </PressTarget>
+      />
     );
   }
 
   return (
     <>
-      <View style={styles.presets}>{PRESET_DURATIONS_MINUTES.map(renderPreset)}</View>
+      <OptionTileRow>{PRESET_DURATIONS_MINUTES.map(renderPreset)}</OptionTileRow>
       <Card style={styles.custom}>
         <AppText variant="label">{t('setup.custom')}</AppText>
         <View style={styles.stepper}>
@@ -86,9 +73,6 @@ export function DurationPicker({ plannedMin, onChange }: DurationPickerProps): R
 }
 
 const styles = StyleSheet.create({
-  presets: { flexDirection: 'row', gap: SPACING.sm },
-  presetArea: { flex: 1 },
-  preset: { alignItems: 'center', paddingVertical: SPACING.sm, borderWidth: 2, borderRadius: RADIUS.sm },
   custom: {
     flexDirection: 'row',
     flexWrap: 'wrap',

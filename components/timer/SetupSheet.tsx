@@ -100,14 +100,11 @@ function SetupForm(): ReactElement {
   );
 }
 
-export function SetupSheet(): ReactElement | null {
+export function SetupSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
-  const { closeSetupSheet } = useActions();
-  const isOpen = useStoreState((state) => state.isSetupSheetOpen);
 
-  if (!isOpen) return null;
   return (
-    <Sheet label={t('setup.title')} onClose={closeSetupSheet}>
+    <Sheet label={t('setup.title')} onClose={onClose}>
       <SetupForm />
     </Sheet>
   );

@@ -1,4 +1,4 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
+import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
@@ -12,7 +12,7 @@ export function ListCard({ children }: { children: ReactNode }): ReactElement {
   return (
     <Card style={styles.card}>
       {Children.toArray(children).map((row, rowIndex) => (
-        <View key={rowIndex}>
+        <View key={isValidElement(row) ? row.key : rowIndex}>
           {rowIndex > 0 && <View style={[styles.divider, { backgroundColor: palette.border }]} />}
           {row}
         </View>

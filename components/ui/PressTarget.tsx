@@ -9,8 +9,8 @@ const HIT_SLOP = SPACING.xs;
 export interface PressTargetProps {
   label: string;
   hint?: string;
-  role?: 'button' | 'radio' | 'link' | 'tab';
-  /** For the role `radio`. */
+  role?: 'button' | 'radio' | 'checkbox' | 'link' | 'tab';
+  /** For the roles `radio` and `checkbox`. */
   isChecked?: boolean;
   /** For the roles `tab` and `button`. */
   isSelected?: boolean;

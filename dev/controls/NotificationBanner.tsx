@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
+import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { PressTarget } from '@/components/ui/PressTarget';
 import { i18n } from '@/locales/i18n';
 import type { NotificationRequest, NotificationResponse } from '@/services/notifier/notifier';
@@ -45,11 +45,16 @@ export function NotificationBanner({
         <AppText variant="label">{nudge.title}</AppText>
         <AppText variant="detail">{nudge.body}</AppText>
       </PressTarget>
-      <Chip
-        isProminent
-        label={i18n.t('notifications.quickStartAction')}
-        onPress={() => respond('quickStart')}
-      />
+      <ChipGroup>
+        <Chip
+          isProminent
+          label={i18n.t(
+            nudge.isSessionPaused ? 'notifications.resumeAction' : 'notifications.quickStartAction',
+          )}
+          onPress={() => respond('quickStart')}
+        />
+        <Chip label={i18n.t('commitment.notNow')} onPress={() => respond('postpone')} />
+      </ChipGroup>
     </Card>
   );
 }

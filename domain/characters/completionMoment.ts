@@ -1,3 +1,4 @@
+import { findOutcomeOfDate } from '../nudges/commitments';
 import { countDaysAway, countFocusedDays } from '../progress/statistics';
 import { MIN_LIVE_STREAK } from '../progress/streakRisk';
 import type { FinishedSession } from '../sessions/session';
@@ -7,7 +8,7 @@ import type { Moment } from './script';
 /** A session is a comeback after this many dates without focus. */
 const MIN_COMEBACK_GAP_DAYS = 2;
 
-type CompletionData = Pick<UserData, 'statistics' | 'progress'>;
+type CompletionData = Pick<UserData, 'statistics' | 'progress' | 'commitments'>;
 
 /** Returns true if `session`, the latest one, raised the best streak. */
 export function hasSetBestStreak(
@@ -27,6 +28,7 @@ export function getCompletionMoment(data: CompletionData, session: FinishedSessi
   if (dayStats[session.localDate]?.sessions === 1) {
     if (countFocusedDays(dayStats) === 1) return 'firstCompletion';
     if ((countDaysAway(dayStats, session.localDate) ?? 0) > MIN_COMEBACK_GAP_DAYS) return 'comeback';
+    if (findOutcomeOfDate(data.commitments, session.localDate)?.isKept) return 'commitmentKept';
   }
   return hasSetBestStreak(data, session) ? 'newBestStreak' : 'completion';
 }

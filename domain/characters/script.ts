@@ -4,6 +4,7 @@ export type NudgeTone = (typeof NUDGE_TONES)[number];
 /** A fact about the user that a nudge can state. */
 export type Situation =
   | 'commitmentDue'
+  | 'commitmentDueForStreak'
   | 'streakEnding'
   | 'paused'
   | 'commitmentBroken'

@@ -1,12 +1,14 @@
 import type { Mood } from '../characters/characters';
-import { findLeastRecentLine } from '../characters/lines';
+import { fillLine, findLeastRecentLine, getLineId, type LineValues } from '../characters/lines';
 import type { CharacterScript } from '../characters/script';
+import { projectCompletedSession, recordCompletedSession } from '../sessions/finishSession';
 import type { ActiveSession } from '../sessions/session';
 import type { LocalDate } from '../time/localDate';
 import type { ScheduledNudge, UserData } from '../userData';
 import { assignLines, listSentNudges } from './nudgeLines';
-import { planNudgeSlots } from './nudgeSlots';
+import { type NudgeSlot, planNudgeSlots } from './nudgeSlots';
 import type { NudgeWindow } from './nudgeWindow';
+import type { SituationFacts } from './situations';
 
 export const NOTIFICATION_KINDS = ['nudge', 'completion'] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
@@ -42,6 +44,8 @@ interface PlanContext {
   timeZone: string;
   /** The kinds that the system lets the app deliver. */
   allowedKinds: readonly NotificationKind[];
+  /** Returns the facts as the phone shows them. */
+  formatFacts(facts: SituationFacts): LineValues;
 }
 
 export function getCompletionAlertId(session: Pick<ActiveSession, 'id'>): string {
@@ -57,10 +61,16 @@ function planCompletionAlerts(session: ActiveSession | null, script: CharacterSc
   ];
 }
 
+function getLocalSchedule({ window, localTime }: NudgeSlot): LocalSchedule | null {
+  if (window === null) return null;
+  const { windowStart, windowEnd } = window;
+  return { localDate: localTime.date, minuteOfDay: localTime.minuteOfDay, windowStart, windowEnd };
+}
+
 /** Returns every notification that the device should hold at `now`. */
 export function planNotifications(
   userData: UserData,
-  { script, now, timeZone, allowedKinds }: PlanContext,
+  { script, now, timeZone, allowedKinds, formatFacts }: PlanContext,
 ): NotificationPlan {
   const sentNudges = listSentNudges(userData.scheduledNudges, now);
   if (!userData.settings.onboarded) return { notifications: [], scheduledNudges: sentNudges };
@@ -71,25 +81,23 @@ export function planNotifications(
   const scheduledNudges = [...sentNudges];
   const isSessionPaused = userData.timer.activeSession?.status === 'paused';
   const slots = allowedKinds.includes('nudge') ? planNudgeSlots(userData, now, timeZone) : [];
-  for (const { slot, line } of assignLines(slots, sentNudges, userData.settings, script)) {
+  const session = projectCompletedSession(userData, timeZone);
+  const futureData =
+    session === null ? userData : { ...userData, ...recordCompletedSession(userData, session) };
+  for (const { slot, line } of assignLines(slots, sentNudges, futureData, script)) {
     const fireAt = slot.fireAt.toISOString();
     const id = `nudge-${fireAt}`;
-    const localSchedule: LocalSchedule = {
-      localDate: slot.localTime.date,
-      minuteOfDay: slot.localTime.minuteOfDay,
-      windowStart: userData.settings.windowStart,
-      windowEnd: userData.settings.windowEnd,
-    };
+    const body = line.facts === null ? line.text : fillLine(line.text, formatFacts(line.facts));
     notifications.push({
       id,
       kind: 'nudge',
       fireAt,
-      body: line.text,
-      mood: 'nagging',
+      body,
+      mood: line.mood,
       isSessionPaused,
-      ...localSchedule,
+      ...getLocalSchedule(slot),
     });
-    scheduledNudges.push({ notificationId: id, fireAt, lineId: line.id, date: slot.date });
+    scheduledNudges.push({ notificationId: id, fireAt, lineId: getLineId(line.text), date: slot.date });
   }
   return { notifications, scheduledNudges };
 }

@@ -1,18 +1,27 @@
-import type { CharacterId } from '../characters/characters';
-import { getLineId } from '../characters/lines';
-import { type CharacterScript, NUDGE_TONES, type NudgeTone } from '../characters/script';
-import { shuffleItems } from '../hash';
-import type { Settings } from '../settings';
-import type { ScheduledNudge } from '../userData';
+import type { Mood } from '../characters/characters';
+import { findLeastRecentLine, getLineId } from '../characters/lines';
+import type { CharacterScript, NudgeTone, Situation } from '../characters/script';
+import { MS_PER_DAY } from '../time/localDate';
+import type { ScheduledNudge, UserData } from '../userData';
 import type { NudgeSlot } from './nudgeSlots';
+import { findSituation, type SituationFacts } from './situations';
+
+/** A line is recent while it is among this many latest nudges, or younger than `MIN_REPEAT_INTERVAL_MS`. */
+const MIN_REPEAT_NUDGE_COUNT = 20;
+const MIN_REPEAT_INTERVAL_MS = 14 * MS_PER_DAY;
+
+/** The user must hear these, even in a recent line. */
+const URGENT_SITUATIONS: readonly Situation[] = ['commitmentDue', 'commitmentDueForStreak', 'streakEnding'];
 
 export interface NudgeLine {
-  id: string;
-  characterId: CharacterId;
+  /** Its placeholders are not filled yet. */
   text: string;
-  /** `final` lines are only for the last nudge of the plan. */
-  tone: NudgeTone | 'final';
+  mood: Mood;
+  /** Null for a general line. */
+  facts: SituationFacts | null;
 }
+
+type LineUse = Pick<ScheduledNudge, 'lineId' | 'fireAt'>;
 
 /** Morning is 04:00–11:59 and evening is 18:00–03:59. */
 export function getTone(minuteOfDay: number): NudgeTone {
@@ -21,16 +30,8 @@ export function getTone(minuteOfDay: number): NudgeTone {
   return hour < 12 ? 'morning' : 'any';
 }
 
-export function listNudgeLines(characterId: CharacterId, script: CharacterScript): NudgeLine[] {
-  const textsByTone = { ...script.nudges, final: script.finalNudges };
-  return [...NUDGE_TONES, 'final' as const].flatMap((tone) =>
-    textsByTone[tone].map((text) => ({
-      id: getLineId(text),
-      characterId,
-      text,
-      tone,
-    })),
-  );
+export function listNudgeTexts(script: CharacterScript, tone: NudgeTone): readonly string[] {
+  return tone === 'any' ? script.nudges.any : [...script.nudges.any, ...script.nudges[tone]];
 }
 
 /** Returns the latest record of each line that was sent by `now`, oldest first. */
@@ -40,34 +41,61 @@ export function listSentNudges(scheduledNudges: readonly ScheduledNudge[], now: 
   return sentNudges.filter((nudge) => latestByLineId.get(nudge.lineId) === nudge);
 }
 
-/** Returns the lines from least to most recently used. Unused lines with a tone precede unused `any` lines. */
-function sortByLastUse(lines: readonly NudgeLine[], sentNudges: readonly ScheduledNudge[]): NudgeLine[] {
-  const sentIndexByLineId = new Map(sentNudges.map((nudge, sentIndex) => [nudge.lineId, sentIndex]));
-  const getSortKey = (line: NudgeLine): number =>
-    sentIndexByLineId.get(line.id) ?? (line.tone === 'any' ? -1 : -2);
-  return [...lines].sort((first, second) => getSortKey(first) - getSortKey(second));
+function isRecentLine(text: string, uses: readonly LineUse[], fireAt: Date): boolean {
+  const lineId = getLineId(text);
+  return uses.some(
+    (use, useIndex) =>
+      use.lineId === lineId &&
+      (useIndex >= uses.length - MIN_REPEAT_NUDGE_COUNT ||
+        fireAt.getTime() - Date.parse(use.fireAt) <= MIN_REPEAT_INTERVAL_MS),
+  );
 }
 
-/** Gives each slot the least recently used line that fits its hour, and the last slot a final line. */
+/** Returns each slot's line. `userData` already counts a running session as completed. */
 export function assignLines(
   slots: readonly NudgeSlot[],
   sentNudges: readonly ScheduledNudge[],
-  { characterId, nudgeSeed }: Settings,
+  userData: UserData,
   script: CharacterScript,
 ): { slot: NudgeSlot; line: NudgeLine }[] {
-  const shuffledLines = shuffleItems(listNudgeLines(characterId, script), nudgeSeed, (line) => line.id);
-  let lineQueue = sortByLastUse(shuffledLines, sentNudges);
-  return slots.map((slot) => {
-    const tones = slot === slots.at(-1) ? ['final'] : [getTone(slot.localTime.minuteOfDay), 'any'];
-    const line = lineQueue.find((candidate) => tones.includes(candidate.tone));
-    if (line === undefined) {
-      throw new Error(`The script of characterId ${characterId} has no line with tone ${tones.join(' or ')}`);
+  const uses: LineUse[] = [...sentNudges];
+  const pickText = (texts: readonly string[]): string =>
+    findLeastRecentLine(
+      texts,
+      uses.map((use) => use.lineId),
+      userData.settings.nudgeSeed,
+    );
+
+  function chooseGeneralText({ localTime, fireAt }: NudgeSlot): string {
+    const tone = getTone(localTime.minuteOfDay);
+    // The hour's own lines come first, which saves the `any` lines for the afternoon.
+    const text = pickText(script.nudges[tone]);
+    return isRecentLine(text, uses, fireAt) ? pickText(listNudgeTexts(script, tone)) : text;
+  }
+
+  function chooseLine(slot: NudgeSlot, slotIndex: number): NudgeLine {
+    const isFirstOfDate = slot.date !== (slots[slotIndex - 1] ?? sentNudges.at(-1))?.date;
+    const isLastOfDate = slot.date !== slots[slotIndex + 1]?.date;
+    const facts =
+      isFirstOfDate || isLastOfDate || slot.window === null
+        ? findSituation(userData, slot, isLastOfDate)
+        : null;
+
+    if (facts !== null && URGENT_SITUATIONS.includes(facts.situation)) {
+      return { text: pickText(script.situations[facts.situation]), mood: 'alarmed', facts };
     }
-    lineQueue = [...lineQueue.filter((candidate) => candidate !== line), line];
+    if (slot === slots.at(-1)) return { text: pickText(script.finalNudges), mood: 'nagging', facts: null };
+    if (facts !== null) {
+      const text = pickText(script.situations[facts.situation]);
+      const mood = facts.situation === 'daysAway' ? 'disappointed' : 'nagging';
+      if (!isRecentLine(text, uses, slot.fireAt)) return { text, mood, facts };
+    }
+    return { text: chooseGeneralText(slot), mood: 'nagging', facts: null };
+  }
+
+  return slots.map((slot, slotIndex) => {
+    const line = chooseLine(slot, slotIndex);
+    uses.push({ lineId: getLineId(line.text), fireAt: slot.fireAt.toISOString() });
     return { slot, line };
   });
-}
-
-export function listNudgeTexts(script: CharacterScript, tone: NudgeTone): readonly string[] {
-  return tone === 'any' ? script.nudges.any : [...script.nudges.any, ...script.nudges[tone]];
 }

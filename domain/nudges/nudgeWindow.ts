@@ -1,4 +1,4 @@
-import { MINUTES_PER_DAY } from '../time/localDate';
+import { MINUTES_PER_DAY, type Weekday } from '../time/localDate';
 import { parseTimeOfDay, type TimeOfDay } from '../time/timeOfDay';
 
 export const MIN_WINDOW_MINUTES = 120;
@@ -24,3 +24,14 @@ export function findWindowError(window: NudgeWindow): WindowError | null {
   if (lengthMinutes === 0) return 'sameTime';
   return lengthMinutes < MIN_WINDOW_MINUTES ? 'tooShort' : null;
 }
+
+/** Replaces the main window on `weekdays`. A window belongs to the weekday on which it starts. */
+export interface SecondWindow extends NudgeWindow {
+  weekdays: readonly Weekday[];
+}
+
+export const INITIAL_SECOND_WINDOW: SecondWindow = {
+  weekdays: [6, 0],
+  windowStart: '12:00',
+  windowEnd: '18:00',
+};

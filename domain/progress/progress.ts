@@ -11,6 +11,7 @@ export interface Progress {
   /** The highest rank whose Celebration was dismissed. */
   celebratedRankIndex: number;
   lastCompletedAt: string | null;
+  lastAbandonedDate: LocalDate | null;
 }
 
 export const INITIAL_PROGRESS: Progress = {
@@ -19,6 +20,7 @@ export const INITIAL_PROGRESS: Progress = {
   rankIndex: 0,
   celebratedRankIndex: 0,
   lastCompletedAt: null,
+  lastAbandonedDate: null,
 };
 
 /** Raises the rank and the best streak to what `dayStats` supports. Neither ever falls. */

@@ -1,3 +1,4 @@
+import { resolveCommitmentBySession } from '../nudges/commitments';
 import { raiseProgress } from '../progress/progress';
 import { creditSessions } from '../progress/statistics';
 import { getUserDate } from '../time/userDate';
@@ -39,6 +40,7 @@ export function recordCompletedSession(userData: UserData, session: FinishedSess
     timer: { ...timer, pendingCompletion: session },
     journal,
     statistics,
+    commitments: resolveCommitmentBySession(userData.commitments, session),
     progress: {
       ...progress,
       bestStreakDate: isNewBest ? session.localDate : progress.bestStreakDate,
@@ -49,5 +51,8 @@ export function recordCompletedSession(userData: UserData, session: FinishedSess
 
 /** Returns the parts of `userData` that change when the active session ends as the abandoned `session`. */
 export function recordAbandonedSession(userData: UserData, session: FinishedSession): Partial<UserData> {
-  return moveToJournal(userData, session);
+  return {
+    ...moveToJournal(userData, session),
+    progress: { ...userData.progress, lastAbandonedDate: session.localDate },
+  };
 }

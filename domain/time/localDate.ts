@@ -37,7 +37,10 @@ export function getYear(date: LocalDate): number {
   return Number(date.slice(0, 4));
 }
 
+export function getWeekday(date: LocalDate): Weekday {
+  return new Date(date).getUTCDay();
+}
+
 export function getWeekStart(date: LocalDate, firstWeekday: Weekday): LocalDate {
-  const weekday = new Date(date).getUTCDay();
-  return addDays(date, -((weekday - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK));
+  return addDays(date, -((getWeekday(date) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK));
 }

@@ -14,3 +14,8 @@ export function getUserDate(instant: Date, timeZone: string, dayStartHour: DaySt
   const { date } = getLocalTime(instant, timeZone);
   return instant < getStartOfDate(date, timeZone, dayStartHour) ? addDays(date, -1) : date;
 }
+
+/** Returns the first instant that no longer belongs to the user's `date`. */
+export function getEndOfDate(date: LocalDate, timeZone: string, dayStartHour: DayStartHour): Date {
+  return getStartOfDate(addDays(date, 1), timeZone, dayStartHour);
+}

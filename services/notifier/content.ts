@@ -11,6 +11,8 @@ import type { NotificationRequest } from './notifier';
 const NUDGE_CATEGORY_ID = 'nudge';
 const PAUSED_NUDGE_CATEGORY_ID = 'pausedNudge';
 export const QUICK_START_ACTION_ID = 'quickStart';
+const POSTPONE_ACTION_ID = 'postpone';
+export const ACTION_IDS = [QUICK_START_ACTION_ID, POSTPONE_ACTION_ID] as const;
 
 const kindSchema = z.enum(NOTIFICATION_KINDS);
 
@@ -37,11 +39,14 @@ function buildAction(identifier: string, buttonTitle: string): Notifications.Not
 }
 
 export async function registerNudgeActions(): Promise<void> {
+  const postponeAction = buildAction(POSTPONE_ACTION_ID, i18n.t('commitment.notNow'));
   await Notifications.setNotificationCategoryAsync(NUDGE_CATEGORY_ID, [
     buildAction(QUICK_START_ACTION_ID, i18n.t('notifications.quickStartAction')),
+    postponeAction,
   ]);
   await Notifications.setNotificationCategoryAsync(PAUSED_NUDGE_CATEGORY_ID, [
     buildAction(QUICK_START_ACTION_ID, i18n.t('notifications.resumeAction')),
+    postponeAction,
   ]);
 }
 

@@ -15,8 +15,8 @@ export interface NotificationResponse {
   id: string;
   kind: NotificationKind;
   deliveredAt: string;
-  /** `quickStart` is the "Start 5 min" or "Resume" action of a nudge. */
-  action: 'open' | 'quickStart';
+  /** `quickStart` is the "Start 5 min" or "Resume" action of a nudge, and `postpone` is its "Not now". */
+  action: 'open' | 'quickStart' | 'postpone';
 }
 
 export interface Notifier {

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { MS_PER_SECOND } from '@/domain/time/localDate';
 
 import { logError } from '../logError';
-import { QUICK_START_ACTION_ID, readKind } from './content';
+import { ACTION_IDS, readKind } from './content';
 import type { NotificationResponse } from './notifier';
 
 export function subscribeToResponses(listener: (response: NotificationResponse) => void): () => void {
@@ -14,8 +14,8 @@ export function subscribeToResponses(listener: (response: NotificationResponse) 
     if (!kind) return;
 
     const { identifier } = notification.request;
-    const action = actionIdentifier === QUICK_START_ACTION_ID ? 'quickStart' : 'open';
-    if (action === 'quickStart') {
+    const action = ACTION_IDS.find((actionId) => actionId === actionIdentifier) ?? 'open';
+    if (action !== 'open') {
       // Android keeps a notification after a tap on one of its buttons.
       Notifications.dismissNotificationAsync(identifier).catch((error: unknown) =>
         logError(`Dismissing notification ${identifier}`, error),

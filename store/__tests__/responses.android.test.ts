@@ -15,7 +15,7 @@ it('opens the setup sheet on a tap', async () => {
 
   notifier.respond(nudge, 'open');
 
-  expect(device.state).toMatchObject({ isSetupSheetOpen: true, timer: { activeSession: null } });
+  expect(device.state).toMatchObject({ openSheet: 'setup', timer: { activeSession: null } });
 });
 
 it('opens the setup sheet on a tap that launches the app', async () => {
@@ -25,7 +25,7 @@ it('opens the setup sheet on a tap that launches the app', async () => {
   notifier.respond(nudge, 'open');
   await device.launch();
 
-  expect(device.state.isSetupSheetOpen).toBe(true);
+  expect(device.state.openSheet).toBe('setup');
 });
 
 it('credits today after a tap on a nudge from two days ago', async () => {
@@ -48,7 +48,7 @@ it('opens no sheet on a tap on the completion alert', async () => {
   await device.launch();
 
   expect(device.state).toMatchObject({
-    isSetupSheetOpen: false,
+    openSheet: null,
     timer: { pendingCompletion: { creditedMin: 25 } },
   });
 });
@@ -118,7 +118,7 @@ describe('Start 5 min', () => {
 
     notifier.respond(nudge, 'quickStart');
 
-    expect(device.state).toMatchObject({ isSetupSheetOpen: true, timer: { activeSession: null } });
+    expect(device.state).toMatchObject({ openSheet: 'setup', timer: { activeSession: null } });
   });
 
   it('resumes a paused session', async () => {
@@ -129,7 +129,7 @@ describe('Start 5 min', () => {
     notifier.respond(nudge, 'quickStart');
 
     expect(device.state).toMatchObject({
-      isSetupSheetOpen: false,
+      openSheet: null,
       timer: { activeSession: { status: 'running', plannedMin: 25 } },
     });
   });
@@ -142,7 +142,7 @@ describe('Start 5 min', () => {
 
     await device.relaunchAt('2027-02-10 16:00');
 
-    expect(device.state).toMatchObject({ isSetupSheetOpen: false, timer: { activeSession: null } });
+    expect(device.state).toMatchObject({ openSheet: null, timer: { activeSession: null } });
   });
 
   it('starts nothing when the response is replayed after Erase', async () => {
@@ -151,7 +151,7 @@ describe('Start 5 min', () => {
 
     await device.actions.eraseAllData();
 
-    expect(device.state).toMatchObject({ isSetupSheetOpen: false, timer: { activeSession: null } });
+    expect(device.state).toMatchObject({ openSheet: null, timer: { activeSession: null } });
   });
 });
 
@@ -167,7 +167,7 @@ it.each([
   notifier.respond(nudge, action);
 
   expect(device.state).toMatchObject({
-    isSetupSheetOpen: false,
+    openSheet: null,
     timer: { activeSession: { status, plannedMin: 25 } },
   });
 });

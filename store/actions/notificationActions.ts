@@ -3,13 +3,14 @@ import { randomUUID } from 'expo-crypto';
 import { findLeastRecentLine } from '@/domain/characters/lines';
 import { getTone, listNudgeTexts } from '@/domain/nudges/nudgeLines';
 import { CHARACTER_SCRIPTS } from '@/locales/characters';
-import { i18n } from '@/locales/i18n';
+import { getNotificationTitle } from '@/locales/notificationFormat';
 import { logError } from '@/services/logError';
 import type { NotificationResponse } from '@/services/notifier/notifier';
 
 import { getDeliveryStatus } from '../deliveryStatus';
 import { refreshPermission } from '../deviceState';
 import type { StoreContext, StoreState } from '../storeState';
+import type { CommitmentActions } from './commitmentActions';
 import type { SessionActions } from './sessionActions';
 
 const MAX_HANDLED_RESPONSE_IDS = 50;
@@ -33,6 +34,7 @@ function isReplayedResponse({ id, deliveredAt }: NotificationResponse, state: St
 export function createNotificationActions(
   context: StoreContext,
   sessionActions: SessionActions,
+  { openCommitmentSheet }: CommitmentActions,
 ): NotificationActions {
   const { services, getState, setState } = context;
   const { notifier } = services;
@@ -60,7 +62,7 @@ export function createNotificationActions(
         await notifier.present({
           id: 'test-nudge',
           kind: 'nudge',
-          title: i18n.t(`characters.${settings.characterId}`),
+          title: getNotificationTitle(settings.characterId),
           body: findLeastRecentLine(texts, [], randomUUID()),
           characterId: settings.characterId,
           mood: 'nagging',
@@ -79,6 +81,8 @@ export function createNotificationActions(
       }));
       if (response.action === 'open') {
         sessionActions.openSetupSheet();
+      } else if (response.action === 'postpone') {
+        openCommitmentSheet();
       } else if (getState().timer.activeSession?.status === 'paused') {
         sessionActions.resumeTimer();
       } else {

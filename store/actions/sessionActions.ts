@@ -18,7 +18,7 @@ import type { StoreContext } from '../storeState';
 export interface SessionActions {
   /** Does nothing during a session. */
   openSetupSheet(): void;
-  closeSetupSheet(): void;
+  closeSheet(): void;
   /** Starts a session and remembers its goal and length. Does nothing during another session. */
   startTimer(goalId: string, plannedMin: number): void;
   /** Starts the shortest session on the active goal, or opens the setup sheet if there is no goal. */
@@ -47,13 +47,13 @@ export function createSessionActions(context: StoreContext): SessionActions {
   function startSession(goalId: string, plannedMin: number): void {
     runSession(createSession({ id: randomUUID(), goalId, plannedMin }, getState().now));
     updateTimer({ pendingCompletion: null });
-    setState(({ goalList }) => ({ goalList: selectGoal(goalList, goalId), isSetupSheetOpen: false }));
+    setState(({ goalList }) => ({ goalList: selectGoal(goalList, goalId), openSheet: null }));
     services.feedback.playHaptic('start');
   }
 
   function openSetupSheet(): void {
     const { timer } = applyElapsedTime(context);
-    if (timer.activeSession === null) setState({ isSetupSheetOpen: true });
+    if (timer.activeSession === null) setState({ openSheet: 'setup' });
   }
 
   function dismissCompletion(): void {
@@ -65,7 +65,7 @@ export function createSessionActions(context: StoreContext): SessionActions {
 
   return {
     openSetupSheet,
-    closeSetupSheet: () => setState({ isSetupSheetOpen: false }),
+    closeSheet: () => setState({ openSheet: null }),
     startTimer(goalId, plannedMin) {
       const { timer } = applyElapsedTime(context);
       if (timer.activeSession !== null) return;
@@ -95,6 +95,8 @@ export function createSessionActions(context: StoreContext): SessionActions {
       const state = applyElapsedTime(context);
       if (state.timer.activeSession === null) return;
       setState(recordAbandonedSession(state, abandonSession(state.timer.activeSession, state.today)));
+      // The session may have been all that could keep a commitment.
+      applyElapsedTime(context);
     },
     dismissCompletion,
     dismissCelebration(rankIndex) {

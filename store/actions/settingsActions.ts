@@ -1,5 +1,3 @@
-import { randomUUID } from 'expo-crypto';
-
 import { findWindowError, MIN_WINDOW_MINUTES } from '@/domain/nudges/nudgeWindow';
 import type { Settings } from '@/domain/settings';
 
@@ -7,7 +5,7 @@ import { refreshTime } from '../deviceState';
 import type { StoreContext } from '../storeState';
 import type { GoalActions } from './goalActions';
 
-export type Preferences = Omit<Settings, 'onboarded' | 'onboardedAt' | 'nudgeSeed'>;
+export type Preferences = Omit<Settings, 'onboarded' | 'onboardedAt'>;
 
 export interface SettingsActions {
   /** Throws for a window that `findWindowError` rejects. */
@@ -40,7 +38,6 @@ export function createSettingsActions(context: StoreContext, { addGoal }: GoalAc
         ...preferences,
         onboarded: true,
         onboardedAt: services.clock.getNow().toISOString(),
-        nudgeSeed: randomUUID(),
       });
     },
   };

@@ -21,7 +21,14 @@ function convertLineId(lineId: unknown): unknown {
 }
 
 const FORMAT_1_TO_2: Migration = {
-  settings: (fields) => ({ ...fields, appearance: 'system', dayStartHour: 0, onboardedAt: null }),
+  settings: (fields) => ({
+    ...fields,
+    secondWindow: null,
+    muteEndDate: null,
+    appearance: 'system',
+    dayStartHour: 0,
+    onboardedAt: null,
+  }),
   focus: (fields) => ({
     timer: {
       activeSession: fields.activeSession,
@@ -37,7 +44,9 @@ const FORMAT_1_TO_2: Migration = {
       rankIndex: fields.rankIndex,
       celebratedRankIndex: fields.celebratedRankIndex,
       lastCompletedAt: fields.lastCompletedAt,
+      lastAbandonedDate: null,
     },
+    commitments: { pending: null, outcomes: [] },
     handledResponseIds: fields.handledResponseIds,
   }),
   nudges: (fields) => ({

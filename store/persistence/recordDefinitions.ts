@@ -7,7 +7,7 @@ import { TOP_RANK_INDEX } from '@/domain/progress/rank';
 import type { DayStats, Statistics } from '@/domain/progress/statistics';
 import { type FinishedSession, isValidDuration } from '@/domain/sessions/session';
 import { APPEARANCES, FREQUENCIES, type Settings } from '@/domain/settings';
-import type { LocalMonth } from '@/domain/time/localDate';
+import { DAYS_PER_WEEK, type LocalMonth } from '@/domain/time/localDate';
 import { TIME_OF_DAY_PATTERN } from '@/domain/time/timeOfDay';
 import { DAY_START_HOURS } from '@/domain/time/userDate';
 import { type FocusData, INITIAL_USER_DATA, selectFocusData, type UserData } from '@/domain/userData';
@@ -59,6 +59,16 @@ function isValidWindow(window: NudgeWindow): boolean {
   return findWindowError(window) === null;
 }
 
+const secondWindowSchema = z
+  .object({
+    weekdays: z.array(countSchema.check(z.maximum(DAYS_PER_WEEK - 1))),
+    windowStart: timeOfDaySchema,
+    windowEnd: timeOfDaySchema,
+  })
+  .check(z.refine(isValidWindow));
+
+const commitmentFields = { dueAt: instantSchema, date: localDateSchema };
+
 export const SETTINGS_RECORD: RecordDefinition<Settings> = {
   name: 'settings',
   key: `${KEY_PREFIX}settings`,
@@ -69,6 +79,8 @@ export const SETTINGS_RECORD: RecordDefinition<Settings> = {
       frequency: z.literal(FREQUENCIES),
       windowStart: timeOfDaySchema,
       windowEnd: timeOfDaySchema,
+      secondWindow: z.nullable(secondWindowSchema),
+      muteEndDate: z.nullable(localDateSchema),
       sound: z.boolean(),
       appearance: z.enum(APPEARANCES),
       dayStartHour: z.literal(DAY_START_HOURS),
@@ -120,6 +132,11 @@ export const FOCUS_RECORD: RecordDefinition<FocusData> = {
       rankIndex: rankIndexSchema,
       celebratedRankIndex: rankIndexSchema,
       lastCompletedAt: z.nullable(instantSchema),
+      lastAbandonedDate: z.nullable(localDateSchema),
+    }),
+    commitments: z.object({
+      pending: z.nullable(z.object(commitmentFields)),
+      outcomes: z.array(z.object({ ...commitmentFields, isKept: z.boolean() })),
     }),
     handledResponseIds: z.array(z.string()),
   }),

@@ -1,7 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { addDays } from '@/domain/time/localDate';
-import { getStartOfDate } from '@/domain/time/userDate';
+import { getEndOfDate } from '@/domain/time/userDate';
 import { logError } from '@/services/logError';
 import type { NotificationRequest } from '@/services/notifier/notifier';
 
@@ -75,7 +74,7 @@ export function createNotificationStepLister({
     );
 
     const { today, timeZone, settings } = getState();
-    const tomorrowStart = getStartOfDate(addDays(today, 1), timeZone, settings.dayStartHour).toISOString();
+    const tomorrowStart = getEndOfDate(today, timeZone, settings.dayStartHour).toISOString();
     const isAlert = (request: NotificationRequest): boolean => request.kind !== 'nudge';
     const isUrgent = (request: NotificationRequest): boolean =>
       isAlert(request) || request.fireAt < tomorrowStart;

@@ -8,7 +8,7 @@ import {
 import type { Settings } from '@/domain/settings';
 import type { ScheduledNudge } from '@/domain/userData';
 import { CHARACTER_SCRIPTS } from '@/locales/characters';
-import { i18n } from '@/locales/i18n';
+import { formatSituationFacts, getNotificationTitle } from '@/locales/notificationFormat';
 import { logError } from '@/services/logError';
 import type { NotificationRequest } from '@/services/notifier/notifier';
 
@@ -27,6 +27,7 @@ function selectInputs(state: StoreState): unknown[] {
     state.timer.activeSession,
     state.timer.pendingCompletion,
     state.statistics,
+    state.commitments,
     state.today,
     state.timeZone,
     state.regionalSettings,
@@ -38,14 +39,20 @@ function buildPlan(state: StoreState, now: Date): NotificationPlan {
   // An unknown permission must not cancel the alert, and `schedule` does nothing without permission.
   const allowedKinds = NOTIFICATION_KINDS.filter((kind) => getDeliveryStatus(state, kind) !== 'off');
   const script = CHARACTER_SCRIPTS[state.settings.characterId];
-  return planNotifications(state, { script, now, timeZone: state.timeZone, allowedKinds });
+  return planNotifications(state, {
+    script,
+    now,
+    timeZone: state.timeZone,
+    allowedKinds,
+    formatFacts: (facts) => formatSituationFacts(facts, state.formatters, state.timeZone),
+  });
 }
 
 function buildRequests(
   { notifications }: NotificationPlan,
   { characterId, sound }: Settings,
 ): NotificationRequest[] {
-  const title = i18n.t(`characters.${characterId}`);
+  const title = getNotificationTitle(characterId);
   return notifications.map((notification) => ({ ...notification, title, characterId, sound }));
 }
 

@@ -202,6 +202,11 @@ export const BOSS_NOTIFICATION_LINES: NotificationLines = {
       'You paused to check one thing. I see the scope has expanded.',
       'Your timer is paused and awaiting instructions. It has picked up the company culture.',
     ],
+    commitmentDueForStreak: [
+      'Your {{time}} is here. So are {{streak}} days of streak, with their things in a box.',
+      'You proposed {{time}}. There is no later slot to move {{streak}} days to. I checked.',
+      'Per your {{time}} estimate, {{streak}} days now depend on one of your estimates.',
+    ],
     commitmentDue: [
       'Your {{time}} is here. It is in reception. It can see you through the glass.',
       'You scheduled {{time}} with yourself. I am told both parties are running late.',

@@ -85,6 +85,11 @@ export const CEO_NOTIFICATION_LINES: NotificationLines = {
     ],
   },
   situations: {
+    commitmentDueForStreak: [
+      'You guided the market to {{time}}. Miss it and {{streak}} days get delisted.',
+      'All {{streak}} days, staked on {{time}}, and the founder is “almost ready.”',
+      'Closing is at {{time}}, your terms. Ghosting {{streak}} days of gains is a bold play.',
+    ],
     commitmentDue: [
       'You said {{time}}. I told investors. Please say it wasn’t a vision statement.',
       'The {{time}} launch is live and I’m on stage pointing at an empty chair.',

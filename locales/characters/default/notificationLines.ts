@@ -85,6 +85,11 @@ export const DEFAULT_NOTIFICATION_LINES: NotificationLines = {
     ],
   },
   situations: {
+    commitmentDueForStreak: [
+      'You said {{time}}. I told all {{streak}} days of your streak. They got dressed.',
+      '{{time}}, as promised. After this it’s just you, {{streak}} days and the couch.',
+      'You bet {{streak}} days on {{time}}. I see you eyeing the next round number.',
+    ],
     commitmentDue: [
       'You said {{time}}. To a stopwatch. Did you think I wouldn’t notice?',
       '{{time}} actually came. I know. It looked so safely far away.',

@@ -85,6 +85,11 @@ export const SERGEANT_NOTIFICATION_LINES: NotificationLines = {
     ],
   },
   situations: {
+    commitmentDueForStreak: [
+      'You radioed {{time}}! {{streak}} days are pinned down, and backup is SCROLLING!',
+      '{{time}} was YOUR order! Do not leave {{streak}} good days behind for a blanket!',
+      'Rendezvous: {{time}}! All {{streak}} days showed up! Guess who is still lying down!',
+    ],
     commitmentDue: [
       'You said {{time}}! I synchronized WATCHES! You synchronized CUSHIONS!',
       '{{time}}! Your own order! Disobey it and you are mutinying against YOURSELF!',

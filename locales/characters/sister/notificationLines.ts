@@ -202,6 +202,11 @@ export const SISTER_NOTIFICATION_LINES: NotificationLines = {
       'You paused to answer one text. How’s your old classmate’s cousin’s wedding album?',
       'You left a session paused like a cart in a parking lot. We were NOT raised like that.',
     ],
+    commitmentDueForStreak: [
+      'You said {{time}}. {{streak}} days on the line and you’re doing the “one sec” finger.',
+      '{{time}}, you swore. Flake on me, sure, but {{streak}} days actually believed you.',
+      '{{streak}} days, all riding on “{{time}}, I promise.” I’ve seen your promises.',
+    ],
     commitmentDue: [
       'You said {{time}}. I have the screenshot. I have it OPEN.',
       '{{time}}, babe! Your words! Why are you holding a sponge?!',

@@ -202,6 +202,11 @@ export const TSUNDERE_NOTIFICATION_LINES: NotificationLines = {
       'You paused the session and said you’d be right back. I’ve seen that film. I CRIED.',
       'Your session’s paused, and you tell people you’re “in the middle of something”? A SOFA!',
     ],
+    commitmentDueForStreak: [
+      'You said {{time}}! Stand ME up, fine, but {{streak}} whole days?!',
+      '{{time}}, your words. {{streak}} days in a row, and you’re drafting an excuse?!',
+      'I won’t ask again. You said {{time}}, and {{streak}} days heard you. Hmph.',
+    ],
     commitmentDue: [
       'You said {{time}}, and NOW the chair’s the wrong height? It was fine for videos!',
       'You said {{time}}! Don’t you haggle for ten more minutes with me! …Two. NO! None!',
