@@ -15,6 +15,7 @@ export interface Settings extends NudgeWindow {
   /** The first date with nudges after the latest mute. */
   muteEndDate: LocalDate | null;
   sound: boolean;
+  keepScreenOn: boolean;
   appearance: (typeof APPEARANCES)[number];
   dayStartHour: DayStartHour;
   onboarded: boolean;
@@ -32,6 +33,7 @@ export const DEFAULT_SETTINGS: Settings = {
   secondWindow: null,
   muteEndDate: null,
   sound: true,
+  keepScreenOn: false,
   appearance: 'system',
   dayStartHour: 0,
   onboarded: false,

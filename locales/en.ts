@@ -97,6 +97,7 @@ export const en = {
   home: {
     permissionOff: 'Nudges are off. Enable notifications in Settings.',
 
+    startShortest: 'Just 5 min',
     timeLeft: '{{duration}} left',
     recentWeeksSummary: 'Last 12 weeks: {{focusedDays}}, {{minutes}}',
     recentWeeksHint: 'Shows your full history',
@@ -108,6 +109,9 @@ export const en = {
   setup: {
     title: 'How long?',
     doneAt: 'Done at {{time}}',
+    countsTomorrow: 'This session ends after today does, so it counts for tomorrow.',
+    breaksStreak: 'This session counts for tomorrow, so your {{streak}}-day streak would end.',
+    shorten: 'Do {{duration}}',
     minuteUnit: 'min',
     custom: 'Custom',
     decrease: 'Decrease duration',
@@ -127,7 +131,7 @@ export const en = {
     resume: 'Resume',
     giveUp: 'Give up',
     giveUpTitle: 'Give up?',
-    giveUpMessage: 'This session will count for 0 minutes.',
+    giveUpMessage: '{{minutes}} left. If you stop now, this session counts for nothing.',
     keepGoing: 'Keep going',
     alertOff: 'No alert will come at the end: notifications are off.',
     alertFailed: 'No alert will come at the end: Ahem couldn’t set it.',
@@ -143,6 +147,21 @@ export const en = {
     creditedTo: 'Credited to {{date}}',
     announcement: 'Session complete. {{minutes}} credited.',
     continue: 'Continue',
+    another: 'Another {{length}}',
+    break: '{{duration}} break',
+  },
+  break: {
+    title: 'On a break',
+    over: 'Break’s over',
+    todayTotal: '{{duration}} focused today',
+    goHome: 'Go Home',
+  },
+  dayStart: {
+    title: 'Day starts at',
+    midnight: 'Midnight',
+    offer: 'Up past midnight? A later day start counts those sessions for the evening before.',
+    explanation:
+      'A session that ends before this time counts for the day before. Past sessions keep their dates.',
   },
   celebration: {
     subtitle: 'New rank · {{focusedDays}}',
@@ -203,6 +222,8 @@ export const en = {
       denied: 'Turn on notifications first, then try again.',
       failed: 'The test nudge didn’t go out. Please try again.',
     },
+    sessionsHeading: 'Sessions',
+    keepScreenOn: 'Keep screen on',
     appearanceHeading: 'Appearance',
     appearances: { system: 'System', light: 'Light', dark: 'Dark' },
     widgetsHeading: 'Widgets',

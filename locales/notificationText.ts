@@ -13,6 +13,11 @@ export const notificationText = {
       silentName: 'Session finished (sound off)',
       description: 'The alert at the end of a focus session.',
     },
+    break: {
+      name: 'Break over',
+      silentName: 'Break over (sound off)',
+      description: 'The alert at the end of a break.',
+    },
     timer: {
       name: 'Current session',
       description: 'Counts down your focus session on the lock screen.',
@@ -22,6 +27,8 @@ export const notificationText = {
   timer: {
     runningTitle: 'Focus until {{endTime}}',
     runningBody: '{{duration}} session. Tap to open Ahem.',
+    breakTitle: 'Break until {{endTime}}',
+    breakBody: '{{duration}} break. Tap to open Ahem.',
     pausedTitle: 'Session paused',
     pausedBody: '{{duration}} left. Tap to get back to it.',
   },

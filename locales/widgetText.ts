@@ -30,6 +30,8 @@ export const widgetText = {
   liveActivity: {
     running: { title: 'Focusing', detail: 'Until {{endTime}}' },
     paused: { title: 'Paused', detail: 'Tap to get back to it' },
+    break: { title: 'On a break' },
+    breakOver: { title: 'Break’s over', detail: '{{minutes}} of rest' },
     finished: { title: 'Session done', detail: '{{minutes}} focused', value: 'Done' },
   },
 } as const;

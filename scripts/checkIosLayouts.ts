@@ -57,7 +57,7 @@ function listActivityCases(): LayoutCase[] {
     { session: runningSession, isStale: true },
   ].map(({ session, isStale }) => {
     const props = buildSessionActivityProps({
-      session,
+      interval: session,
       now: NOW,
       timeZone: TIME_ZONE,
       formatters: FORMATTERS,

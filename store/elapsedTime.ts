@@ -1,5 +1,6 @@
 import { expireCommitment } from '@/domain/nudges/commitments';
 import { projectCompletedSession, recordCompletedSession } from '@/domain/sessions/finishSession';
+import { expireBreak } from '@/domain/sessions/timer';
 
 import { refreshTime } from './deviceState';
 import type { StoreContext, StoreState } from './storeState';
@@ -28,6 +29,7 @@ export function applyElapsedTime(context: StoreContext): StoreState {
   completeEndedSession(context);
   context.setState(({ commitments, timer, now }) => ({
     commitments: expireCommitment(commitments, timer.activeSession, now),
+    timer: expireBreak(timer, now),
   }));
   return context.getState();
 }

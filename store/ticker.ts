@@ -1,4 +1,5 @@
 import { getTickDelayMs } from '@/domain/sessions/countdown';
+import { findActiveInterval } from '@/domain/sessions/timer';
 
 import { applyElapsedTime } from './elapsedTime';
 import type { StoreContext } from './storeState';
@@ -11,13 +12,10 @@ export function startTicker(context: StoreContext): void {
     clearTimeout(tickTimeout);
     const { loadStatus, isForeground, timer } = context.getState();
     if (loadStatus !== 'ready' || !isForeground) return;
-    const delayMs = getTickDelayMs(timer.activeSession, context.services.clock.getNow());
+    const delayMs = getTickDelayMs(findActiveInterval(timer), context.services.clock.getNow());
     tickTimeout = setTimeout(() => applyElapsedTime(context), delayMs);
   }
 
   // Each tick replaces `now`, which schedules the next tick.
-  context.subscribe(
-    (state) => [state.loadStatus, state.isForeground, state.timer.activeSession, state.now],
-    scheduleTick,
-  );
+  context.subscribe((state) => [state.loadStatus, state.isForeground, state.timer, state.now], scheduleTick);
 }

@@ -5,4 +5,6 @@ export const SESSION_MOODS = {
   running: 'watching',
   paused: 'nagging',
   finished: 'proud',
+  break: 'proud',
+  breakOver: 'nagging',
 } as const satisfies Record<string, Mood>;

@@ -9,6 +9,7 @@ import { usePalette } from '@/hooks/usePalette';
 import { DARK_PALETTE } from '@/theme/colors';
 import { DURATION_MS } from '@/theme/motion';
 
+import { BreakScreen } from '../screens/BreakScreen';
 import { CelebrationScreen } from '../screens/CelebrationScreen';
 import { CompletionScreen } from '../screens/CompletionScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
@@ -26,6 +27,7 @@ const Stack = createNativeStackNavigator<RootParams>();
 function useBaseScreen(): { key: string; element: ReactElement } {
   const isOnboarded = useStoreState((state) => state.settings.onboarded);
   const activeSession = useStoreState((state) => state.timer.activeSession);
+  const activeBreak = useStoreState((state) => state.timer.activeBreak);
   const completedSession = useStoreState((state) => state.timer.pendingCompletion);
   const rankIndex = useStoreState((state) => findUncelebratedRankIndex(state.progress));
 
@@ -36,6 +38,12 @@ function useBaseScreen(): { key: string; element: ReactElement } {
     return {
       key: `timer-${activeSession.id}`,
       element: <Stack.Screen name="Timer">{() => <TimerScreen session={activeSession} />}</Stack.Screen>,
+    };
+  }
+  if (activeBreak !== null) {
+    return {
+      key: `break-${activeBreak.id}`,
+      element: <Stack.Screen name="Break">{() => <BreakScreen activeBreak={activeBreak} />}</Stack.Screen>,
     };
   }
   if (completedSession !== null) {

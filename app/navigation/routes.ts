@@ -12,6 +12,7 @@ export type RootParams = {
   Onboarding: undefined;
   Timer: undefined;
   Completion: undefined;
+  Break: undefined;
   Celebration: undefined;
   Tabs: NavigatorScreenParams<TabParams>;
   Share: undefined;

@@ -6,10 +6,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CharacterStage } from '@/components/character/CharacterStage';
 import { useSceneHeight } from '@/components/character/useSceneHeight';
 import { StreakCard } from '@/components/completion/StreakCard';
+import { NextSessionButton } from '@/components/timer/NextSessionButton';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Entrance } from '@/components/ui/Entrance';
+import { CoffeeIcon } from '@/components/ui/icons';
 import { Screen } from '@/components/ui/Screen';
+import { findUncelebratedRankIndex } from '@/domain/progress/progress';
+import { canContinueAfter, getBreakMinutes } from '@/domain/sessions/breaks';
 import type { FinishedSession } from '@/domain/sessions/session';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -24,7 +29,7 @@ const FIXED_CONTENT_HEIGHT = 500;
 
 export function CompletionScreen({ session }: { session: FinishedSession }): ReactElement {
   const { t } = useTranslation();
-  const { dismissCompletion } = useActions();
+  const { dismissCompletion, startBreak } = useActions();
   const { formatCount, formatDate, formatDuration } = useFormatters();
   const insets = useSafeAreaInsets();
   const { wall } = useCharacterColors();
@@ -32,6 +37,9 @@ export function CompletionScreen({ session }: { session: FinishedSession }): Rea
   const { remark, isNewBestStreak } = useCompletionResult(session);
   const todayMinutes = useTodayMinutes();
   const isToday = useStoreState((state) => state.today === session.localDate);
+  const canContinue = useStoreState(
+    ({ progress, now }) => findUncelebratedRankIndex(progress) === null && canContinueAfter(session, now),
+  );
   const goalTitle = useGoalTitle(session.goalId);
   const minutes = formatCount(session.creditedMin, 'minutes');
   useAndroidBack(dismissCompletion);
@@ -40,13 +48,26 @@ export function CompletionScreen({ session }: { session: FinishedSession }): Rea
   const creditText = isToday
     ? t('completion.todayTotal', { duration: formatDuration(todayMinutes) })
     : t('completion.creditedTo', { date: formatDate(session.localDate, 'short') });
+  const footer = (
+    <>
+      {canContinue && (
+        <ButtonRow>
+          <Button
+            kind="secondary"
+            glyph={CoffeeIcon}
+            label={t('completion.break', { duration: formatDuration(getBreakMinutes(session.creditedMin)) })}
+            onPress={startBreak}
+          />
+          <NextSessionButton kind="secondary" />
+        </ButtonRow>
+      )}
+      <Button label={t('completion.continue')} onPress={dismissCompletion} />
+    </>
+  );
   const stage = <CharacterStage remark={remark} height={sceneHeight} topInset={insets.top} motion="full" />;
 
   return (
-    <Screen
-      hero={{ color: wall, content: stage }}
-      footer={<Button label={t('completion.continue')} onPress={dismissCompletion} />}
-    >
+    <Screen hero={{ color: wall, content: stage }} footer={footer}>
       <View>
         <AppText variant="caption" color="mutedText" role="heading" isCentered>
           {t('completion.title')}

@@ -1,5 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +12,7 @@ import { NotNowButton } from '@/components/home/NotNowButton';
 import { PermissionBanner } from '@/components/home/PermissionBanner';
 import { ProgressSummary } from '@/components/home/ProgressSummary';
 import { StartNowButton } from '@/components/timer/StartNowButton';
+import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { blockTouches } from '@/components/ui/TouchGuard';
 import { useActions, useStoreState } from '@/hooks/useAppStore';
@@ -30,7 +32,8 @@ const FIXED_CONTENT_HEIGHT = 452;
 const ROW_HEIGHT = 58;
 
 export function HomeScreen({ navigation }: BottomTabScreenProps<TabParams, 'Home'>): ReactElement {
-  const { clearNewlyCreditedDate } = useActions();
+  const { t } = useTranslation();
+  const { clearNewlyCreditedDate, startShortestTimer } = useActions();
   const insets = useSafeAreaInsets();
   const { wall } = useCharacterColors();
   const remark = useHomeRemark();
@@ -57,7 +60,17 @@ export function HomeScreen({ navigation }: BottomTabScreenProps<TabParams, 'Home
         {goalTitle !== null && <ActiveGoalButton title={goalTitle} />}
         <NotNowButton />
       </View>
-      <StartNowButton />
+      <View style={styles.startButtons}>
+        <Button
+          kind="secondary"
+          label={t('home.startShortest')}
+          onPress={startShortestTimer}
+          layoutStyle={styles.shortestButton}
+        />
+        <View style={styles.mainButton}>
+          <StartNowButton />
+        </View>
+      </View>
     </>
   );
   const stage = <CharacterStage remark={remark} height={sceneHeight} topInset={insets.top} motion="full" />;
@@ -73,6 +86,9 @@ export function HomeScreen({ navigation }: BottomTabScreenProps<TabParams, 'Home
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.sm, paddingVertical: SPACING.sm },
+  startButtons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  shortestButton: { flexGrow: 1 },
+  mainButton: { flexGrow: 4 },
   goalRow: {
     flexDirection: 'row',
     alignItems: 'center',

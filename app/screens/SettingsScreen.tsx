@@ -7,6 +7,7 @@ import { AppearanceSection } from '@/components/settings/AppearanceSection';
 import { CharacterSection } from '@/components/settings/CharacterSection';
 import { NotificationSection } from '@/components/settings/NotificationSection';
 import { NudgeSection } from '@/components/settings/NudgeSection';
+import { SessionSection } from '@/components/settings/SessionSection';
 import { WidgetSection } from '@/components/settings/WidgetSection';
 import { EraseDialog } from '@/components/storage/EraseDialog';
 import { AppText } from '@/components/ui/AppText';
@@ -28,6 +29,7 @@ export function SettingsScreen(): ReactElement {
       <CharacterSection />
       <NudgeSection />
       <NotificationSection />
+      <SessionSection />
       <AppearanceSection />
       <WidgetSection />
       <Section title={t('settings.dataHeading')}>

@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Countdown } from '@/components/timer/Countdown';
 import { CountdownScreen } from '@/components/timer/CountdownScreen';
 import { GiveUpDialog } from '@/components/timer/GiveUpDialog';
-import { SessionStatus } from '@/components/timer/SessionStatus';
+import { KeepScreenOn } from '@/components/timer/KeepScreenOn';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { PauseIcon, PlayIcon } from '@/components/ui/icons';
 import { buildRemark } from '@/domain/characters/remark';
+import { getTimerMoment } from '@/domain/characters/timerMoment';
 import type { ActiveSession } from '@/domain/sessions/session';
 import { useActions, useFormatters, useStoreState } from '@/hooks/useAppStore';
 import { useScript } from '@/hooks/useCharacter';
@@ -32,7 +32,10 @@ export function TimerScreen({ session }: { session: ActiveSession }): ReactEleme
   const { pauseTimer, resumeTimer } = useActions();
   const goalTitle = useGoalTitle(session.goalId);
   const subtitle = useSessionSubtitle(session);
-  const remark = buildRemark(useScript(), session.status, { goal: goalTitle });
+  const moment = useStoreState((state) => getTimerMoment(session, state.now).moment);
+  const occasion = useStoreState((state) => getTimerMoment(session, state.now).lineNumber);
+  const remark = { ...buildRemark(useScript(), moment, { goal: goalTitle }), occasion };
+  const keepScreenOn = useStoreState((state) => state.settings.keepScreenOn);
   const [isConfirmingGiveUp, setIsConfirmingGiveUp] = useState(false);
   const isPaused = session.status === 'paused';
 
@@ -55,14 +58,10 @@ export function TimerScreen({ session }: { session: ActiveSession }): ReactEleme
         title={goalTitle ?? t('goals.deleted')}
         subtitle={subtitle}
         remark={remark}
-        alertKind={isPaused ? null : 'completion'}
-        renderCountdown={(size) => (
-          <Countdown session={session} size={size}>
-            <SessionStatus session={session} />
-          </Countdown>
-        )}
+        interval={session}
         footer={footer}
       />
+      {keepScreenOn && !isPaused && <KeepScreenOn />}
       {isConfirmingGiveUp && <GiveUpDialog session={session} onClose={() => setIsConfirmingGiveUp(false)} />}
     </>
   );

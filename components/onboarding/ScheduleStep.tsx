@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSceneHeight } from '@/components/character/useSceneHeight';
+import { DayStartOffer } from '@/components/settings/DayStartRow';
 import { FrequencyPicker } from '@/components/settings/FrequencyPicker';
 import { WindowErrorNotice } from '@/components/settings/WindowErrorNotice';
 import { WindowPicker } from '@/components/settings/WindowPicker';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
-import { findWindowError } from '@/domain/nudges/nudgeWindow';
+import { crossesMidnight, findWindowError } from '@/domain/nudges/nudgeWindow';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import type { Preferences } from '@/store/actions/settingsActions';
 
@@ -50,6 +51,9 @@ export function ScheduleStep({
 
       <Section title={t('onboarding.schedule.window')}>
         <WindowPicker value={preferences} onChange={onChange} />
+        {crossesMidnight(preferences) && (
+          <DayStartOffer dayStartHour={preferences.dayStartHour} onChange={onChange} />
+        )}
         {isWindowValid && <NudgeTimeline preferences={preferences} />}
       </Section>
     </StepFrame>

@@ -8,9 +8,10 @@ import { ListCard } from '@/components/ui/ListCard';
 import { SwitchRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet, type SheetControls } from '@/components/ui/Sheet';
-import { findWindowError, INITIAL_SECOND_WINDOW } from '@/domain/nudges/nudgeWindow';
+import { crossesMidnight, findWindowError, INITIAL_SECOND_WINDOW } from '@/domain/nudges/nudgeWindow';
 import { useActions, useStoreState } from '@/hooks/useAppStore';
 
+import { DayStartOffer } from './DayStartRow';
 import { WeekdayPicker } from './WeekdayPicker';
 import { WindowErrorNotice } from './WindowErrorNotice';
 import { WindowPicker } from './WindowPicker';
@@ -58,6 +59,9 @@ export function NudgeHoursSheet({ onClose }: { onClose(): void }): ReactElement 
           />
           <WindowErrorNotice window={secondWindow} />
         </>
+      )}
+      {windows.some(crossesMidnight) && (
+        <DayStartOffer dayStartHour={settings.dayStartHour} onChange={updateSettings} />
       )}
       {lacksWeekdays && <Notice kind="error" message={t('schedule.noWeekdays')} />}
       <Button

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { formatCountdown } from '@/domain/sessions/countdown';
-import { type ActiveSession, getRemainingMs } from '@/domain/sessions/session';
+import { type Interval, getRemainingMs } from '@/domain/sessions/session';
 import { MS_PER_MINUTE } from '@/domain/time/localDate';
 import { useFormatters, useStoreState } from '@/hooks/useAppStore';
 import { TEXT_STYLES } from '@/theme/typography';
@@ -21,17 +21,17 @@ function getCellWidthEm(symbol: string): number {
 }
 
 interface CountdownProps {
-  session: ActiveSession;
+  interval: Interval;
   size: number;
   /** Shown under the digits. */
   children: ReactNode;
 }
 
 /** The only component that a timer tick renders. */
-export function Countdown({ session, size, children }: CountdownProps): ReactElement {
+export function Countdown({ interval, size, children }: CountdownProps): ReactElement {
   const { t } = useTranslation();
   const { formatCount } = useFormatters();
-  const remainingMs = useStoreState((state) => getRemainingMs(session, state.now));
+  const remainingMs = useStoreState((state) => getRemainingMs(interval, state.now));
   const symbols = [...formatCountdown(remainingMs)];
   const textWidthEm = symbols.reduce((sum, symbol) => sum + getCellWidthEm(symbol), 0);
   const fontSize = Math.min(TEXT_STYLES.countdown.fontSize, (size * MAX_TEXT_WIDTH_RATIO) / textWidthEm);
@@ -44,8 +44,8 @@ export function Countdown({ session, size, children }: CountdownProps): ReactEle
     <View style={[styles.countdown, { width: size, height: size }]}>
       <CountdownRing
         size={size}
-        remainingFraction={remainingMs / (session.plannedMin * MS_PER_MINUTE)}
-        isPaused={session.status === 'paused'}
+        remainingFraction={remainingMs / (interval.plannedMin * MS_PER_MINUTE)}
+        isPaused={interval.status === 'paused'}
       />
       <View accessible role="timer" aria-label={label} testID="countdown" style={styles.digits}>
         {symbols.map((symbol, symbolIndex) => (

@@ -9,12 +9,16 @@ import { DeliveryNotice } from '@/components/notifications/DeliveryNotice';
 import { AppText } from '@/components/ui/AppText';
 import { Screen } from '@/components/ui/Screen';
 import type { Remark } from '@/domain/characters/remark';
-import type { NotificationKind } from '@/domain/nudges/notificationPlan';
+import { getAlertKind } from '@/domain/nudges/notificationPlan';
+import { hasReachedEnd, type Interval } from '@/domain/sessions/session';
 import { useStoreState } from '@/hooks/useAppStore';
 import { useCharacterColors } from '@/hooks/useCharacter';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { getDeliveryStatus } from '@/store/deliveryStatus';
 import { SCREEN_PADDING, SPACING } from '@/theme/layout';
+
+import { Countdown } from './Countdown';
+import { CountdownStatus } from './CountdownStatus';
 
 const MAX_RING_SIZE = 280;
 /** The titles, the speech box, the footer and the gaps between them. */
@@ -27,9 +31,7 @@ interface CountdownScreenProps {
   title: string;
   subtitle: string;
   remark: Remark;
-  /** The alert at the countdown's end. Null when none is due. */
-  alertKind: NotificationKind | null;
-  renderCountdown(size: number): ReactElement;
+  interval: Interval;
   footer: ReactNode;
 }
 
@@ -38,14 +40,16 @@ export function CountdownScreen({
   title,
   subtitle,
   remark,
-  alertKind,
-  renderCountdown,
+  interval,
   footer,
 }: CountdownScreenProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { wall } = useCharacterColors();
   const { windowHeight, isLargeText } = useLayoutMetrics();
+  const alertKind = useStoreState(({ now }) =>
+    interval.status === 'paused' || hasReachedEnd(interval, now) ? null : getAlertKind(interval),
+  );
   const hasNotice = useStoreState(
     (state) => alertKind !== null && ['off', 'failed'].includes(getDeliveryStatus(state, alertKind)),
   );
@@ -65,7 +69,11 @@ export function CountdownScreen({
         <AppText variant="caption" color="secondaryText" isCentered>
           {subtitle}
         </AppText>
-        <View style={styles.countdown}>{renderCountdown(ringSize)}</View>
+        <View style={styles.countdown}>
+          <Countdown interval={interval} size={ringSize}>
+            <CountdownStatus interval={interval} />
+          </Countdown>
+        </View>
         {alertKind !== null && (
           <DeliveryNotice
             kind={alertKind}

@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { MinusIcon, PlusIcon } from '@/components/ui/icons';
 import { OptionTile, OptionTileRow } from '@/components/ui/OptionTile';
-import { RoundButton } from '@/components/ui/RoundButton';
+import { StepperButton } from '@/components/ui/StepperButton';
 import { DURATION_STEP_MINUTES, isValidDuration, PRESET_DURATIONS_MINUTES } from '@/domain/sessions/session';
 import { useChangeAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatters, useServices } from '@/hooks/useAppStore';
@@ -51,7 +51,7 @@ export function DurationPicker({ plannedMin, onChange }: DurationPickerProps): R
       <Card style={styles.custom}>
         <AppText variant="label">{t('setup.custom')}</AppText>
         <View style={styles.stepper}>
-          <RoundButton
+          <StepperButton
             glyph={MinusIcon}
             label={t('setup.decrease')}
             isDisabled={!isValidDuration(shorterMinutes)}
@@ -60,7 +60,7 @@ export function DurationPicker({ plannedMin, onChange }: DurationPickerProps): R
           <AppText variant="subheading" isCentered style={styles.value}>
             {formatCount(plannedMin, 'shortMinutes')}
           </AppText>
-          <RoundButton
+          <StepperButton
             glyph={PlusIcon}
             label={t('setup.increase')}
             isDisabled={!isValidDuration(longerMinutes)}

@@ -17,6 +17,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '@/theme/layout';
 
 import { DurationPicker } from './DurationPicker';
 import { GoalChips } from './GoalChips';
+import { NextDateNotice } from './NextDateNotice';
 
 function EndTimePreview({ plannedMin }: { plannedMin: number }): ReactElement {
   const { t } = useTranslation();
@@ -73,6 +74,7 @@ function SetupForm(): ReactElement {
             <EndTimePreview plannedMin={plannedMin} />
           </View>
           <DurationPicker plannedMin={plannedMin} onChange={setPlannedMin} />
+          <NextDateNotice plannedMin={plannedMin} onShorten={setPlannedMin} />
         </>
       )}
       <View style={[styles.header, styles.goalHeader]}>

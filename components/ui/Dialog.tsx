@@ -18,8 +18,8 @@ import { TouchGuard } from './TouchGuard';
 interface DialogProps {
   title: string;
   message?: string;
-  /** Replaces the secondary Cancel with a primary button, where cancelling is the recommended choice. */
-  preferredCancelLabel?: string;
+  /** Replaces Cancel, where not confirming is the recommended choice. */
+  preferredButton?: ReactElement;
   /** Also called for Android's Back. A tap outside does nothing, so it cannot discard typed text. */
   onCancel(): void;
   confirmButton: ReactElement;
@@ -32,7 +32,7 @@ interface DialogProps {
 export function Dialog({
   title,
   message,
-  preferredCancelLabel,
+  preferredButton,
   onCancel,
   confirmButton,
   fieldRef,
@@ -77,7 +77,7 @@ export function Dialog({
               </View>
               {children}
             </ScrollView>
-            {preferredCancelLabel === undefined ? (
+            {preferredButton === undefined ? (
               <ButtonRow>
                 <Button kind="secondary" label={t('common.cancel')} onPress={onCancel} />
                 {confirmButton}
@@ -85,7 +85,7 @@ export function Dialog({
             ) : (
               <View style={styles.stackedButtons}>
                 {confirmButton}
-                <Button label={preferredCancelLabel} onPress={onCancel} />
+                {preferredButton}
               </View>
             )}
           </Card>

@@ -18,6 +18,8 @@ export interface PressTargetProps {
   /** A small control shrinks by a larger fraction, so that its press is as visible. A full-bleed one only dims. */
   size?: keyof typeof pressedStyles;
   onPress(): void;
+  /** Receives true when a press becomes a hold, which then replaces `onPress`, and false on release. */
+  onHoldChange?(isHeld: boolean): void;
   /** Positions the touch area, which never moves. */
   layoutStyle?: StyleProp<ViewStyle>;
   /** Draws the surface, which reacts to a press. */
@@ -35,6 +37,7 @@ export function PressTarget({
   isDisabled = false,
   size = 'large',
   onPress,
+  onHoldChange,
   layoutStyle,
   style,
   children,
@@ -50,6 +53,8 @@ export function PressTarget({
       disabled={isDisabled}
       hitSlop={HIT_SLOP}
       onPress={() => onPress()}
+      onLongPress={onHoldChange && (() => onHoldChange(true))}
+      onPressOut={() => onHoldChange?.(false)}
       style={layoutStyle}
     >
       {({ pressed }) => (

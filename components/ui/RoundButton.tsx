@@ -6,15 +6,15 @@ import { MIN_TOUCH_SIZE, RADIUS } from '@/theme/layout';
 
 import { GlassFill } from './GlassFill';
 import { type Glyph, Icon } from './Icon';
-import { PressTarget } from './PressTarget';
+import { PressTarget, type PressTargetProps } from './PressTarget';
 
-interface RoundButtonProps {
-  label: string;
+export interface RoundButtonProps extends Pick<
+  PressTargetProps,
+  'label' | 'onPress' | 'onHoldChange' | 'isDisabled'
+> {
   glyph: Glyph;
-  onPress(): void;
   /** `floating` sits on the screen's background; the others sit on a card. */
   kind?: 'floating' | 'filled' | 'plain';
-  isDisabled?: boolean;
 }
 
 export function RoundButton({ glyph, kind = 'filled', ...props }: RoundButtonProps): ReactElement {

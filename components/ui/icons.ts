@@ -1,4 +1,5 @@
 export { ArchiveIcon } from 'phosphor-react-native/src/icons/Archive';
+export { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
 export { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
 export { BarbellIcon } from 'phosphor-react-native/src/icons/Barbell';
 export { BellIcon } from 'phosphor-react-native/src/icons/Bell';

@@ -2,7 +2,8 @@ import type { Mood } from '../characters/characters';
 import { fillLine, findLeastRecentLine, getLineId, type LineValues } from '../characters/lines';
 import type { CharacterScript } from '../characters/script';
 import { projectCompletedSession, recordCompletedSession } from '../sessions/finishSession';
-import type { ActiveSession } from '../sessions/session';
+import type { Interval } from '../sessions/session';
+import { findActiveInterval } from '../sessions/timer';
 import type { LocalDate } from '../time/localDate';
 import type { ScheduledNudge, UserData } from '../userData';
 import { assignLines, listSentNudges } from './nudgeLines';
@@ -10,7 +11,7 @@ import { type NudgeSlot, planNudgeSlots } from './nudgeSlots';
 import type { NudgeWindow } from './nudgeWindow';
 import type { SituationFacts } from './situations';
 
-export const NOTIFICATION_KINDS = ['nudge', 'completion'] as const;
+export const NOTIFICATION_KINDS = ['nudge', 'completion', 'break'] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
 /** The wall clock reading at which a notification fires in any time zone, and the window that contains it. */
@@ -32,7 +33,7 @@ export interface PlannedNotification extends Partial<LocalSchedule> {
 }
 
 export interface NotificationPlan {
-  /** The completion alert, if any, then the nudges in order. */
+  /** The timer's alert, if any, then the nudges in order. */
   notifications: PlannedNotification[];
   /** The line history followed by the planned nudges. */
   scheduledNudges: ScheduledNudge[];
@@ -48,16 +49,26 @@ interface PlanContext {
   formatFacts(facts: SituationFacts): LineValues;
 }
 
-export function getCompletionAlertId(session: Pick<ActiveSession, 'id'>): string {
-  return `completion-${session.id}`;
+export function getAlertKind(interval: Interval): NotificationKind {
+  return interval.status === 'break' ? 'break' : 'completion';
+}
+
+export function getAlertId(interval: Interval): string {
+  return `${getAlertKind(interval)}-${interval.id}`;
 }
 
 /** The alert stays in the plan after `endAt`, so a late delivery is not cancelled. */
-function planCompletionAlerts(session: ActiveSession | null, script: CharacterScript): PlannedNotification[] {
-  if (session?.status !== 'running') return [];
-  const body = findLeastRecentLine(script.completionAlerts, [], session.id);
+function planAlerts(interval: Interval | null, script: CharacterScript): PlannedNotification[] {
+  if (interval === null || interval.status === 'paused') return [];
+  const isBreak = interval.status === 'break';
   return [
-    { id: getCompletionAlertId(session), kind: 'completion', fireAt: session.endAt, body, mood: 'proud' },
+    {
+      id: getAlertId(interval),
+      kind: getAlertKind(interval),
+      fireAt: interval.endAt,
+      body: findLeastRecentLine(isBreak ? script.breakAlerts : script.completionAlerts, [], interval.id),
+      mood: isBreak ? 'nagging' : 'proud',
+    },
   ];
 }
 
@@ -75,9 +86,9 @@ export function planNotifications(
   const sentNudges = listSentNudges(userData.scheduledNudges, now);
   if (!userData.settings.onboarded) return { notifications: [], scheduledNudges: sentNudges };
 
-  const notifications = allowedKinds.includes('completion')
-    ? planCompletionAlerts(userData.timer.activeSession, script)
-    : [];
+  const notifications = planAlerts(findActiveInterval(userData.timer), script).filter(({ kind }) =>
+    allowedKinds.includes(kind),
+  );
   const scheduledNudges = [...sentNudges];
   const isSessionPaused = userData.timer.activeSession?.status === 'paused';
   const slots = allowedKinds.includes('nudge') ? planNudgeSlots(userData, now, timeZone) : [];

@@ -1,5 +1,5 @@
 import { MS_PER_MINUTE, MS_PER_SECOND } from '../time/localDate';
-import { type ActiveSession, getRemainingMs } from './session';
+import { getRemainingMs, type Interval } from './session';
 
 /** Returns `mm:ss`, or `h:mm:ss` above 60 minutes. Rounds up, so 00:00 means that the session has ended. */
 export function formatCountdown(remainingMs: number): string {
@@ -12,7 +12,8 @@ export function formatCountdown(remainingMs: number): string {
 }
 
 /** Returns the delay until the countdown's next second, or until the next minute when none runs. */
-export function getTickDelayMs(session: ActiveSession | null, now: Date): number {
-  if (session?.status === 'running') return getRemainingMs(session, now) % MS_PER_SECOND || MS_PER_SECOND;
+export function getTickDelayMs(interval: Interval | null, now: Date): number {
+  if (interval !== null && interval.status !== 'paused')
+    return getRemainingMs(interval, now) % MS_PER_SECOND || MS_PER_SECOND;
   return MS_PER_MINUTE - (now.getTime() % MS_PER_MINUTE);
 }

@@ -1,4 +1,5 @@
 import { type LocalDate, MS_PER_MINUTE } from '../time/localDate';
+import type { Break } from './breaks';
 
 export const PRESET_DURATIONS_MINUTES = [15, 25, 45, 60] as const;
 export const MIN_DURATION_MINUTES = 5;
@@ -37,12 +38,23 @@ export interface FinishedSession extends SessionFields {
 
 export type ActiveSession = RunningSession | PausedSession;
 
+/** Whatever the timer counts down. */
+export type Interval = ActiveSession | Break;
+
 export function isValidDuration(plannedMin: number): boolean {
   return (
     plannedMin >= MIN_DURATION_MINUTES &&
     plannedMin <= MAX_DURATION_MINUTES &&
     plannedMin % DURATION_STEP_MINUTES === 0
   );
+}
+
+/** Returns the longest valid length that ends before `deadline`, or null if none does. */
+export function findLongestDurationBefore(deadline: Date, now: Date): number | null {
+  const stepCount =
+    Math.ceil((deadline.getTime() - now.getTime()) / (DURATION_STEP_MINUTES * MS_PER_MINUTE)) - 1;
+  const plannedMin = Math.min(stepCount * DURATION_STEP_MINUTES, MAX_DURATION_MINUTES);
+  return isValidDuration(plannedMin) ? plannedMin : null;
 }
 
 export function createSession(
@@ -69,10 +81,10 @@ export function createSession(
 }
 
 /** Returns the remaining time, clamped to `0..plannedMin` whatever the device clock does. */
-export function getRemainingMs(session: ActiveSession, now: Date): number {
-  const referenceMs = session.status === 'paused' ? Date.parse(session.pausedAt) : now.getTime();
-  const remainingMs = Date.parse(session.endAt) - referenceMs;
-  return Math.min(Math.max(remainingMs, 0), session.plannedMin * MS_PER_MINUTE);
+export function getRemainingMs(interval: Interval, now: Date): number {
+  const referenceMs = interval.status === 'paused' ? Date.parse(interval.pausedAt) : now.getTime();
+  const remainingMs = Date.parse(interval.endAt) - referenceMs;
+  return Math.min(Math.max(remainingMs, 0), interval.plannedMin * MS_PER_MINUTE);
 }
 
 /** Rounds up, so 0 means that the session has ended. */
@@ -80,8 +92,8 @@ export function getRemainingMinutes(session: ActiveSession, now: Date): number {
   return Math.ceil(getRemainingMs(session, now) / MS_PER_MINUTE);
 }
 
-export function hasReachedEnd(session: ActiveSession, now: Date): boolean {
-  return session.status === 'running' && getRemainingMs(session, now) === 0;
+export function hasReachedEnd(interval: Interval, now: Date): boolean {
+  return interval.status !== 'paused' && getRemainingMs(interval, now) === 0;
 }
 
 export function pauseSession(session: RunningSession, now: Date): PausedSession {

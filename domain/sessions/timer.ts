@@ -1,16 +1,20 @@
 import { shiftInstant } from '../time/instant';
 import type { LocalDate } from '../time/localDate';
 import { type DayStartHour, getUserDate } from '../time/userDate';
+import { type Break, canContinueAfter } from './breaks';
 import {
   type ActiveSession,
   DEFAULT_DURATION_MINUTES,
   type FinishedSession,
   hasReachedEnd,
+  type Interval,
   type RunningSession,
 } from './session';
 
 export interface TimerState {
   activeSession: ActiveSession | null;
+  /** Stays after its end, until the user leaves its screen. Null during a session. */
+  activeBreak: Break | null;
   /** The date of the running session's `endAt`, in the last zone that the app saw before that instant. */
   endDate: LocalDate | null;
   /** The latest stored clock reading of a countdown. An earlier reading means that the clock was set back. */
@@ -23,6 +27,7 @@ export interface TimerState {
 
 export const IDLE_TIMER: TimerState = {
   activeSession: null,
+  activeBreak: null,
   endDate: null,
   lastSeenAt: null,
   pendingCompletion: null,
@@ -33,23 +38,42 @@ export function findRunningSession({ activeSession }: TimerState): RunningSessio
   return activeSession?.status === 'running' ? activeSession : null;
 }
 
+export function findActiveInterval({ activeSession, activeBreak }: TimerState): Interval | null {
+  return activeSession ?? activeBreak;
+}
+
+function findRunningInterval(timer: TimerState): RunningSession | Break | null {
+  return findRunningSession(timer) ?? timer.activeBreak;
+}
+
+/** Removes a break that ended too long ago to continue from. */
+export function expireBreak(timer: TimerState, now: Date): TimerState {
+  return timer.activeBreak === null || canContinueAfter(timer.activeBreak, now)
+    ? timer
+    : { ...timer, activeBreak: null };
+}
+
 /** Records that the running countdown was seen at `now`. */
 export function markTimerSeen(timer: TimerState, now: Date): TimerState {
-  return findRunningSession(timer) === null ? timer : { ...timer, lastSeenAt: now.toISOString() };
+  return findRunningInterval(timer) === null ? timer : { ...timer, lastSeenAt: now.toISOString() };
 }
 
 /** If the clock was set back, moves the countdown with it, so that it continues from the last time seen. */
 export function followClockChange(timer: TimerState, previousNow: Date, now: Date): TimerState {
-  const session = findRunningSession(timer);
-  if (session === null) return timer;
-  const lastSeenMs = Math.max(previousNow.getTime(), Date.parse(timer.lastSeenAt ?? session.startedAt));
+  const interval = findRunningInterval(timer);
+  if (interval === null) return timer;
+  const lastSeenMs = Math.max(previousNow.getTime(), Date.parse(timer.lastSeenAt ?? interval.startedAt));
   const offsetMs = now.getTime() - lastSeenMs;
   if (offsetMs >= 0) return timer;
-  const times = {
-    startedAt: shiftInstant(session.startedAt, offsetMs),
-    endAt: shiftInstant(session.endAt, offsetMs),
+  const moved = {
+    ...interval,
+    startedAt: shiftInstant(interval.startedAt, offsetMs),
+    endAt: shiftInstant(interval.endAt, offsetMs),
   };
-  return markTimerSeen({ ...timer, activeSession: { ...session, ...times } }, now);
+  return markTimerSeen(
+    moved.status === 'break' ? { ...timer, activeBreak: moved } : { ...timer, activeSession: moved },
+    now,
+  );
 }
 
 /** Keeps `endDate` current until the session ends. A later zone change leaves it as it is. */

@@ -16,21 +16,21 @@ import type { LockScreenTimer } from './lockScreenTimer';
 export function createLiveActivityTimer(): LockScreenTimer {
   const activityFactory = createLiveActivity(LIVE_ACTIVITY_NAME, SessionActivity);
   return {
-    async show({ session, characterId, now, timeZone }) {
+    async show({ interval, characterId, now, timeZone }) {
       const props = buildSessionActivityProps({
-        session,
+        interval,
         now,
         timeZone,
         formatters: getDeviceFormatters(),
         characterImageUris: await exportCharacterImages(characterId),
       });
       // At the stale date the system renders the layout again, without the app, and it shows the finished state.
-      const staleDate = session.status === 'running' ? new Date(session.endAt) : undefined;
+      const staleDate = interval.status !== 'paused' ? new Date(interval.endAt) : undefined;
       const [activity] = activityFactory.getInstances();
       if (activity !== undefined) {
         await activity.update(props, staleDate);
-      } else if (!hasReachedEnd(session, now)) {
-        // With no URL a tap opens the app, which shows the timer while a session is active.
+      } else if (!hasReachedEnd(interval, now)) {
+        // With no URL a tap opens the app, which shows the timer while an interval is active.
         activityFactory.start(props, undefined, staleDate);
       }
     },

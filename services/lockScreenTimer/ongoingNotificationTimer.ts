@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 
-import { getCompletionAlertId } from '@/domain/nudges/notificationPlan';
-import { type ActiveSession, getRemainingMs } from '@/domain/sessions/session';
+import { getAlertId } from '@/domain/nudges/notificationPlan';
+import { type Interval, getRemainingMs } from '@/domain/sessions/session';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '@/domain/time/localDate';
 import { i18n } from '@/locales/i18n';
 import type { AndroidNotificationData } from '@/modules/android-receivers';
@@ -17,37 +17,39 @@ import type { LockScreenTimer, LockScreenTimerState } from './lockScreenTimer';
 /** Posting is asynchronous. Any closer to `endAt`, the timer could arrive after the alert and replace it. */
 const MIN_REMAINING_MS = 5 * MS_PER_SECOND;
 
-function buildText({ session, now, timeZone }: LockScreenTimerState): { title: string; body: string } {
+function buildText({ interval, now, timeZone }: LockScreenTimerState): { title: string; body: string } {
   const { formatDuration, formatTime } = getDeviceFormatters();
-  if (session.status === 'paused') {
-    const remainingMinutes = Math.ceil(getRemainingMs(session, now) / MS_PER_MINUTE);
+  if (interval.status === 'paused') {
+    const remainingMinutes = Math.ceil(getRemainingMs(interval, now) / MS_PER_MINUTE);
     return {
       title: i18n.t('notifications.timer.pausedTitle'),
       body: i18n.t('notifications.timer.pausedBody', { duration: formatDuration(remainingMinutes) }),
     };
   }
-  const endTime = formatTime(new Date(session.endAt), timeZone);
+  const endTime = formatTime(new Date(interval.endAt), timeZone);
   return {
-    title: i18n.t('notifications.timer.runningTitle', { endTime }),
-    body: i18n.t('notifications.timer.runningBody', { duration: formatDuration(session.plannedMin) }),
+    title: i18n.t(`notifications.timer.${interval.status}Title`, { endTime }),
+    body: i18n.t(`notifications.timer.${interval.status}Body`, {
+      duration: formatDuration(interval.plannedMin),
+    }),
   };
 }
 
-function buildCountdownData(session: ActiveSession): AndroidNotificationData {
-  return session.status === 'running' ? { countdownEndMs: Date.parse(session.endAt) } : {};
+function buildCountdownData(interval: Interval): AndroidNotificationData {
+  return interval.status !== 'paused' ? { countdownEndMs: Date.parse(interval.endAt) } : {};
 }
 
 /** An ongoing notification has no timeout, so a running timer needs a pending alert that will replace it. */
-async function canShowTimer({ session, now }: LockScreenTimerState): Promise<boolean> {
+async function canShowTimer({ interval, now }: LockScreenTimerState): Promise<boolean> {
   if ((await getPermission()) !== 'granted') return false;
-  if (session.status === 'paused') return true;
-  if (getRemainingMs(session, now) < MIN_REMAINING_MS) return false;
+  if (interval.status === 'paused') return true;
+  if (getRemainingMs(interval, now) < MIN_REMAINING_MS) return false;
   const scheduledRequests = await Notifications.getAllScheduledNotificationsAsync();
-  return scheduledRequests.some(({ identifier }) => identifier === getCompletionAlertId(session));
+  return scheduledRequests.some(({ identifier }) => identifier === getAlertId(interval));
 }
 
 /**
- * The Android lock-screen timer. It is posted under the identifier of the session's completion alert, so
+ * The Android lock-screen timer. It is posted under the identifier of the interval's alert, so
  * the alert replaces it at `endAt` without the app. Schedule that alert before calling `show`.
  */
 export function createOngoingNotificationTimer(): LockScreenTimer {
@@ -55,8 +57,8 @@ export function createOngoingNotificationTimer(): LockScreenTimer {
     async show(state) {
       if (!(await canShowTimer(state))) return dismissDelivered(TIMER_KIND);
 
-      const { session, characterId } = state;
-      const identifier = getCompletionAlertId(session);
+      const { interval, characterId } = state;
+      const identifier = getAlertId(interval);
       await dismissDelivered(TIMER_KIND, { exceptIdentifier: identifier });
       await createTimerChannel();
       const content = {
@@ -64,14 +66,14 @@ export function createOngoingNotificationTimer(): LockScreenTimer {
         sound: false,
         sticky: true,
         autoDismiss: false,
-        data: { kind: TIMER_KIND, ...buildCountdownData(session) },
+        data: { kind: TIMER_KIND, ...buildCountdownData(interval) },
       };
       await Notifications.scheduleNotificationAsync({
         identifier,
         content: await addPortrait(content, {
           id: identifier,
           characterId,
-          mood: SESSION_MOODS[session.status],
+          mood: SESSION_MOODS[interval.status],
         }),
         // An immediate trigger bypasses the library's schedule, so the pending alert keeps its alarm.
         trigger: { channelId: TIMER_CHANNEL_ID },

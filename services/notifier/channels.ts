@@ -8,12 +8,14 @@ import { i18n } from '@/locales/i18n';
 export const SOUND_FILES: Record<NotificationKind, string> = {
   nudge: 'nudge.wav',
   completion: 'completion.wav',
+  break: 'nudge.wav',
 };
 
 /** Alternating pauses and vibrations, in milliseconds. */
 export const VIBRATION_PATTERNS: Record<NotificationKind, number[]> = {
   nudge: [0, 120, 80, 180],
   completion: [0, 400, 200, 400],
+  break: [0, 400, 200, 400],
 };
 
 export const TIMER_CHANNEL_ID = 'timer';
@@ -36,12 +38,9 @@ async function createAlertChannel(kind: NotificationKind, sound: boolean): Promi
 }
 
 export async function createAlertChannels(): Promise<void> {
-  await Promise.all([
-    createAlertChannel('nudge', true),
-    createAlertChannel('nudge', false),
-    createAlertChannel('completion', true),
-    createAlertChannel('completion', false),
-  ]);
+  await Promise.all(
+    NOTIFICATION_KINDS.flatMap((kind) => [createAlertChannel(kind, true), createAlertChannel(kind, false)]),
+  );
 }
 
 export async function createTimerChannel(): Promise<void> {

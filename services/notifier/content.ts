@@ -32,6 +32,7 @@ const requestSchema = z.looseObject({
 const KIND_CONTENT: Record<NotificationKind, Notifications.NotificationContentInput> = {
   nudge: { categoryIdentifier: NUDGE_CATEGORY_ID },
   completion: { interruptionLevel: 'timeSensitive' },
+  break: { interruptionLevel: 'timeSensitive' },
 };
 
 function buildAction(identifier: string, buttonTitle: string): Notifications.NotificationAction {

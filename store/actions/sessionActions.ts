@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { findActiveGoal, selectGoal } from '@/domain/goals/goals';
+import { createBreak } from '@/domain/sessions/breaks';
 import { recordAbandonedSession } from '@/domain/sessions/finishSession';
 import {
   abandonSession,
@@ -23,6 +24,11 @@ export interface SessionActions {
   startTimer(goalId: string, plannedMin: number): void;
   /** Starts the shortest session on the active goal, or opens the setup sheet if there is no goal. */
   startShortestTimer(): void;
+  /** Starts a session of the remembered length in the same way. */
+  startNextTimer(): void;
+  /** Replaces the completion screen with a break. */
+  startBreak(): void;
+  endBreak(): void;
   pauseTimer(): void;
   resumeTimer(): void;
   giveUpTimer(): void;
@@ -46,7 +52,7 @@ export function createSessionActions(context: StoreContext): SessionActions {
 
   function startSession(goalId: string, plannedMin: number): void {
     runSession(createSession({ id: randomUUID(), goalId, plannedMin }, getState().now));
-    updateTimer({ pendingCompletion: null });
+    updateTimer({ pendingCompletion: null, activeBreak: null });
     setState(({ goalList }) => ({ goalList: selectGoal(goalList, goalId), openSheet: null }));
     services.feedback.playHaptic('start');
   }
@@ -54,6 +60,17 @@ export function createSessionActions(context: StoreContext): SessionActions {
   function openSetupSheet(): void {
     const { timer } = applyElapsedTime(context);
     if (timer.activeSession === null) setState({ openSheet: 'setup' });
+  }
+
+  function startOnActiveGoal(plannedMin: number): void {
+    const { timer, goalList } = applyElapsedTime(context);
+    if (timer.activeSession !== null) return;
+    const goal = findActiveGoal(goalList);
+    if (goal === null) {
+      openSetupSheet();
+    } else {
+      startSession(goal.id, plannedMin);
+    }
   }
 
   function dismissCompletion(): void {
@@ -72,16 +89,15 @@ export function createSessionActions(context: StoreContext): SessionActions {
       startSession(goalId, plannedMin);
       updateTimer({ lastPlannedMinutes: plannedMin });
     },
-    startShortestTimer() {
-      const { timer, goalList } = applyElapsedTime(context);
-      if (timer.activeSession !== null) return;
-      const goal = findActiveGoal(goalList);
-      if (goal === null) {
-        openSetupSheet();
-      } else {
-        startSession(goal.id, MIN_DURATION_MINUTES);
-      }
+    startShortestTimer: () => startOnActiveGoal(MIN_DURATION_MINUTES),
+    startNextTimer: () => startOnActiveGoal(getState().timer.lastPlannedMinutes),
+    startBreak() {
+      const { timer, now } = applyElapsedTime(context);
+      if (timer.pendingCompletion === null) return;
+      updateTimer({ activeBreak: createBreak(timer.pendingCompletion, now), lastSeenAt: now.toISOString() });
+      dismissCompletion();
     },
+    endBreak: () => updateTimer({ activeBreak: null }),
     pauseTimer() {
       const { timer, now } = applyElapsedTime(context);
       if (timer.activeSession?.status !== 'running') return;

@@ -25,6 +25,7 @@ const FORMAT_1_TO_2: Migration = {
     ...fields,
     secondWindow: null,
     muteEndDate: null,
+    keepScreenOn: false,
     appearance: 'system',
     dayStartHour: 0,
     onboardedAt: null,
@@ -32,6 +33,7 @@ const FORMAT_1_TO_2: Migration = {
   focus: (fields) => ({
     timer: {
       activeSession: fields.activeSession,
+      activeBreak: null,
       endDate: null,
       lastSeenAt: null,
       pendingCompletion: fields.pendingCompletion,

@@ -48,6 +48,14 @@ const activeSessionSchema = z.union([
   z.object({ ...sessionFields, status: z.literal('paused'), pausedAt: instantSchema, localDate: z.null() }),
 ]);
 
+const breakSchema = z.object({
+  id: z.string(),
+  status: z.literal('break'),
+  plannedMin: durationSchema,
+  startedAt: instantSchema,
+  endAt: instantSchema,
+});
+
 const finishedSessionSchema = z.object({
   ...sessionFields,
   status: z.enum(['completed', 'abandoned']),
@@ -82,6 +90,7 @@ export const SETTINGS_RECORD: RecordDefinition<Settings> = {
       secondWindow: z.nullable(secondWindowSchema),
       muteEndDate: z.nullable(localDateSchema),
       sound: z.boolean(),
+      keepScreenOn: z.boolean(),
       appearance: z.enum(APPEARANCES),
       dayStartHour: z.literal(DAY_START_HOURS),
       onboarded: z.boolean(),
@@ -120,6 +129,7 @@ export const FOCUS_RECORD: RecordDefinition<FocusData> = {
   schema: z.object({
     timer: z.object({
       activeSession: z.nullable(activeSessionSchema),
+      activeBreak: z.nullable(breakSchema),
       endDate: z.nullable(localDateSchema),
       lastSeenAt: z.nullable(instantSchema),
       pendingCompletion: z.nullable(finishedSessionSchema),

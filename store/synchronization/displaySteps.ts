@@ -1,4 +1,5 @@
 import { buildWidgetTimeline } from '@/domain/progress/widgetTimeline';
+import { findActiveInterval } from '@/domain/sessions/timer';
 import type { Services } from '@/services/services';
 
 import type { StoreState } from '../storeState';
@@ -12,13 +13,14 @@ export function listDisplaySteps(
 ): Step[] {
   const { timeZone, settings } = state;
   const { activeSession: session, pendingCompletion } = state.timer;
+  const interval = findActiveInterval(state.timer);
   const steps: Step[] = [
     {
       name: 'Updating the lock-screen timer',
       run: () =>
-        session === null
+        interval === null
           ? lockScreenTimer.hide()
-          : lockScreenTimer.show({ session, characterId: settings.characterId, now, timeZone }),
+          : lockScreenTimer.show({ interval, characterId: settings.characterId, now, timeZone }),
     },
     {
       name: 'Publishing widgets',
@@ -32,6 +34,9 @@ export function listDisplaySteps(
       name: 'Dismissing completion alerts',
       run: () => notifier.dismissDelivered('completion'),
     });
+  }
+  if (state.timer.activeBreak === null) {
+    steps.push({ name: 'Dismissing break alerts', run: () => notifier.dismissDelivered('break') });
   }
   return steps;
 }

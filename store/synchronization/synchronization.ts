@@ -5,6 +5,7 @@ import {
   type NotificationPlan,
   planNotifications,
 } from '@/domain/nudges/notificationPlan';
+import { findActiveInterval } from '@/domain/sessions/timer';
 import type { Settings } from '@/domain/settings';
 import type { ScheduledNudge } from '@/domain/userData';
 import { CHARACTER_SCRIPTS } from '@/locales/characters';
@@ -24,7 +25,7 @@ function selectInputs(state: StoreState): unknown[] {
   return [
     state.loadStatus,
     state.settings,
-    state.timer.activeSession,
+    findActiveInterval(state.timer),
     state.timer.pendingCompletion,
     state.statistics,
     state.commitments,

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { createGoals } from '@/dev/scenarios/generateHistory';
-import { defaultScript } from '@/locales/characters/default';
+import { CHARACTER_SCRIPTS } from '@/locales/characters';
 import type { NotificationPermission } from '@/services/notifier/notifier';
 import { buildStreakSessions } from '@/test/support/builders';
 import { createOnboardedDevice } from '@/test/support/testDevice';
@@ -114,7 +114,7 @@ describe('character line', () => {
   it('shows a line that fits the hour while today is not focused', async () => {
     await launchOnboardedApp({ localTime: '2027-02-10 21:00' });
 
-    const { any, evening } = defaultScript.nudges;
+    const { any, evening } = CHARACTER_SCRIPTS.default.nudges;
     expect([...listMomentLines('goalPending'), ...any, ...evening]).toContain(getCharacterLine());
   });
 

@@ -6,7 +6,7 @@ import type { ReactTestInstance } from 'react-test-renderer';
 import { GridDrawing } from '@/components/grid/GridDrawing';
 import type { Moment } from '@/domain/characters/script';
 import { GRID_LEVELS } from '@/domain/progress/grid';
-import { defaultScript } from '@/locales/characters/default';
+import { CHARACTER_SCRIPTS } from '@/locales/characters';
 import { LIGHT_PALETTE } from '@/theme/colors';
 
 export const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
@@ -22,7 +22,7 @@ export function getCharacterLine(): string {
 
 /** Returns the default character's lines for `moment`, as they read with the goal's title. */
 export function listMomentLines(moment: Moment, goalTitle = 'Study for exam'): string[] {
-  return defaultScript.moments[moment].map((line) => line.replace('{{goal}}', () => goalTitle));
+  return CHARACTER_SCRIPTS.default.moments[moment].map((line) => line.replace('{{goal}}', () => goalTitle));
 }
 
 /** Returns the sum of the `left` and of the `top` styles from `view` up to `container`. */

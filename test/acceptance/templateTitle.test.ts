@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { defaultScript } from '@/locales/characters/default';
+import { CHARACTER_SCRIPTS } from '@/locales/characters';
 import { buildCompletedSession, buildGoal } from '@/test/support/builders';
 
 import { configureAppTests, launchOnboardedApp, launchWithRunningTimer, resumeApp } from './renderedApp';
@@ -61,12 +61,12 @@ describe('a title with template syntax is shown as typed', () => {
   });
 
   describe('in the headings and character lines', () => {
-    const { moments } = defaultScript;
+    const { moments } = CHARACTER_SCRIPTS.default;
     // Leaves each moment one line, which names the goal.
     const goalLines = Object.keys(moments).map((moment) => [moment, [`${moment} {{goal}}`]]);
 
-    beforeEach(() => Object.assign(defaultScript, { moments: Object.fromEntries(goalLines) }));
-    afterEach(() => Object.assign(defaultScript, { moments }));
+    beforeEach(() => Object.assign(CHARACTER_SCRIPTS.default, { moments: Object.fromEntries(goalLines) }));
+    afterEach(() => Object.assign(CHARACTER_SCRIPTS.default, { moments }));
 
     it('of the timer', async () => {
       await launchWithRunningTimer({ goals });

@@ -1,6 +1,6 @@
 import type { Mood } from '@/domain/characters/characters';
 import { formatCountdown } from '@/domain/sessions/countdown';
-import { type ActiveSession, getRemainingMs } from '@/domain/sessions/session';
+import { type Interval, getRemainingMs } from '@/domain/sessions/session';
 import { MS_PER_MINUTE } from '@/domain/time/localDate';
 import type { Formatters } from '@/locales/formatters';
 import { i18n } from '@/locales/i18n';
@@ -11,7 +11,7 @@ import { SESSION_MOODS } from '../sessionMoods';
 export interface SessionActivityState {
   title: string;
   detail: string;
-  symbolName: 'timer' | 'pause.fill' | 'checkmark.circle.fill';
+  symbolName: 'timer' | 'pause.fill' | 'cup.and.saucer.fill' | 'checkmark.circle.fill';
   characterImageUri: string;
   color: string;
   /** `countdown` is an interval that the system counts down by itself. */
@@ -31,7 +31,7 @@ export interface SessionActivityProps {
 }
 
 interface SessionActivityInput {
-  session: ActiveSession;
+  interval: Interval;
   now: Date;
   timeZone: string;
   formatters: Formatters;
@@ -39,10 +39,10 @@ interface SessionActivityInput {
 }
 
 function buildActiveState(input: SessionActivityInput): SessionActivityState {
-  const { session, now, timeZone, formatters, characterImageUris } = input;
-  const plannedMs = session.plannedMin * MS_PER_MINUTE;
-  if (session.status === 'paused') {
-    const remainingMs = getRemainingMs(session, now);
+  const { interval, now, timeZone, formatters, characterImageUris } = input;
+  const plannedMs = interval.plannedMin * MS_PER_MINUTE;
+  if (interval.status === 'paused') {
+    const remainingMs = getRemainingMs(interval, now);
     return {
       title: i18n.t('widgets.liveActivity.paused.title'),
       detail: i18n.t('widgets.liveActivity.paused.detail'),
@@ -56,34 +56,41 @@ function buildActiveState(input: SessionActivityInput): SessionActivityState {
       },
     };
   }
-  const endAt = new Date(session.endAt);
+  const endAt = new Date(interval.endAt);
   return {
-    title: i18n.t('widgets.liveActivity.running.title'),
+    title: i18n.t(`widgets.liveActivity.${interval.status}.title`),
     detail: i18n.t('widgets.liveActivity.running.detail', {
       endTime: formatters.formatTime(endAt, timeZone),
     }),
-    symbolName: 'timer',
-    characterImageUri: characterImageUris[SESSION_MOODS.running],
+    symbolName: interval.status === 'break' ? 'cup.and.saucer.fill' : 'timer',
+    characterImageUri: characterImageUris[SESSION_MOODS[interval.status]],
     color: DARK_PALETTE.primary,
     time: { kind: 'countdown', startMs: endAt.getTime() - plannedMs, endMs: endAt.getTime() },
   };
 }
 
+function buildFinishedState({
+  interval,
+  formatters,
+  characterImageUris,
+}: SessionActivityInput): SessionActivityState {
+  const stateName = interval.status === 'break' ? 'breakOver' : 'finished';
+  const minutes = formatters.formatCount(interval.plannedMin, 'minutes');
+  return {
+    title: i18n.t(`widgets.liveActivity.${stateName}.title`),
+    detail: i18n.t(`widgets.liveActivity.${stateName}.detail`, { minutes }),
+    symbolName: 'checkmark.circle.fill',
+    characterImageUri: characterImageUris[SESSION_MOODS[stateName]],
+    color: DARK_PALETTE.primary,
+    time: { kind: 'fixed', text: i18n.t('widgets.liveActivity.finished.value'), elapsedFraction: 1 },
+  };
+}
+
 export function buildSessionActivityProps(input: SessionActivityInput): SessionActivityProps {
-  const { session, formatters, characterImageUris } = input;
   return {
     activeState: buildActiveState(input),
-    finishedState: {
-      title: i18n.t('widgets.liveActivity.finished.title'),
-      detail: i18n.t('widgets.liveActivity.finished.detail', {
-        minutes: formatters.formatCount(session.plannedMin, 'minutes'),
-      }),
-      symbolName: 'checkmark.circle.fill',
-      characterImageUri: characterImageUris[SESSION_MOODS.finished],
-      color: DARK_PALETTE.primary,
-      time: { kind: 'fixed', text: i18n.t('widgets.liveActivity.finished.value'), elapsedFraction: 1 },
-    },
-    showsHours: session.plannedMin >= 60,
+    finishedState: buildFinishedState(input),
+    showsHours: input.interval.plannedMin >= 60,
     // Dark in both themes, like the Dynamic Island.
     colors: {
       background: BRAND_COLORS.deepTeal,

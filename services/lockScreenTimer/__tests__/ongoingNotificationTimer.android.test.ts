@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-import { getCompletionAlertId } from '@/domain/nudges/notificationPlan';
+import { getAlertId } from '@/domain/nudges/notificationPlan';
 import { type ActiveSession, createSession, pauseSession, resumeSession } from '@/domain/sessions/session';
 import {
   advanceTo,
@@ -24,7 +24,7 @@ const session = createSession(
   new Date('2027-02-10T15:00:00.000Z'),
 );
 const pausedSession = pauseSession(session, new Date('2027-02-10T15:10:30.000Z'));
-const alertId = getCompletionAlertId(session);
+const alertId = getAlertId(session);
 
 function showTimer(activeSession: ActiveSession, timeZone = 'America/New_York') {
   return createOngoingNotificationTimer().show({
@@ -40,7 +40,7 @@ async function startTimer(runningSession = session) {
   const notifier = createExpoNotifier();
   const alert = {
     ...COMPLETION_ALERT,
-    id: getCompletionAlertId(runningSession),
+    id: getAlertId(runningSession),
     fireAt: runningSession.endAt,
   };
   await notifier.schedule(alert);
@@ -126,7 +126,7 @@ describe('show', () => {
 
     await startTimer({ ...session, id: 'session-2' });
 
-    expect([...device.delivered.keys()]).toEqual([getCompletionAlertId({ ...session, id: 'session-2' })]);
+    expect([...device.delivered.keys()]).toEqual([getAlertId({ ...session, id: 'session-2' })]);
   });
 
   it('keeps the completion alert pending', async () => {

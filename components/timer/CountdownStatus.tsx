@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { type Glyph, Icon } from '@/components/ui/Icon';
 import { BellIcon, BellSlashIcon, PauseIcon, TimerIcon } from '@/components/ui/icons';
-import type { ActiveSession } from '@/domain/sessions/session';
+import { getAlertKind } from '@/domain/nudges/notificationPlan';
+import { hasReachedEnd, type Interval } from '@/domain/sessions/session';
 import { useFormatters, useStoreState } from '@/hooks/useAppStore';
 import { type DeliveryStatus, getDeliveryStatus } from '@/store/deliveryStatus';
 import { ICON_SIZE, SPACING } from '@/theme/layout';
@@ -17,15 +18,18 @@ const ALERT_GLYPHS: Record<DeliveryStatus, Glyph> = {
   unknown: TimerIcon,
 };
 
-/** The end time of a running session, or "Paused". */
-export function SessionStatus({ session }: { session: ActiveSession }): ReactElement {
+/** The end time of a running interval, or "Paused". */
+export function CountdownStatus({ interval }: { interval: Interval }): ReactElement | null {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const timeZone = useStoreState((state) => state.timeZone);
-  const alertStatus = useStoreState((state) => getDeliveryStatus(state, 'completion'));
-  const time = formatTime(new Date(session.endAt), timeZone);
+  const alertStatus = useStoreState((state) => getDeliveryStatus(state, getAlertKind(interval)));
+  const hasEnded = useStoreState((state) => hasReachedEnd(interval, state.now));
+  if (hasEnded) return null;
+
+  const time = formatTime(new Date(interval.endAt), timeZone);
   const { glyph, color, text, label } =
-    session.status === 'paused'
+    interval.status === 'paused'
       ? ({ glyph: PauseIcon, color: 'warning', text: t('timer.paused'), label: t('timer.paused') } as const)
       : ({
           glyph: ALERT_GLYPHS[alertStatus],
