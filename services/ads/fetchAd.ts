@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 const DEFAULT_TIMEOUT_MS = 5000;
 export const MAX_RESPONSE_BYTES = 16_000;
@@ -15,18 +15,23 @@ export type AdFailureReason =
 
 export type AdResult = { status: 'loaded'; ad: Ad } | { status: 'failed'; reason: AdFailureReason };
 
-// `normalize` returns the URL as it was parsed, so the app opens exactly what was validated.
-const httpsUrlSchema = z.url({ protocol: /^https$/, normalize: true });
+// The result is the URL as it was parsed, so the app opens exactly what was validated.
+const httpsUrlSchema = v.pipe(
+  v.string(),
+  v.url(),
+  v.transform((url) => new URL(url).href),
+  v.startsWith('https://'),
+);
 
-const adSchema = z.object({
+const adSchema = v.object({
   imageUrl: httpsUrlSchema,
   targetUrl: httpsUrlSchema,
-  altText: z.string().check(z.trim(), z.minLength(1), z.maxLength(MAX_ALT_TEXT_LENGTH)),
+  altText: v.pipe(v.string(), v.trim(), v.minLength(1), v.maxLength(MAX_ALT_TEXT_LENGTH)),
 });
 
 function parseResponse(responseText: string): AdResult {
   try {
-    return { status: 'loaded', ad: adSchema.parse(JSON.parse(responseText)) };
+    return { status: 'loaded', ad: v.parse(adSchema, JSON.parse(responseText)) };
   } catch {
     return { status: 'failed', reason: 'invalidResponse' };
   }

@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { CHARACTER_IDS, MOODS } from '@/domain/characters/characters';
 import { NOTIFICATION_KINDS, type NotificationKind } from '@/domain/nudges/notificationPlan';
@@ -14,19 +14,17 @@ export const QUICK_START_ACTION_ID = 'quickStart';
 const POSTPONE_ACTION_ID = 'postpone';
 export const ACTION_IDS = [QUICK_START_ACTION_ID, POSTPONE_ACTION_ID] as const;
 
-const kindSchema = z.enum(NOTIFICATION_KINDS);
-
 /** Loose, so that the optional fields of a request survive too. */
-const requestSchema = z.looseObject({
-  id: z.string(),
-  kind: kindSchema,
-  fireAt: z.string(),
-  title: z.string(),
-  body: z.string(),
+const requestSchema = v.looseObject({
+  id: v.string(),
+  kind: v.picklist(NOTIFICATION_KINDS),
+  fireAt: v.string(),
+  title: v.string(),
+  body: v.string(),
   // A request that was scheduled before an app update can lack these, and must be listed to be cancelled.
-  characterId: z.catch(z.enum(CHARACTER_IDS), 'default'),
-  mood: z.catch(z.enum(MOODS), 'nagging'),
-  sound: z.boolean(),
+  characterId: v.fallback(v.picklist(CHARACTER_IDS), 'default'),
+  mood: v.fallback(v.picklist(MOODS), 'nagging'),
+  sound: v.boolean(),
 });
 
 const KIND_CONTENT: Record<NotificationKind, Notifications.NotificationContentInput> = {
@@ -72,10 +70,11 @@ export function buildContent(
 /** Returns the request that `buildContent` received, or undefined if it had no `fireAt`. */
 export function readRequest({ content }: Notifications.NotificationRequest): NotificationRequest | undefined {
   const { largeIconName, ...requestData } = content.data ?? {};
-  return requestSchema.safeParse(requestData).data;
+  const result = v.safeParse(requestSchema, requestData);
+  return result.success ? result.output : undefined;
 }
 
 /** Returns undefined for a notification that `buildContent` did not build, such as the ongoing timer. */
 export function readKind({ request }: Notifications.Notification): NotificationKind | undefined {
-  return kindSchema.safeParse(request.content.data?.kind).data;
+  return NOTIFICATION_KINDS.find((kind) => kind === request.content.data?.kind);
 }

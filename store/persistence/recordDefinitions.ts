@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { CHARACTER_IDS } from '@/domain/characters/characters';
 import type { GoalList } from '@/domain/goals/goals';
@@ -21,21 +21,33 @@ export type RecordName = 'settings' | 'goals' | 'focus' | 'statistics' | 'nudges
 export interface RecordDefinition<Data> {
   name: RecordName;
   key: string;
-  schema: z.ZodMiniType<Data>;
+  schema: v.GenericSchema<unknown, Data>;
   /** The value of a missing key, and the source of replacements for invalid fields. */
   defaultData: Data;
 }
 
-const countSchema = z.int().check(z.minimum(0));
-const instantSchema = z.iso.datetime();
-const localDateSchema = z.iso.date();
-const timeOfDaySchema = z.string().check(z.regex(TIME_OF_DAY_PATTERN));
-const durationSchema = z.number().check(z.refine(isValidDuration));
-const rankIndexSchema = countSchema.check(z.maximum(TOP_RANK_INDEX));
+const LOCAL_DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
+
+/** Every month has the days up to the 28th, so only a later one needs the calendar. */
+function isLocalDate(text: string): boolean {
+  return LOCAL_DATE_PATTERN.test(text) && (text.slice(8) <= '28' || isInstant(`${text}T00:00:00.000Z`));
+}
+
+/** `toJSON` returns null for an invalid date. */
+function isInstant(text: string): boolean {
+  return new Date(text).toJSON() === text;
+}
+
+const countSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+const instantSchema = v.pipe(v.string(), v.check(isInstant));
+const localDateSchema = v.pipe(v.string(), v.check(isLocalDate));
+const timeOfDaySchema = v.pipe(v.string(), v.regex(TIME_OF_DAY_PATTERN));
+const durationSchema = v.pipe(v.number(), v.check(isValidDuration));
+const rankIndexSchema = v.pipe(countSchema, v.maxValue(TOP_RANK_INDEX));
 
 const sessionFields = {
-  id: z.string(),
-  goalId: z.string(),
+  id: v.string(),
+  goalId: v.string(),
   plannedMin: durationSchema,
   startedAt: instantSchema,
   endAt: instantSchema,
@@ -43,23 +55,23 @@ const sessionFields = {
   creditedMin: countSchema,
 };
 
-const activeSessionSchema = z.union([
-  z.object({ ...sessionFields, status: z.literal('running'), pausedAt: z.null(), localDate: z.null() }),
-  z.object({ ...sessionFields, status: z.literal('paused'), pausedAt: instantSchema, localDate: z.null() }),
+const activeSessionSchema = v.union([
+  v.object({ ...sessionFields, status: v.literal('running'), pausedAt: v.null(), localDate: v.null() }),
+  v.object({ ...sessionFields, status: v.literal('paused'), pausedAt: instantSchema, localDate: v.null() }),
 ]);
 
-const breakSchema = z.object({
-  id: z.string(),
-  status: z.literal('break'),
+const breakSchema = v.object({
+  id: v.string(),
+  status: v.literal('break'),
   plannedMin: durationSchema,
   startedAt: instantSchema,
   endAt: instantSchema,
 });
 
-const finishedSessionSchema = z.object({
+const finishedSessionSchema = v.object({
   ...sessionFields,
-  status: z.enum(['completed', 'abandoned']),
-  pausedAt: z.null(),
+  status: v.picklist(['completed', 'abandoned']),
+  pausedAt: v.null(),
   localDate: localDateSchema,
 });
 
@@ -67,13 +79,14 @@ function isValidWindow(window: NudgeWindow): boolean {
   return findWindowError(window) === null;
 }
 
-const secondWindowSchema = z
-  .object({
-    weekdays: z.array(countSchema.check(z.maximum(DAYS_PER_WEEK - 1))),
+const secondWindowSchema = v.pipe(
+  v.object({
+    weekdays: v.array(v.pipe(countSchema, v.maxValue(DAYS_PER_WEEK - 1))),
     windowStart: timeOfDaySchema,
     windowEnd: timeOfDaySchema,
-  })
-  .check(z.refine(isValidWindow));
+  }),
+  v.check((window) => isValidWindow(window)),
+);
 
 const commitmentFields = { dueAt: instantSchema, date: localDateSchema };
 
@@ -81,44 +94,49 @@ export const SETTINGS_RECORD: RecordDefinition<Settings> = {
   name: 'settings',
   key: `${KEY_PREFIX}settings`,
   defaultData: INITIAL_USER_DATA.settings,
-  schema: z
-    .object({
-      characterId: z.enum(CHARACTER_IDS),
-      frequency: z.literal(FREQUENCIES),
+  schema: v.pipe(
+    v.object({
+      characterId: v.picklist(CHARACTER_IDS),
+      frequency: v.picklist(FREQUENCIES),
       windowStart: timeOfDaySchema,
       windowEnd: timeOfDaySchema,
-      secondWindow: z.nullable(secondWindowSchema),
-      muteEndDate: z.nullable(localDateSchema),
-      sound: z.boolean(),
-      keepScreenOn: z.boolean(),
-      appearance: z.enum(APPEARANCES),
-      dayStartHour: z.literal(DAY_START_HOURS),
-      onboarded: z.boolean(),
-      onboardedAt: z.nullable(instantSchema),
-      nudgeSeed: z.string(),
-    })
+      secondWindow: v.nullable(secondWindowSchema),
+      muteEndDate: v.nullable(localDateSchema),
+      sound: v.boolean(),
+      keepScreenOn: v.boolean(),
+      appearance: v.picklist(APPEARANCES),
+      dayStartHour: v.picklist(DAY_START_HOURS),
+      onboarded: v.boolean(),
+      onboardedAt: v.nullable(instantSchema),
+      nudgeSeed: v.string(),
+    }),
     // A repair resets the fields that the issues name, and a window is valid only as a pair.
-    .check(
-      z.refine(isValidWindow, { path: ['windowStart'] }),
-      z.refine(isValidWindow, { path: ['windowEnd'] }),
+    v.forward(
+      v.check((settings) => isValidWindow(settings)),
+      ['windowStart'],
     ),
+    v.forward(
+      v.check((settings) => isValidWindow(settings)),
+      ['windowEnd'],
+    ),
+  ),
 };
 
 export const GOALS_RECORD: RecordDefinition<GoalList> = {
   name: 'goals',
   key: `${KEY_PREFIX}goals`,
   defaultData: INITIAL_USER_DATA.goalList,
-  schema: z.object({
-    goals: z.array(
-      z.object({
-        id: z.string(),
-        title: z.string(),
-        createdAt: z.nullable(instantSchema),
-        archived: z.boolean(),
-        deleted: z.boolean(),
+  schema: v.object({
+    goals: v.array(
+      v.object({
+        id: v.string(),
+        title: v.string(),
+        createdAt: v.nullable(instantSchema),
+        archived: v.boolean(),
+        deleted: v.boolean(),
       }),
     ),
-    selectedGoalId: z.nullable(z.string()),
+    selectedGoalId: v.nullable(v.string()),
   }),
 };
 
@@ -126,29 +144,29 @@ export const FOCUS_RECORD: RecordDefinition<FocusData> = {
   name: 'focus',
   key: `${KEY_PREFIX}focus`,
   defaultData: selectFocusData(INITIAL_USER_DATA),
-  schema: z.object({
-    timer: z.object({
-      activeSession: z.nullable(activeSessionSchema),
-      activeBreak: z.nullable(breakSchema),
-      endDate: z.nullable(localDateSchema),
-      lastSeenAt: z.nullable(instantSchema),
-      pendingCompletion: z.nullable(finishedSessionSchema),
+  schema: v.object({
+    timer: v.object({
+      activeSession: v.nullable(activeSessionSchema),
+      activeBreak: v.nullable(breakSchema),
+      endDate: v.nullable(localDateSchema),
+      lastSeenAt: v.nullable(instantSchema),
+      pendingCompletion: v.nullable(finishedSessionSchema),
       lastPlannedMinutes: durationSchema,
     }),
-    journal: z.array(finishedSessionSchema),
-    progress: z.object({
+    journal: v.array(finishedSessionSchema),
+    progress: v.object({
       bestStreak: countSchema,
-      bestStreakDate: z.nullable(localDateSchema),
+      bestStreakDate: v.nullable(localDateSchema),
       rankIndex: rankIndexSchema,
       celebratedRankIndex: rankIndexSchema,
-      lastCompletedAt: z.nullable(instantSchema),
-      lastAbandonedDate: z.nullable(localDateSchema),
+      lastCompletedAt: v.nullable(instantSchema),
+      lastAbandonedDate: v.nullable(localDateSchema),
     }),
-    commitments: z.object({
-      pending: z.nullable(z.object(commitmentFields)),
-      outcomes: z.array(z.object({ ...commitmentFields, isKept: z.boolean() })),
+    commitments: v.object({
+      pending: v.nullable(v.object(commitmentFields)),
+      outcomes: v.array(v.object({ ...commitmentFields, isKept: v.boolean() })),
     }),
-    handledResponseIds: z.array(z.string()),
+    handledResponseIds: v.array(v.string()),
   }),
 };
 
@@ -161,15 +179,14 @@ function isCount(value: unknown): boolean {
   return Number.isSafeInteger(value) && Number(value) >= 0;
 }
 
-/** Launch waits for this check of every focused date, and `z.record` takes several times as long. */
+/** Launch waits for this check of every focused date, and `v.record` takes several times as long. */
 function isDayStats(value: unknown): boolean {
   return (
     typeof value === 'object' &&
     value !== null &&
     !Array.isArray(value) &&
     Object.entries(value).every(
-      ([date, dayStat]) =>
-        z.regexes.date.test(date) && isCount(dayStat?.minutes) && isCount(dayStat?.sessions),
+      ([date, dayStat]) => isLocalDate(date) && isCount(dayStat?.minutes) && isCount(dayStat?.sessions),
     )
   );
 }
@@ -178,10 +195,10 @@ export const STATISTICS_RECORD: RecordDefinition<StoredStatistics> = {
   name: 'statistics',
   key: `${KEY_PREFIX}statistics`,
   defaultData: INITIAL_USER_DATA.statistics,
-  schema: z.object({
-    dayStats: z.custom<DayStats>(isDayStats),
-    minutesByGoalId: z.record(z.string(), countSchema),
-    creditedJournalIds: z.optional(z.array(z.string())),
+  schema: v.object({
+    dayStats: v.custom<DayStats>(isDayStats),
+    minutesByGoalId: v.record(v.string(), countSchema),
+    creditedJournalIds: v.optional(v.array(v.string())),
   }),
 };
 
@@ -192,20 +209,20 @@ export const NUDGES_RECORD: RecordDefinition<Pick<UserData, 'scheduledNudges' | 
     scheduledNudges: INITIAL_USER_DATA.scheduledNudges,
     shownLineIds: INITIAL_USER_DATA.shownLineIds,
   },
-  schema: z.object({
-    shownLineIds: z.array(z.string()),
-    scheduledNudges: z.array(
-      z.object({
-        notificationId: z.string(),
+  schema: v.object({
+    shownLineIds: v.array(v.string()),
+    scheduledNudges: v.array(
+      v.object({
+        notificationId: v.string(),
         fireAt: instantSchema,
-        lineId: z.string(),
+        lineId: v.string(),
         date: localDateSchema,
       }),
     ),
   }),
 };
 
-const monthSchema = z.object({ sessions: z.array(finishedSessionSchema) });
+const monthSchema = v.object({ sessions: v.array(finishedSessionSchema) });
 
 export function getMonthRecord(month: LocalMonth): RecordDefinition<{ sessions: FinishedSession[] }> {
   return {

@@ -1,13 +1,13 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
 
 import { FORMAT_VERSION, migrateFields } from './migrations';
 import type { RecordDefinition, RecordName } from './recordDefinitions';
-import { parseJson, repairValue } from './repair';
+import { isObject, parseJson, repairValue } from './repair';
 
-const versionSchema = z.object({ formatVersion: z.int().check(z.minimum(1)) });
-const envelopeSchema = z.object({ data: z.record(z.string(), z.unknown()) });
+const versionSchema = v.object({ formatVersion: v.pipe(v.number(), v.integer(), v.minValue(1)) });
+const envelopeSchema = v.object({ data: v.custom<Record<string, unknown>>(isObject) });
 
 export class NewerFormatError extends Error {
   constructor(key: string, formatVersion: number) {
@@ -31,11 +31,14 @@ export interface ReadResult<Data> {
 
 function repairData<Data>(fields: unknown, { schema, defaultData }: RecordDefinition<Data>): Data {
   function repairOnce(value: unknown): unknown {
-    const invalidPaths = schema.safeParse(value).error?.issues.map((issue) => issue.path) ?? [];
+    const invalidPaths =
+      v
+        .safeParse(schema, value)
+        .issues?.map((issue) => issue.path?.map(({ key }) => key as PropertyKey) ?? []) ?? [];
     return repairValue(value, defaultData, invalidPaths);
   }
   // A rule that spans several fields is checked only once each of them is valid.
-  return schema.parse(repairOnce(repairOnce(fields)));
+  return v.parse(schema, repairOnce(repairOnce(fields)));
 }
 
 /** Returns the valid part of the record, in the current format. Rejects when storage fails or the format is newer. */
@@ -49,15 +52,14 @@ export async function readRecord<Data>(
 
   const unreadableResult = { data: defaultData, corruptRecord: { name, key, rawValue, isUnreadable: true } };
   const { json, isIntact } = parseJson(rawValue);
-  const formatVersion = versionSchema.safeParse(json).data?.formatVersion;
-  if (formatVersion === undefined) return unreadableResult;
+  if (!v.is(versionSchema, json)) return unreadableResult;
+  const { formatVersion } = json;
   if (formatVersion > FORMAT_VERSION) throw new NewerFormatError(key, formatVersion);
-  const storedFields = envelopeSchema.safeParse(json).data?.data;
-  if (storedFields === undefined) return unreadableResult;
+  if (!v.is(envelopeSchema, json)) return unreadableResult;
 
-  const fields = migrateFields(name, storedFields, formatVersion);
-  const result = schema.safeParse(fields);
-  if (result.success && isIntact) return { data: result.data, corruptRecord: null };
+  const fields = migrateFields(name, json.data, formatVersion);
+  const result = v.safeParse(schema, fields);
+  if (result.success && isIntact) return { data: result.output, corruptRecord: null };
   return {
     data: repairData(fields, definition),
     corruptRecord: { name, key, rawValue, isUnreadable: false },
