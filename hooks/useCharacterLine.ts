@@ -19,8 +19,11 @@ export function useCharacterLine({ texts, values = {}, occasion }: Remark): {
     occasion,
   });
 
-  const [choice, setChoice] = useState(chooseLine);
-  if (choice.occasion !== occasion || !usableTexts.includes(choice.text)) setChoice(chooseLine());
+  const [previousChoice, setChoice] = useState(chooseLine);
+  const isOutdated = previousChoice.occasion !== occasion || !usableTexts.includes(previousChoice.text);
+  // `values` may no longer fill the outdated line.
+  const choice = isOutdated ? chooseLine() : previousChoice;
+  if (isOutdated) setChoice(choice);
   useEffect(() => markLineShown(choice.text), [choice, markLineShown]);
 
   return { line: fillLine(choice.text, values), showNextLine: () => setChoice(chooseLine()) };
