@@ -4,6 +4,9 @@ import { Path } from 'react-native-svg';
 import type { ReactTestInstance } from 'react-test-renderer';
 
 import { GridDrawing } from '@/components/grid/GridDrawing';
+import { CharacterScene } from '@/components/scene/CharacterScene';
+import type { Mood } from '@/domain/characters/characters';
+import { fillLine, type LineValues } from '@/domain/characters/lines';
 import type { Moment } from '@/domain/characters/script';
 import { GRID_LEVELS } from '@/domain/progress/grid';
 import { CHARACTER_SCRIPTS } from '@/locales/characters';
@@ -15,14 +18,21 @@ export const getHeading = (name: string | RegExp) => screen.getByRole('heading',
 export const getTab = (name: string) => screen.getByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name });
 export const queryHeading = (name: string | RegExp) => screen.queryByRole('heading', { name });
 
-/** Returns the line in the character's speech bubble. */
+/** Returns the line in the character's speech box. */
 export function getCharacterLine(): string {
-  return screen.getByHintText('Hear another line').props.accessibilityLabel.replace(/^[^:]+: /, '');
+  return screen.getByTestId('character-line').props.children;
 }
 
-/** Returns the default character's lines for `moment`, as they read with the goal's title. */
-export function listMomentLines(moment: Moment, goalTitle = 'Study for exam'): string[] {
-  return CHARACTER_SCRIPTS.default.moments[moment].map((line) => line.replace('{{goal}}', () => goalTitle));
+/** Returns the mood of the topmost scene. */
+export function getSceneMood(): Mood {
+  return screen.UNSAFE_getAllByType(CharacterScene).at(-1)!.props.mood;
+}
+
+/** Returns the default character's lines for `moment`, as they read with `values` and the default goal. */
+export function listMomentLines(moment: Moment, values?: LineValues): string[] {
+  return CHARACTER_SCRIPTS.default.moments[moment].map((text) =>
+    fillLine(text, { goal: 'Study for exam', ...values }),
+  );
 }
 
 /** Returns the sum of the `left` and of the `top` styles from `view` up to `container`. */

@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 
 import { CHARACTER_SCRIPTS } from '@/locales/characters';
 import { addMinutes, buildUserData, formatLocalTime } from '@/test/support/builders';
+import { buildPlan } from '@/test/support/buildPlan';
 import {
   PROPERTY_SEED,
   settingsArbitrary,
@@ -13,17 +14,9 @@ import { createSession } from '../../sessions/session';
 import type { Settings } from '../../settings';
 import { addDays, listDates, MINUTES_PER_DAY } from '../../time/localDate';
 import { parseTimeOfDay } from '../../time/timeOfDay';
-import type { UserData } from '../../userData';
-import { NOTIFICATION_KINDS, planNotifications } from '../notificationPlan';
-import { listNudgeLines } from '../nudgeLines';
 import { getWindowLengthMinutes } from '../nudgeWindow';
 
 const OPTIONS = { seed: PROPERTY_SEED, numRuns: 150 };
-
-function buildPlan(userData: UserData, { now, timeZone }: { now: Date; timeZone: string }) {
-  const script = CHARACTER_SCRIPTS[userData.settings.characterId];
-  return planNotifications(userData, { script, now, timeZone, allowedKinds: NOTIFICATION_KINDS });
-}
 
 /** Returns each planned nudge with its wall clock reading and its position in its window. */
 function listNudges(
@@ -132,13 +125,12 @@ it('plans no nudge on a focused date', () => {
 
 it('uses no morning or evening line outside its hours', () => {
   assertPlanProperty((settings, zonedInstant) => {
-    const lines = listNudgeLines(settings.characterId, CHARACTER_SCRIPTS[settings.characterId]);
-    const tonesByText = new Map(lines.map((line) => [line.text, line.tone]));
+    const { morning, evening } = CHARACTER_SCRIPTS[settings.characterId].nudges;
 
     const mismatchedNudges = listNudges(settings, zonedInstant).filter(
       ({ body, time }) =>
-        (tonesByText.get(body) === 'morning' && (time < '04:00' || time >= '12:00')) ||
-        (tonesByText.get(body) === 'evening' && time >= '04:00' && time < '18:00'),
+        (morning.includes(body) && (time < '04:00' || time >= '12:00')) ||
+        (evening.includes(body) && time >= '04:00' && time < '18:00'),
     );
 
     expect(mismatchedNudges).toEqual([]);

@@ -4,19 +4,14 @@ import { buildRunningSession, buildUserData, NEW_YORK, parseLocalTime } from '@/
 import { pauseSession } from '../../sessions/session';
 import { getLocalTime } from '../../time/timeZone';
 import type { UserData } from '../../userData';
-import { NOTIFICATION_KINDS, planNotifications } from '../notificationPlan';
+import { buildPlan } from '@/test/support/buildPlan';
 
 const script = CHARACTER_SCRIPTS.default;
-const context = {
-  script,
-  now: parseLocalTime('2027-02-10 10:00'),
-  timeZone: NEW_YORK,
-  allowedKinds: NOTIFICATION_KINDS,
-};
+const context = { now: parseLocalTime('2027-02-10 10:00') };
 const runningSession = buildRunningSession('2027-02-10 10:00');
 
 function planAlerts(activeSession: UserData['timer']['activeSession'], now = context.now) {
-  const { notifications } = planNotifications(buildUserData({ timer: { activeSession } }), {
+  const { notifications } = buildPlan(buildUserData({ timer: { activeSession } }), {
     ...context,
     now,
   });
@@ -34,7 +29,7 @@ it('gives the alert no local schedule, so that a time zone change does not move 
 it('gives a nudge the wall clock reading of its fireAt, also before the day start', () => {
   const userData = buildUserData({ settings: { windowStart: '01:00', windowEnd: '03:00', dayStartHour: 4 } });
 
-  const [nudge] = planNotifications(userData, context).notifications;
+  const [nudge] = buildPlan(userData, context).notifications;
 
   const { minuteOfDay } = getLocalTime(new Date(nudge.fireAt), NEW_YORK);
   expect(nudge).toMatchObject({
@@ -54,22 +49,20 @@ it('plans no alert for a paused session', () => {
 });
 
 it('ends with a line that says that nudges stop', () => {
-  expect(script.finalNudges).toContain(
-    planNotifications(buildUserData(), context).notifications.at(-1)?.body,
-  );
+  expect(script.finalNudges).toContain(buildPlan(buildUserData(), context).notifications.at(-1)?.body);
 });
 
 it('plans nothing before onboarding', () => {
   const userData = buildUserData({ settings: { onboarded: false } });
 
-  expect(planNotifications(userData, context).notifications).toEqual([]);
+  expect(buildPlan(userData, context).notifications).toEqual([]);
 });
 
 it('keeps only the line history without permission', () => {
-  const { scheduledNudges } = planNotifications(buildUserData(), context);
+  const { scheduledNudges } = buildPlan(buildUserData(), context);
   const userData = { ...buildUserData({ timer: { activeSession: runningSession } }), scheduledNudges };
 
-  const plan = planNotifications(userData, {
+  const plan = buildPlan(userData, {
     ...context,
     now: parseLocalTime('2027-02-10 23:00'),
     allowedKinds: [],

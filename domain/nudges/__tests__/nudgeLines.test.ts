@@ -1,32 +1,27 @@
 import * as fc from 'fast-check';
 
 import { CHARACTER_SCRIPTS } from '@/locales/characters';
-import { buildUserData, NEW_YORK, parseLocalTime } from '@/test/support/builders';
+import { buildUserData, parseLocalTime } from '@/test/support/builders';
+import { buildPlan } from '@/test/support/buildPlan';
 import { PROPERTY_SEED, settingsArbitrary } from '@/test/support/nudgeArbitraries';
+import { parseNudge } from '@/test/support/parseNudge';
 
 import { CHARACTER_IDS } from '../../characters/characters';
+import { getLineId } from '../../characters/lines';
 import type { Settings } from '../../settings';
 import { countDaysBetween, MS_PER_DAY } from '../../time/localDate';
 import { parseTimeOfDay } from '../../time/timeOfDay';
 import type { ScheduledNudge } from '../../userData';
-import { NOTIFICATION_KINDS, planNotifications } from '../notificationPlan';
-import { assignLines, getTone, listNudgeLines, listSentNudges } from '../nudgeLines';
-import { planNudgeSlots } from '../nudgeSlots';
+import { getTone, listSentNudges } from '../nudgeLines';
 
 const START_TIME = parseLocalTime('2027-02-10 08:00');
 
 /** Returns the nudges that a user receives who opens the app after each interval and never focuses. */
 function simulateDelivery(settings: Partial<Settings>, intervalsInDays: number[]): ScheduledNudge[] {
   const userData = buildUserData({ settings });
-  const script = CHARACTER_SCRIPTS[userData.settings.characterId];
   let now = START_TIME;
   return intervalsInDays.flatMap((intervalDays) => {
-    const plan = planNotifications(userData, {
-      script,
-      now,
-      timeZone: NEW_YORK,
-      allowedKinds: NOTIFICATION_KINDS,
-    });
+    const plan = buildPlan(userData, { now });
     userData.scheduledNudges = plan.scheduledNudges;
     const plannedNudges = plan.scheduledNudges.slice(-plan.notifications.length);
     now = new Date(now.getTime() + intervalDays * MS_PER_DAY);
@@ -58,21 +53,18 @@ it.each([
 });
 
 it('gives every line of every character a unique id', () => {
-  const lines = CHARACTER_IDS.flatMap((characterId) =>
-    listNudgeLines(characterId, CHARACTER_SCRIPTS[characterId]),
+  const texts = Object.values(CHARACTER_SCRIPTS).flatMap(({ nudges, situations, finalNudges, moments }) =>
+    [nudges, situations, { finalNudges }, moments].flatMap((lists) => Object.values(lists).flat()),
   );
 
-  expect(new Set(lines.map((line) => line.id)).size).toBe(lines.length);
+  expect(new Set(texts.map(getLineId)).size).toBe(texts.length);
 });
 
-describe('listSentNudges', () => {
-  const buildNudge = (lineId: string, date: string) => ({
-    notificationId: date,
-    fireAt: `${date}T15:00:00.000Z`,
-    lineId,
-    date,
-  });
+function buildNudge(lineId: string, date: string): ScheduledNudge {
+  return { notificationId: date, fireAt: `${date}T15:00:00.000Z`, lineId, date };
+}
 
+describe('listSentNudges', () => {
   it('counts a nudge as sent once its fireAt has passed', () => {
     const nudges = [buildNudge('first', '2027-02-09'), buildNudge('second', '2027-02-10')];
 
@@ -91,18 +83,29 @@ describe('listSentNudges', () => {
 });
 
 describe('assignLines', () => {
-  const userData = buildUserData();
-  const slots = planNudgeSlots(userData, START_TIME, NEW_YORK);
-  const tones = assignLines(slots, [], userData.settings, CHARACTER_SCRIPTS.default).map(
-    ({ line }) => line.tone,
-  );
+  const listNames = buildPlan(buildUserData({ focusedDates: ['2027-02-09'] }), {
+    now: START_TIME,
+  }).notifications.map(({ body }) => parseNudge(body).listName);
 
   it('prefers unused lines of the matching tone', () => {
-    expect(tones.slice(0, 4)).toEqual(['morning', 'any', 'any', 'evening']);
+    expect(listNames.slice(0, 4)).toEqual(['morning', 'any', 'any', 'evening']);
+  });
+
+  it('states the situation in the first and the last nudge of a date', () => {
+    expect(listNames.slice(4, 8)).toEqual(['daysAway', 'any', 'any', 'daysAway']);
+  });
+
+  it('takes a general line once all the lines of the situation are recent', () => {
+    const { neverFocused } = CHARACTER_SCRIPTS.default.situations;
+    const scheduledNudges = neverFocused.map((text) => buildNudge(getLineId(text), '2027-02-01'));
+
+    const [nudge] = buildPlan({ ...buildUserData(), scheduledNudges }, { now: START_TIME }).notifications;
+
+    expect(parseNudge(nudge.body).listName).toBe('morning');
   });
 
   it('gives a final line to the last slot and to no other', () => {
-    expect(tones.indexOf('final')).toBe(slots.length - 1);
+    expect(listNames.indexOf('final')).toBe(listNames.length - 1);
   });
 });
 
