@@ -131,6 +131,18 @@ describe.each(CHARACTER_IDS)('the %s script', (characterId) => {
     expect(allLines.filter((line) => /\ban? “?\{\{/i.test(line))).toEqual([]);
   });
 
+  test('says "streak" in every streakEnding line', () => {
+    const texts = script.situations.streakEnding.map((line) => fillLine(line, LONGEST_VALUES));
+
+    expect(texts.filter((text) => !/streak/i.test(text))).toEqual([]);
+  });
+
+  test('says "rank" or "promotion" in every rankNear line', () => {
+    const texts = script.situations.rankNear.map((line) => fillLine(line, LONGEST_VALUES));
+
+    expect(texts.filter((text) => !/rank|promotion/i.test(text))).toEqual([]);
+  });
+
   test('never names the goal in a notification', () => {
     expect(notificationLines.filter((line) => line.includes('{{goal}}'))).toEqual([]);
   });

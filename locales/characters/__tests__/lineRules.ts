@@ -18,8 +18,8 @@ export const TONE_RULES: Record<NudgeTone, ListRule> = {
 };
 
 export const SITUATION_RULES: Record<Situation, ListRule> = {
-  commitmentDue: { minCount: 14, required: ['time'] },
-  commitmentDueForStreak: { minCount: 3, required: ['time', 'streak'] },
+  commitmentDue: { minCount: 21, required: ['time'] },
+  commitmentDueForStreak: { minCount: 15, required: ['time', 'streak'] },
   streakEnding: { minCount: 15, required: ['streak'] },
   paused: { minCount: 4 },
   commitmentBroken: { minCount: 4, required: ['time'] },

@@ -203,7 +203,7 @@ export const TSUNDERE_APP_LINES: AppLines = {
       'This person focused on {{focusedDays}} days. Praise them. I can’t.',
       '{{focusedDays}} days of focus. I’m not bragging. Look closer, though.',
       'Only {{focusedDays}} focused days. “Only” is MY word. You say “wow.”',
-      'I was unimpressed on all {{focusedDays}} days. Ignore the pom-poms.',
+      'I was unimpressed for {{focusedDays}} focused days. Ignore the pom-poms.',
     ],
     emptyWeek: [
       'No sessions. I got a lot of knitting done. It’s damp.',
