@@ -20,6 +20,14 @@ function completeEndedSession({ services, getState, setState }: StoreContext): v
     services.feedback.playCompletionSound();
 }
 
+/** Each `setState` runs every mounted selector, so a tick on which nothing expires sets nothing. */
+function applyExpirations({ getState, setState }: StoreContext): void {
+  const state = getState();
+  const commitments = expireCommitment(state.commitments, state.timer.activeSession, state.now);
+  const timer = expireBreak(state.timer, state.now);
+  if (commitments !== state.commitments || timer !== state.timer) setState({ commitments, timer });
+}
+
 /**
  * Applies everything that the passing of time has caused, and returns the resulting state. Call it only in
  * the foreground: elsewhere a completion would cancel an alert that is about to be delivered.
@@ -27,9 +35,6 @@ function completeEndedSession({ services, getState, setState }: StoreContext): v
 export function applyElapsedTime(context: StoreContext): StoreState {
   refreshTime(context);
   completeEndedSession(context);
-  context.setState(({ commitments, timer, now }) => ({
-    commitments: expireCommitment(commitments, timer.activeSession, now),
-    timer: expireBreak(timer, now),
-  }));
+  applyExpirations(context);
   return context.getState();
 }

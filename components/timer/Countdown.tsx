@@ -23,12 +23,13 @@ function getCellWidthEm(symbol: string): number {
 interface CountdownProps {
   interval: Interval;
   size: number;
+  accentColor: string;
   /** Shown under the digits. */
   children: ReactNode;
 }
 
 /** The only component that a timer tick renders. */
-export function Countdown({ interval, size, children }: CountdownProps): ReactElement {
+export function Countdown({ interval, size, accentColor, children }: CountdownProps): ReactElement {
   const { t } = useTranslation();
   const { formatCount } = useFormatters();
   const remainingMs = useStoreState((state) => getRemainingMs(interval, state.now));
@@ -44,6 +45,7 @@ export function Countdown({ interval, size, children }: CountdownProps): ReactEl
     <View style={[styles.countdown, { width: size, height: size }]}>
       <CountdownRing
         size={size}
+        accentColor={accentColor}
         remainingFraction={remainingMs / (interval.plannedMin * MS_PER_MINUTE)}
         isPaused={interval.status === 'paused'}
       />

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
-import { useCharacterColors } from '@/hooks/useCharacter';
 import { usePalette } from '@/hooks/usePalette';
 import { DURATION_MS } from '@/theme/motion';
 
@@ -15,15 +14,20 @@ const CIRCLE_PROPS = { cx: 50, cy: 50, r: RADIUS, fill: 'none', strokeWidth: 6 }
 
 interface CountdownRingProps {
   size: number;
+  accentColor: string;
   /** From 1 at the start to 0 at the end. */
   remainingFraction: number;
   isPaused: boolean;
 }
 
-export function CountdownRing({ size, remainingFraction, isPaused }: CountdownRingProps): ReactElement {
+export function CountdownRing({
+  size,
+  accentColor,
+  remainingFraction,
+  isPaused,
+}: CountdownRingProps): ReactElement {
   const palette = usePalette();
-  const { accent } = useCharacterColors();
-  const color = isPaused ? palette.controlBorder : accent;
+  const color = isPaused ? palette.controlBorder : accentColor;
   const shownFraction = useSharedValue(remainingFraction);
   const arcProps = useAnimatedProps(() => ({ strokeDashoffset: CIRCUMFERENCE * (1 - shownFraction.get()) }));
 

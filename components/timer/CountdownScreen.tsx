@@ -45,7 +45,7 @@ export function CountdownScreen({
 }: CountdownScreenProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { wall } = useCharacterColors();
+  const { wall, accent } = useCharacterColors();
   const { windowHeight, isLargeText } = useLayoutMetrics();
   const alertKind = useStoreState(({ now }) =>
     interval.status === 'paused' || hasReachedEnd(interval, now) ? null : getAlertKind(interval),
@@ -70,7 +70,7 @@ export function CountdownScreen({
           {subtitle}
         </AppText>
         <View style={styles.countdown}>
-          <Countdown interval={interval} size={ringSize}>
+          <Countdown interval={interval} size={ringSize} accentColor={accent}>
             <CountdownStatus interval={interval} />
           </Countdown>
         </View>

@@ -229,7 +229,7 @@ it('shows the lock-screen timer only while a session is active', async () => {
   const device = await launchOnboardedDevice();
 
   await device.startTimer(25);
-  expect(device.services.lockScreenTimer.shownState?.session.status).toBe('running');
+  expect(device.services.lockScreenTimer.shownState?.interval.status).toBe('running');
 
   await device.resumeAt('2027-02-10 10:25');
   expect(device.services.lockScreenTimer.shownState).toBeNull();

@@ -86,8 +86,8 @@ describe('a title with template syntax is shown as typed', () => {
     it('of the completion screen', async () => {
       await resumeApp(await launchWithRunningTimer({ goals }), '2027-02-10 10:30');
 
-      expect(getHeading(TITLE)).toBeVisible();
-      expect(screen.getByText(`completion ${TITLE}`)).toBeVisible();
+      expect(screen.getByText(`${TITLE} · 25 min today`)).toBeVisible();
+      expect(screen.getByText(`firstCompletion ${TITLE}`)).toBeVisible();
     });
 
     it('of Home after a session', async () => {

@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { NOTIFICATION_KINDS, planNotifications } from '@/domain/nudges/notificationPlan';
 import { buildStatistics } from '@/domain/progress/statistics';
 import { CHARACTER_SCRIPTS } from '@/locales/characters';
+import { formatSituationFacts } from '@/locales/notificationFormat';
 import { readUserData } from '@/store/persistence/readUserData';
 import { buildStreakSessions } from '@/test/support/builders';
 import { PROPERTY_SEED } from '@/test/support/nudgeArbitraries';
@@ -50,6 +51,7 @@ async function expectPendingToEqualPlan({ services: { clock, notifier }, state }
     now: clock.getNow(),
     timeZone: clock.timeZone,
     allowedKinds: NOTIFICATION_KINDS,
+    formatFacts: (facts) => formatSituationFacts(facts, state.formatters, clock.timeZone),
   });
   expect(await notifier.listPending()).toMatchObject(plan.notifications);
 }

@@ -18,9 +18,9 @@ beforeAll(async () => {
   renderIosLayout = await createIosRenderer();
 });
 
-function renderActivity(session, isStale = false) {
+function renderActivity(interval, isStale = false) {
   const props = buildSessionActivityProps({
-    session,
+    interval,
     now: NOW,
     timeZone: TIME_ZONE,
     formatters: FORMATTERS,

@@ -27,7 +27,11 @@ describe('a finished session', () => {
   it('keeps an abandoned session and credits nothing', () => {
     const session = abandonSession(activeSession, '2027-02-10');
 
-    expect(recordAbandonedSession(userData, session)).toEqual({ timer: IDLE_TIMER, journal: [session] });
+    expect(recordAbandonedSession(userData, session)).toEqual({
+      timer: IDLE_TIMER,
+      journal: [session],
+      progress: { ...userData.progress, lastAbandonedDate: '2027-02-10' },
+    });
   });
 });
 

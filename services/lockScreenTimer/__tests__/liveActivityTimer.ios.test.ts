@@ -29,7 +29,7 @@ jest.mock('../../widgetBridge/characterImages', () => ({
 
 const NOW = new Date('2027-02-10T19:00:00Z');
 const SESSION = createSession({ id: 'session', goalId: 'goal', plannedMin: 25 }, NOW);
-const STATE = { session: SESSION, characterId: 'default', now: NOW, timeZone: 'America/New_York' };
+const STATE = { interval: SESSION, characterId: 'default', now: NOW, timeZone: 'America/New_York' };
 
 beforeEach(() => {
   mockActivities = [];
@@ -53,7 +53,7 @@ it('removes the stale date on pause, so a paused session never shows as finished
   const timer = createLiveActivityTimer();
   await timer.show(STATE);
 
-  await timer.show({ ...STATE, session: pauseSession(SESSION, NOW) });
+  await timer.show({ ...STATE, interval: pauseSession(SESSION, NOW) });
 
   expect(mockActivities).toMatchObject([
     { staleDate: undefined, props: { activeState: { title: 'Paused' } } },

@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 
 import { getAlertId } from '@/domain/nudges/notificationPlan';
-import { type ActiveSession, createSession, pauseSession, resumeSession } from '@/domain/sessions/session';
+import { createSession, type Interval, pauseSession, resumeSession } from '@/domain/sessions/session';
 import {
   advanceTo,
   device,
@@ -26,9 +26,9 @@ const session = createSession(
 const pausedSession = pauseSession(session, new Date('2027-02-10T15:10:30.000Z'));
 const alertId = getAlertId(session);
 
-function showTimer(activeSession: ActiveSession, timeZone = 'America/New_York') {
+function showTimer(interval: Interval, timeZone = 'America/New_York') {
   return createOngoingNotificationTimer().show({
-    session: activeSession,
+    interval,
     characterId: 'boss',
     now: new Date(),
     timeZone,
