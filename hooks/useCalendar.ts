@@ -1,3 +1,6 @@
+import { useShallow } from 'zustand/react/shallow';
+
+import { selectCurrentDay } from '@/store/currentDay';
 import type { CurrentDay } from '@/domain/nudges/commitmentTimes';
 import { DAYS_PER_WEEK, getWeekStart, listDates, type LocalDate } from '@/domain/time/localDate';
 
@@ -5,12 +8,7 @@ import { useStoreState } from './useAppStore';
 
 /** Renders the caller on every tick. */
 export function useCurrentDay(): CurrentDay {
-  return {
-    now: useStoreState((state) => state.now),
-    today: useStoreState((state) => state.today),
-    timeZone: useStoreState((state) => state.timeZone),
-    dayStartHour: useStoreState((state) => state.settings.dayStartHour),
-  };
+  return useStoreState(useShallow(selectCurrentDay));
 }
 
 /** Returns the 7 dates of this week, from the region's first weekday. */

@@ -5,7 +5,7 @@ import { MIN_LIVE_STREAK } from '@/domain/progress/streakRisk';
 
 import { useFormatters, useStoreState } from './useAppStore';
 import { useScript } from './useCharacter';
-import { useMuteEndDate, usePendingCommitment } from './useCommitment';
+import { useBrokenCommitmentTime, useMuteEndDate, usePendingCommitment } from './useCommitment';
 import { useActiveGoal } from './useGoals';
 import { useCurrentStreak, useMinutesAtRisk } from './useProgress';
 
@@ -20,9 +20,10 @@ export function useHomeRemark(): Remark {
   const goal = useActiveGoal()?.title;
 
   const commitment = usePendingCommitment();
+  const brokenTime = useBrokenCommitmentTime();
   const isAtRisk = useMinutesAtRisk() !== null;
   const isMuted = useMuteEndDate() !== null;
-  const values = { goal, streak: formatNumber(streak), time: commitment?.time };
+  const values = { goal, streak: formatNumber(streak), time: commitment?.time ?? brokenTime };
 
   function chooseRemark(): Remark {
     if (today in dayStats) return buildRemark(script, 'todayDone');
@@ -30,6 +31,7 @@ export function useHomeRemark(): Remark {
     if (isAtRisk) return buildRemark(script, 'streakAtRisk');
     if (commitment !== null) return buildRemark(script, 'commitmentPending');
     if (isMuted) return buildRemark(script, 'muted');
+    if (brokenTime !== null) return { mood: 'nagging', texts: script.situations.commitmentBroken };
     if (streak === 0 && countDaysAway(dayStats, today) !== null) return buildRemark(script, 'streakBroken');
     const texts =
       streak >= MIN_LIVE_STREAK ? script.situations.liveStreak : listNudgeTexts(script, getTone(hour * 60));

@@ -5,7 +5,6 @@ import { getLocalTime } from '@/domain/time/timeZone';
 import { getDeliveryStatus } from '@/store/deliveryStatus';
 
 import { useFormatters, useStoreState } from './useAppStore';
-import { useMuteEndDate } from './useCommitment';
 
 /** Returns when the next nudge comes, or why there is none. Null when the app cannot tell. */
 export function useNextNudgeText(): string | null {
@@ -15,7 +14,6 @@ export function useNextNudgeText(): string | null {
   const timeZone = useStoreState((state) => state.timeZone);
   const status = useStoreState((state) => getDeliveryStatus(state, 'nudge'));
   const isTodayDone = useStoreState((state) => state.today in state.statistics.dayStats);
-  const isMuted = useMuteEndDate() !== null;
   const nextNudge = useStoreState(({ scheduledNudges, now }) =>
     scheduledNudges.find((nudge) => Date.parse(nudge.fireAt) > now.getTime()),
   );
@@ -31,6 +29,5 @@ export function useNextNudgeText(): string | null {
     date === addDays(today, 1)
       ? t('settings.nextNudge.tomorrow', { time })
       : t('settings.nextNudge.later', { time, date: formatDate(date, 'short') });
-  if (isMuted) return `${t('settings.nextNudge.muted')} ${text}`;
   return isTodayDone ? `${t('settings.nextNudge.todayDone')} ${text}` : text;
 }

@@ -1,6 +1,7 @@
 export const commitmentText = {
   notNow: 'Not now',
   promised: 'Promised {{time}}',
+  promisedWhileMuted: 'Muted · Promised {{time}}',
   title: 'When, then?',
   options: {
     quarterHour: { title: '15 min', label: 'In 15 minutes' },
@@ -17,7 +18,7 @@ export const commitmentText = {
   },
   notificationsOff: 'Notifications are off, so no nudge will remind you.',
   noTimeLeft: 'Today is almost over, so there is no later time to promise.',
-  breaksDue: 'Your {{time}} promise is due. A new time counts it as broken.',
+  breaksDue: 'A new time breaks your {{time}} promise.',
   record: 'You kept {{keptCount}} of your last {{totalCount}} promises.',
   lastKept: 'You kept your last promise.',
   lastBroken: 'You broke your last promise.',
@@ -25,11 +26,12 @@ export const commitmentText = {
 
 export const muteText = {
   title: 'Mute nudges',
-  prompt: 'Ill or away?',
+  prompt: 'Sick or away?',
   muted: 'Muted',
   end: 'Unmute',
   until: 'Muted until {{date}}',
   endDate: 'Back {{date}}',
   explanation: 'Your streak isn’t protected while nudges are muted. Timer alerts still come.',
+  withdrawsCommitment: 'Muting withdraws your {{time}} promise.',
   restOfToday: 'Rest of today',
 } as const;

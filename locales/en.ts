@@ -199,7 +199,6 @@ export const en = {
       today: 'Next nudge today at {{time}}.',
       tomorrow: 'Next nudge tomorrow at {{time}}.',
       later: 'Next nudge on {{date}} at {{time}}.',
-      muted: 'Nudges are muted.',
       todayDone: 'Today is done, so it stays quiet.',
       failed: 'Ahem couldn’t schedule your nudges, so some won’t come.',
       unknown: 'Ahem couldn’t check whether notifications are on.',

@@ -1,7 +1,8 @@
-import { expireCommitment } from '@/domain/nudges/commitments';
+import { expireCommitment, withdrawDisplacedCommitment } from '@/domain/nudges/commitments';
 import { projectCompletedSession, recordCompletedSession } from '@/domain/sessions/finishSession';
 import { expireBreak } from '@/domain/sessions/timer';
 
+import { selectCurrentDay } from './currentDay';
 import { refreshTime } from './deviceState';
 import type { StoreContext, StoreState } from './storeState';
 
@@ -23,7 +24,8 @@ function completeEndedSession({ services, getState, setState }: StoreContext): v
 /** Each `setState` runs every mounted selector, so a tick on which nothing expires sets nothing. */
 function applyExpirations({ getState, setState }: StoreContext): void {
   const state = getState();
-  const commitments = expireCommitment(state.commitments, state.timer.activeSession, state.now);
+  const remainingCommitments = withdrawDisplacedCommitment(state.commitments, selectCurrentDay(state));
+  const commitments = expireCommitment(remainingCommitments, state.timer.activeSession, state.now);
   const timer = expireBreak(state.timer, state.now);
   if (commitments !== state.commitments || timer !== state.timer) setState({ commitments, timer });
 }

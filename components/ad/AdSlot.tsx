@@ -45,12 +45,13 @@ export function AdSlot(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  collapsed: { position: 'absolute', left: 0, right: 0, height: 0, overflow: 'hidden' },
+  collapsed: { position: 'absolute', left: 0, right: 0, height: 0 },
   slot: {
     height: AD_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     marginTop: 'auto',
+    overflow: 'hidden',
     borderRadius: RADIUS.sm,
   },
   label: { paddingHorizontal: SPACING.sm },

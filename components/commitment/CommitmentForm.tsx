@@ -29,8 +29,11 @@ import { usePendingCommitment } from '@/hooks/useCommitment';
 import { CommitmentRecord } from './CommitmentRecord';
 import { MuteRow } from './MuteRow';
 
-/** An option is kept by name, so that "in 15 minutes" moves with the clock while the sheet is open. */
-type Selection = CommitmentOption['name'] | Date;
+/** Holds no instant, so that it follows the clock and the date while the sheet is open. */
+interface Selection {
+  optionName?: CommitmentOption['name'];
+  time?: TimeOfDay;
+}
 
 export function CommitmentForm({ onDone }: { onDone(): void }): ReactElement {
   const { t } = useTranslation();
@@ -40,23 +43,26 @@ export function CommitmentForm({ onDone }: { onDone(): void }): ReactElement {
   const day = useCurrentDay();
   const commitment = usePendingCommitment();
   const remark = buildRemark(useScript(), 'commitmentRequest');
-  const [selection, setSelection] = useState<Selection>('quarterHour');
+  const [selection, setSelection] = useState<Selection>({ optionName: 'quarterHour' });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   const formatTime = (instant: Date): string => formatters.formatTime(instant, day.timeZone);
   const options = listCommitmentOptions(day);
   const latestDueAt = getLatestDueAt(day);
   const hasTimeLeft = latestDueAt > day.now;
-  const dueAt = selection instanceof Date ? selection : options.find(({ name }) => name === selection)?.dueAt;
-  const error = dueAt === undefined ? null : findDueAtError(dueAt, day);
+  const dueAt =
+    selection.time === undefined
+      ? (options.find(({ name }) => name === selection.optionName)?.dueAt ?? latestDueAt)
+      : resolveTimeToday(parseTimeOfDay(selection.time), day);
+  const error = findDueAtError(dueAt, day);
 
   function selectTime(time: TimeOfDay): void {
     setIsPickerOpen(false);
-    setSelection(resolveTimeToday(parseTimeOfDay(time), day));
+    setSelection({ time });
   }
 
-  function confirmCommitment(confirmedDueAt: Date): void {
-    makeCommitment(confirmedDueAt);
+  function confirmCommitment(): void {
+    makeCommitment(dueAt);
     onDone();
   }
 
@@ -88,8 +94,8 @@ export function CommitmentForm({ onDone }: { onDone(): void }): ReactElement {
               hint={formatTime(option.dueAt)}
               title={t(`commitment.options.${option.name}.title`)}
               detail={formatTime(option.dueAt)}
-              isSelected={option.name === selection}
-              onPress={() => setSelection(option.name)}
+              isSelected={option.name === selection.optionName}
+              onPress={() => setSelection({ optionName: option.name })}
             />
           ))}
         </OptionTileRow>
@@ -99,7 +105,7 @@ export function CommitmentForm({ onDone }: { onDone(): void }): ReactElement {
           <ListRow
             glyph={ClockIcon}
             label={t('commitment.anotherTime')}
-            value={selection instanceof Date ? formatTime(selection) : undefined}
+            value={selection.time && formatters.formatTimeOfDay(selection.time)}
             valueColor={error === null ? 'primary' : 'error'}
             onPress={() => setIsPickerOpen(true)}
           />
@@ -120,7 +126,7 @@ export function CommitmentForm({ onDone }: { onDone(): void }): ReactElement {
       ) : (
         <CommitmentRecord />
       )}
-      {dueAt !== undefined && error !== null && (
+      {hasTimeLeft && error !== null && (
         <Notice
           kind="error"
           message={t(`commitment.errors.${error}`, {
@@ -129,17 +135,17 @@ export function CommitmentForm({ onDone }: { onDone(): void }): ReactElement {
           })}
         />
       )}
-      {dueAt !== undefined && (
+      {hasTimeLeft && (
         <Button
           label={t('commitment.confirm', { time: formatTime(dueAt) })}
           isDisabled={error !== null}
-          onPress={() => confirmCommitment(dueAt)}
+          onPress={confirmCommitment}
         />
       )}
       {isPickerOpen && (
         <TimePicker
           title={t('commitment.pickerTitle')}
-          initialTime={toTimeOfDay(getLocalTime(dueAt ?? latestDueAt, day.timeZone).minuteOfDay)}
+          initialTime={toTimeOfDay(getLocalTime(dueAt, day.timeZone).minuteOfDay)}
           onConfirm={selectTime}
           onCancel={() => setIsPickerOpen(false)}
         />

@@ -5,6 +5,8 @@ import { AppText } from '@/components/ui/AppText';
 import { BellSlashIcon } from '@/components/ui/icons';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
+import { SectionNote } from '@/components/ui/Section';
+import { usePendingCommitment } from '@/hooks/useCommitment';
 import { Sheet, type SheetControls } from '@/components/ui/Sheet';
 import { MUTE_DAY_COUNTS, type MuteDayCount } from '@/domain/nudges/mute';
 import { addDays } from '@/domain/time/localDate';
@@ -21,6 +23,7 @@ export function MuteSheet({ onMute, onClose }: MuteSheetProps): ReactElement {
   const { muteNudges } = useActions();
   const { formatCount, formatDate } = useFormatters();
   const today = useStoreState((state) => state.today);
+  const commitment = usePendingCommitment();
   const sheetRef = useRef<SheetControls>(null);
 
   function selectLength(dayCount: MuteDayCount): void {
@@ -47,6 +50,9 @@ export function MuteSheet({ onMute, onClose }: MuteSheetProps): ReactElement {
           />
         ))}
       </ListCard>
+      {commitment?.isDue === false && (
+        <SectionNote text={t('mute.withdrawsCommitment', { time: commitment.time })} />
+      )}
     </Sheet>
   );
 }

@@ -46,9 +46,9 @@ export function NotNowButton(): ReactElement | null {
     return isMuted ? renderButton(t('mute.end'), BellSlashIcon, 'warning', unmuteNudges) : null;
   if (commitment !== null) {
     return renderButton(
-      t('commitment.promised', { time: commitment.time }),
+      t(isMuted ? 'commitment.promisedWhileMuted' : 'commitment.promised', { time: commitment.time }),
       HandshakeIcon,
-      commitment.isDue ? 'warning' : 'primary',
+      commitment.isDue || isMuted ? 'warning' : 'primary',
     );
   }
   if (isMuted) return renderButton(t('mute.muted'), BellSlashIcon, 'warning');

@@ -8,13 +8,15 @@ import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section, SectionNote } from '@/components/ui/Section';
 import type { NudgeWindow } from '@/domain/nudges/nudgeWindow';
-import { getWeekday } from '@/domain/time/localDate';
+import { DAYS_PER_WEEK, getWeekday, listDates } from '@/domain/time/localDate';
 import { useActions, useFormatters, useStoreState } from '@/hooks/useAppStore';
-import { useCurrentWeekDates } from '@/hooks/useCalendar';
 import { useNextNudgeText } from '@/hooks/useNextNudgeText';
 
 import { FrequencyPicker } from './FrequencyPicker';
 import { NudgeHoursSheet } from './NudgeHoursSheet';
+
+/** Any week in this order, so that the weekend reads "Sat, Sun" in every region. */
+const MONDAY_TO_SUNDAY = listDates('2024-01-01', DAYS_PER_WEEK);
 
 export function NudgeSection(): ReactElement {
   const { t } = useTranslation();
@@ -24,9 +26,9 @@ export function NudgeSection(): ReactElement {
   const nextNudgeText = useNextNudgeText();
   const [isEditingHours, setIsEditingHours] = useState(false);
 
-  const secondWeekdayNames = useCurrentWeekDates()
-    .filter((date) => settings.secondWindow?.weekdays.includes(getWeekday(date)))
-    .map((date) => formatDate(date, 'weekday'));
+  const secondWeekdayNames = MONDAY_TO_SUNDAY.filter((date) =>
+    settings.secondWindow?.weekdays.includes(getWeekday(date)),
+  ).map((date) => formatDate(date, 'weekday'));
   const formatWindow = ({ windowStart, windowEnd }: NudgeWindow): string =>
     t('schedule.range', { start: formatTimeOfDay(windowStart), end: formatTimeOfDay(windowEnd) });
 

@@ -1,11 +1,10 @@
 import type { ActiveSession, FinishedSession } from '../sessions/session';
 import { type LocalDate, MS_PER_MINUTE } from '../time/localDate';
+import { type CurrentDay, findDueAtError } from './commitmentTimes';
 
 /** A session may start this long after `dueAt`, and no other nudge comes before it has passed. */
 const GRACE_PERIOD_MS = 15 * MS_PER_MINUTE;
 const MAX_OUTCOME_COUNT = 100;
-/** A commitment is for the current date, so one that is further ahead means that the clock was set back. */
-const MAX_LEAD_TIME_MS = 25 * 60 * MS_PER_MINUTE;
 
 /** The user's promise to start at `dueAt`. */
 export interface Commitment {
@@ -13,12 +12,16 @@ export interface Commitment {
   date: LocalDate;
 }
 
+interface PendingCommitment extends Commitment {
+  madeAt: string;
+}
+
 export interface CommitmentOutcome extends Commitment {
   isKept: boolean;
 }
 
 export interface Commitments {
-  pending: Commitment | null;
+  pending: PendingCommitment | null;
   /** Oldest first. */
   outcomes: readonly CommitmentOutcome[];
 }
@@ -33,12 +36,22 @@ export function isCommitmentDue({ pending }: Commitments, now: Date): boolean {
   return pending !== null && new Date(pending.dueAt) <= now;
 }
 
-function resolveCommitment({ outcomes }: Commitments, outcome: CommitmentOutcome): Commitments {
-  return { pending: null, outcomes: [...outcomes, outcome].slice(-MAX_OUTCOME_COUNT) };
+function resolveCommitment(
+  { outcomes }: Commitments,
+  { dueAt, date }: Commitment,
+  isKept: boolean,
+): Commitments {
+  return { pending: null, outcomes: [...outcomes, { dueAt, date, isKept }].slice(-MAX_OUTCOME_COUNT) };
 }
 
-function hasStartedInTime(session: { startedAt: string } | null, commitment: Commitment): boolean {
-  return session !== null && new Date(session.startedAt) <= getCommitmentDeadline(commitment);
+/** For a session that was already paused when the commitment was made, Resume counts as the start. */
+function hasStartedInTime(
+  session: ActiveSession | FinishedSession | null,
+  commitment: PendingCommitment,
+): boolean {
+  if (session === null || (session.status === 'paused' && session.pausedAt <= commitment.madeAt))
+    return false;
+  return new Date(session.startedAt) <= getCommitmentDeadline(commitment);
 }
 
 /** Removes the pending commitment. One that is already due counts as broken. */
@@ -46,7 +59,7 @@ export function cancelCommitment(commitments: Commitments, now: Date): Commitmen
   const { pending } = commitments;
   if (pending === null) return commitments;
   return isCommitmentDue(commitments, now)
-    ? resolveCommitment(commitments, { ...pending, isKept: false })
+    ? resolveCommitment(commitments, pending, false)
     : { ...commitments, pending: null };
 }
 
@@ -54,7 +67,7 @@ export function cancelCommitment(commitments: Commitments, now: Date): Commitmen
 export function resolveCommitmentBySession(commitments: Commitments, session: FinishedSession): Commitments {
   const { pending } = commitments;
   if (pending === null) return commitments;
-  return resolveCommitment(commitments, { ...pending, isKept: hasStartedInTime(session, pending) });
+  return resolveCommitment(commitments, pending, hasStartedInTime(session, pending));
 }
 
 /** Breaks the pending commitment once no session can keep it. */
@@ -65,9 +78,18 @@ export function expireCommitment(
 ): Commitments {
   const { pending } = commitments;
   if (pending === null) return commitments;
-  if (Date.parse(pending.dueAt) - now.getTime() > MAX_LEAD_TIME_MS) return cancelCommitment(commitments, now);
   const canBeKept = now <= getCommitmentDeadline(pending) || hasStartedInTime(activeSession, pending);
-  return canBeKept ? commitments : resolveCommitment(commitments, { ...pending, isKept: false });
+  return canBeKept ? commitments : resolveCommitment(commitments, pending, false);
+}
+
+/**
+ * Withdraws the pending commitment if a change of the clock, the zone or the day start has moved it out of
+ * today. It would silence the nudges that can still save the day.
+ */
+export function withdrawDisplacedCommitment(commitments: Commitments, day: CurrentDay): Commitments {
+  const { pending } = commitments;
+  const isDisplaced = pending !== null && findDueAtError(new Date(pending.dueAt), day) === 'tooLate';
+  return isDisplaced ? cancelCommitment(commitments, day.now) : commitments;
 }
 
 /** Returns the outcome of the last commitment that was made for `date`, if it is the latest one. */

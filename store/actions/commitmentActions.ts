@@ -4,18 +4,22 @@ import { findRunningSession } from '@/domain/sessions/timer';
 import { addDays } from '@/domain/time/localDate';
 
 import { applyElapsedTime } from '../elapsedTime';
-import type { StoreContext } from '../storeState';
+import type { StoreContext, StoreState } from '../storeState';
 
 export interface CommitmentActions {
   /** Does nothing once today is focused, or while a session runs. */
   openCommitmentSheet(): void;
-  /** Replaces the pending commitment. `dueAt` has passed `findDueAtError`. */
+  /** Replaces the pending commitment, under the same condition. `dueAt` has passed `findDueAtError`. */
   makeCommitment(dueAt: Date): void;
   /** Does nothing once the commitment is due. */
   withdrawCommitment(): void;
   /** Also withdraws a commitment that is not due yet. */
   muteNudges(dayCount: MuteDayCount): void;
   unmuteNudges(): void;
+}
+
+function canPostpone({ today, statistics, timer }: StoreState): boolean {
+  return !(today in statistics.dayStats) && findRunningSession(timer) === null;
 }
 
 export function createCommitmentActions(context: StoreContext): CommitmentActions {
@@ -28,13 +32,13 @@ export function createCommitmentActions(context: StoreContext): CommitmentAction
 
   return {
     openCommitmentSheet() {
-      const { today, statistics, timer } = applyElapsedTime(context);
-      if (!(today in statistics.dayStats) && findRunningSession(timer) === null)
-        setState({ openSheet: 'commitment' });
+      if (canPostpone(applyElapsedTime(context))) setState({ openSheet: 'commitment' });
     },
     makeCommitment(dueAt) {
-      const { commitments, now, today } = applyElapsedTime(context);
-      const pending = { dueAt: dueAt.toISOString(), date: today };
+      const state = applyElapsedTime(context);
+      if (!canPostpone(state)) return;
+      const { commitments, now, today } = state;
+      const pending = { dueAt: dueAt.toISOString(), date: today, madeAt: now.toISOString() };
       setState({ commitments: { ...cancelCommitment(commitments, now), pending } });
     },
     withdrawCommitment,

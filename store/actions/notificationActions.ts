@@ -84,6 +84,7 @@ export function createNotificationActions(
       } else if (response.action === 'postpone') {
         openCommitmentSheet();
       } else if (getState().timer.activeSession?.status === 'paused') {
+        sessionActions.closeSheet();
         sessionActions.resumeTimer();
       } else {
         sessionActions.startShortestTimer();

@@ -1,7 +1,7 @@
-import { findWindowError, MIN_WINDOW_MINUTES } from '@/domain/nudges/nudgeWindow';
+import { findWindowError, MIN_WINDOW_MINUTES, type NudgeWindow } from '@/domain/nudges/nudgeWindow';
 import type { Settings } from '@/domain/settings';
 
-import { refreshTime } from '../deviceState';
+import { applyElapsedTime } from '../elapsedTime';
 import type { StoreContext } from '../storeState';
 import type { GoalActions } from './goalActions';
 
@@ -13,19 +13,23 @@ export interface SettingsActions {
   completeOnboarding(goalTitle: string, preferences: Partial<Preferences>): void;
 }
 
+function assertValidWindow(window: NudgeWindow): void {
+  if (findWindowError(window) === null) return;
+  throw new RangeError(
+    `windowEnd must be at least ${MIN_WINDOW_MINUTES} minutes after windowStart; received ${window.windowStart}–${window.windowEnd}`,
+  );
+}
+
 export function createSettingsActions(context: StoreContext, { addGoal }: GoalActions): SettingsActions {
   const { services, getState, setState } = context;
 
   function updateSettings(changes: Partial<Settings>): void {
     const settings = { ...getState().settings, ...changes };
-    if (findWindowError(settings) !== null) {
-      throw new RangeError(
-        `windowEnd must be at least ${MIN_WINDOW_MINUTES} minutes after windowStart; received ${settings.windowStart}–${settings.windowEnd}`,
-      );
-    }
+    assertValidWindow(settings);
+    if (settings.secondWindow !== null) assertValidWindow(settings.secondWindow);
     setState({ settings });
     // `today` depends on `dayStartHour`.
-    refreshTime(context);
+    applyElapsedTime(context);
   }
 
   return {

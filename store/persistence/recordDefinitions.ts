@@ -163,7 +163,7 @@ export const FOCUS_RECORD: RecordDefinition<FocusData> = {
       lastAbandonedDate: v.nullable(localDateSchema),
     }),
     commitments: v.object({
-      pending: v.nullable(v.object(commitmentFields)),
+      pending: v.nullable(v.object({ ...commitmentFields, madeAt: instantSchema })),
       outcomes: v.array(v.object({ ...commitmentFields, isKept: v.boolean() })),
     }),
     handledResponseIds: v.array(v.string()),
