@@ -1,5 +1,5 @@
 import { INITIAL_USER_DATA } from '@/domain/userData';
-import { buildStreakSessions } from '@/test/support/builders';
+import { buildStreakSessions, parseLocalTime } from '@/test/support/builders';
 import {
   configureDeviceTests,
   createOnboardedDevice,
@@ -119,4 +119,22 @@ describe('when a removal fails', () => {
 
     expect(device.getStoredValues()).toEqual({});
   });
+});
+
+it('leaves no promise, mute, break or notification', async () => {
+  const device = await launchOnboardedDevice({ localTime: '2027-02-10 23:33' });
+  await device.completeTimer(25);
+  device.actions.startBreak();
+  await device.resumeAt('2027-02-11 00:01');
+  device.actions.muteNudges(3);
+  device.actions.makeCommitment(parseLocalTime('2027-02-11 20:00'));
+  expect(await device.listPendingTimes('break')).toEqual(['2027-02-11 00:03']);
+  expect(await device.listPendingTimes('nudge', '2027-02-11')).toEqual(['2027-02-11 20:00']);
+
+  await device.actions.eraseAllData();
+  await device.flushTasks();
+
+  expect(device.state).toEqual({ ...device.state, ...INITIAL_USER_DATA });
+  expect(device.getStoredValues()).toEqual({});
+  expect(await device.services.notifier.listPending()).toEqual([]);
 });

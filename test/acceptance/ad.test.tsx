@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 
 import { RemoteAdBanner } from '@/components/ad/RemoteAdBanner';
 import { type AdResult, fetchAd } from '@/services/ads/fetchAd';
+import { AD_HEIGHT } from '@/theme/layout';
 
 import { configureAppTests, launchOnboardedApp, resumeApp } from './renderedApp';
 import { pressControl } from './userActions';
@@ -42,6 +43,22 @@ it('shows the loaded banner with the label "Ad", from one request', async () => 
   expect(screen.getByRole('link', { name: 'Green tea' })).toBeVisible();
   expect(queryLabel()).toBeVisible();
   expect(jest.mocked(fetchAd).mock.calls).toEqual([[AD_URL]]);
+});
+
+it('takes no space while it loads', async () => {
+  await launchWithAd();
+
+  expect(screen.getByTestId('ad-slot', { hidden: true })).toHaveStyle({ position: 'absolute', height: 0 });
+});
+
+it('fits an image of any proportions into a slot of fixed height', async () => {
+  await launchWithAd();
+
+  fireEvent(queryImage()!, 'load', { nativeEvent: { source: { width: 40, height: 900 } } });
+
+  expect(screen.getByTestId('ad-slot')).toHaveStyle({ height: AD_HEIGHT });
+  expect(queryImage()).toHaveStyle({ height: AD_HEIGHT });
+  expect(queryImage()).toHaveProp('resizeMode', 'contain');
 });
 
 it('opens the target on a tap', async () => {

@@ -4,8 +4,8 @@ import { CHARACTER_SCRIPTS } from '@/locales/characters';
 import { hangNextCall } from '@/test/support/hangNextCall';
 import { TestDevice } from '@/test/support/testDevice';
 
-import { configureAppTests, launchApp, relaunchApp } from './renderedApp';
-import { getButton, getHeading, listAnnouncements } from './screenQueries';
+import { configureAppTests, launchApp, relaunchApp, setCalendar } from './renderedApp';
+import { getButton, getCharacterLine, getHeading, listAnnouncements } from './screenQueries';
 import { chooseOption, completeOnboarding, enterText, pickTime, pressButton } from './userActions';
 
 configureAppTests();
@@ -58,6 +58,41 @@ it('shows a sample line of each character', async () => {
   expect(screen.getAllByRole('radio')).toHaveLength(6);
   for (const { sample } of Object.values(CHARACTER_SCRIPTS)) expect(screen.getByText(sample)).toBeVisible();
 });
+
+it('has the chosen character tease the goal', async () => {
+  await launchAtCharacterStep();
+
+  await chooseOption(/^Cold Boss/);
+
+  expect(getCharacterLine()).toContain('Tax return');
+  expect(CHARACTER_SCRIPTS.boss.moments.goalEntered).toContain(
+    getCharacterLine().replace('Tax return', '{{goal}}'),
+  );
+});
+
+it('asks when the user could actually start', async () => {
+  await launchAtScheduleStep();
+
+  expect(getHeading('When could you actually start?')).toBeVisible();
+});
+
+it.each(['Quiet', 'Normal', 'Flood'])(
+  "shows the times of the day's real nudges on the timeline of %s",
+  async (name) => {
+    setCalendar({ uses24hourClock: true });
+    const device = await launchAtCharacterStep();
+    await pressButton('Next');
+    await chooseOption(new RegExp(`^${name}`));
+    await pickTime('From', '12:00');
+    const timelineLabel = screen.getByRole('img', { name: /^A day’s nudges/ }).props['aria-label'];
+
+    await pressButton('Next');
+    await pressButton('Allow notifications');
+
+    const times = (await device.listPendingTimes('nudge', '2027-02-10')).map((time) => time.slice(11));
+    expect(timelineLabel).toBe(`A day’s nudges: ${times.join(', ')}`);
+  },
+);
 
 it('keeps the input of each step on Back', async () => {
   await launchAtCharacterStep();

@@ -157,7 +157,7 @@ describe('notifications', () => {
 
     await pressButton('Send a test nudge');
 
-    expect(services.notifier.delivered).toMatchObject([{ kind: 'nudge', title: 'Default' }]);
+    expect(services.notifier.delivered).toMatchObject([{ kind: 'nudge', title: 'Ahem' }]);
     expect(screen.getByRole('alert', { name: /^Sent\./ })).toBeVisible();
   });
 

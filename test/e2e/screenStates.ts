@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { completeSession, openPreview, startSession } from './preview';
+import { COMMITMENT_STATES } from './commitmentStates';
+import { completeSession, openPreview, pressControl, startSession } from './preview';
 import { PROGRESS_STATES } from './progressStates';
 import {
   defineState,
@@ -13,6 +14,7 @@ import {
   selectOption,
   setWindowEnd,
   showTab,
+  type Step,
   tapButton,
   TYPICAL,
   waitForText,
@@ -22,6 +24,14 @@ import { SESSION_STATES } from './sessionStates';
 const toCharacterStep = [enterText('Goal', 'Study for exam'), tapButton('Next')];
 const toScheduleStep = [...toCharacterStep, selectOption('Drill Sergeant'), tapButton('Next')];
 const toNudgeHours = [showTab('Settings'), tapButton(/^Nudge hours/)];
+const toSecondWindow: Step[] = [
+  ...toNudgeHours,
+  (page) => pressControl(page.getByRole('switch', { name: 'Other hours on some days' })),
+];
+const toggleWeekday =
+  (name: string): Step =>
+  (page) =>
+    pressControl(page.getByRole('checkbox', { name }));
 const toEraseDialog = [
   showTab('Settings'),
   tapButton('Erase all data'),
@@ -37,6 +47,7 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
     selectOption('Blunt Big Sister'),
   ]),
   'onboarding-3-schedule': defineState('first-launch', toScheduleStep),
+  'onboarding-3-schedule-flood': defineState('first-launch', [...toScheduleStep, selectOption('Flood')]),
   'onboarding-3-schedule-error': defineState('first-launch', [
     ...toScheduleStep,
     selectOption('Flood'),
@@ -52,12 +63,14 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
     tapButton('Continue'),
   ]),
   'home-broken-streak': defineState('broken-streak', pickCharacter('Successful CEO')),
+  'home-streak-at-risk': defineState(TYPICAL, [], { now: '2027-02-10T21:15:00-05:00' }),
   'home-top-rank': defineState('ten-years'),
   'home-longest-text': defineState('longest-text'),
   'home-permission-denied': defineState('onboarded', [], { permission: 'denied' }),
   'home-ad-loaded': defineState(TYPICAL, [scrollToText('Sample banner')], { fail: 'widgets' }),
   'home-goal-picker': defineState(TYPICAL, [tapButton(/^Active goal/)]),
 
+  ...COMMITMENT_STATES,
   ...SESSION_STATES,
   ...PROGRESS_STATES,
 
@@ -65,6 +78,13 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
   'settings-bottom': defineState(TYPICAL, [showTab('Settings'), scrollToText('Erase all data')]),
   'settings-character': defineState(TYPICAL, [showTab('Settings'), tapButton(/^Character:/)]),
   'settings-nudge-hours': defineState(TYPICAL, toNudgeHours),
+  'settings-second-window': defineState(TYPICAL, toSecondWindow),
+  'settings-second-window-error': defineState(TYPICAL, [
+    ...toSecondWindow,
+    toggleWeekday('Sat'),
+    toggleWeekday('Sun'),
+  ]),
+  'settings-second-window-saved': defineState(TYPICAL, [...toSecondWindow, tapButton('Save')]),
   'settings-window-error': defineState(TYPICAL, [...toNudgeHours, setWindowEnd('09:00')]),
   'settings-permission-denied': defineState(
     'onboarded',

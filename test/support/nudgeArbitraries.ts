@@ -4,6 +4,7 @@ import { CHARACTER_IDS } from '@/domain/characters/characters';
 import { MIN_WINDOW_MINUTES } from '@/domain/nudges/nudgeWindow';
 import { FREQUENCIES } from '@/domain/settings';
 import { MINUTES_PER_DAY } from '@/domain/time/localDate';
+import { DAY_START_HOURS } from '@/domain/time/userDate';
 
 export const PROPERTY_SEED = 20270210;
 
@@ -52,3 +53,31 @@ export const preferencesArbitrary = fc
 export const settingsArbitrary = fc
   .tuple(preferencesArbitrary, fc.uuid())
   .map(([preferences, nudgeSeed]) => ({ ...preferences, nudgeSeed }));
+
+const secondWindowArbitrary = fc
+  .tuple(windowArbitrary, fc.subarray([0, 1, 2, 3, 4, 5, 6], { minLength: 1 }))
+  .map(([window, weekdays]) => ({ ...window, weekdays }));
+
+/** How many days before today each focused date is: a recent run and an earlier one. */
+const focusedDaysAgoArbitrary = fc
+  .tuple(fc.constantFrom(0, 1, 1, 1, 2, 3, 40), fc.nat(8), fc.constantFrom(0, 0, 4, 11, 95))
+  .map(([lastDaysAgo, recentCount, earlierCount]) =>
+    Array.from(
+      { length: recentCount + earlierCount },
+      (_, index) => lastDaysAgo + index + (index < recentCount ? 0 : 2),
+    ),
+  );
+
+/** A user's settings and history, relative to `zonedInstant`. */
+export const historyArbitrary = fc.record({
+  zonedInstant: zonedInstantArbitrary,
+  settings: settingsArbitrary,
+  dayStartHour: fc.constantFrom(...DAY_START_HOURS),
+  secondWindow: fc.option(secondWindowArbitrary, { freq: 2 }),
+  focusedDaysAgo: focusedDaysAgoArbitrary,
+  muteDayCount: fc.constantFrom(0, 0, 0, 0, 0, 1, 3, 7),
+  abandonedDaysAgo: fc.nat(3),
+  commitmentLeadMinutes: fc.option(fc.integer({ min: -14, max: 400 }), { freq: 2 }),
+  sessionStatus: fc.constantFrom(null, null, null, 'running', 'paused'),
+  plannedMin: fc.constantFrom(5, 25, 180),
+});

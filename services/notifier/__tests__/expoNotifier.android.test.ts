@@ -15,7 +15,14 @@ it('creates the channels before it shows the permission prompt', async () => {
 
   await createExpoNotifier().requestPermission();
 
-  expect(device.channelIdsAtPrompt).toEqual(['nudge', 'nudge-silent', 'completion', 'completion-silent']);
+  expect(device.channelIdsAtPrompt).toEqual([
+    'nudge',
+    'nudge-silent',
+    'completion',
+    'completion-silent',
+    'break',
+    'break-silent',
+  ]);
 });
 
 it('can show the prompt again after one denial', async () => {

@@ -35,14 +35,14 @@ it.each([NUDGE, COMPLETION_ALERT])('reports a tap on a $kind notification as ope
   ]);
 });
 
-it('reports the Start 5 min action that launched the app', () => {
+it.each(['quickStart', 'postpone'])('reports the %s action that launched the app', (action) => {
   killProcess();
-  tapNotification(NUDGE.id, QUICK_START_ACTION_ID);
+  tapNotification(NUDGE.id, action);
 
   const { listener } = subscribeListener();
 
   expect(listener.mock.calls).toEqual([
-    [{ id: expect.any(String), kind: 'nudge', deliveredAt: NUDGE.fireAt, action: 'quickStart' }],
+    [{ id: expect.any(String), kind: 'nudge', deliveredAt: NUDGE.fireAt, action }],
   ]);
 });
 

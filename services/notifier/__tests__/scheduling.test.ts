@@ -107,18 +107,22 @@ describe('content', () => {
     expect((await getScheduledContent(request)).sound).toBe(expectedSound);
   });
 
-  it('gives a nudge a Start 5 min action that opens the app', async () => {
+  it('gives a nudge Start 5 min and Not now actions that open the app', async () => {
     const { categoryIdentifier } = await getScheduledContent(NUDGE);
 
     expect(device.categories.get(categoryIdentifier!)).toMatchObject([
       { buttonTitle: 'Start 5 min', options: { opensAppToForeground: true } },
+      { buttonTitle: 'Not now', options: { opensAppToForeground: true } },
     ]);
   });
 
   it('gives a nudge a Resume action while a session is paused', async () => {
     const { categoryIdentifier } = await getScheduledContent({ ...NUDGE, isSessionPaused: true });
 
-    expect(device.categories.get(categoryIdentifier!)).toMatchObject([{ buttonTitle: 'Resume' }]);
+    expect(device.categories.get(categoryIdentifier!)).toMatchObject([
+      { buttonTitle: 'Resume' },
+      { buttonTitle: 'Not now' },
+    ]);
   });
 
   it('gives the completion alert no action', async () => {
