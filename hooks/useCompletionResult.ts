@@ -11,7 +11,8 @@ export function useCompletionResult(session: FinishedSession): { remark: Remark;
   const statistics = useStoreState((state) => state.statistics);
   const progress = useStoreState((state) => state.progress);
   const commitments = useStoreState((state) => state.commitments);
-  const data = { statistics, progress, commitments };
+  const today = useStoreState((state) => state.today);
+  const data = { statistics, progress, commitments, today };
   const values = { goal: useGoalTitle(session.goalId), streak: formatNumber(progress.bestStreak) };
   return {
     remark: buildRemark(useScript(), getCompletionMoment(data, session), values),

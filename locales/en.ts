@@ -124,6 +124,7 @@ export const en = {
   timer: {
     remaining: '{{minutes}} left',
     endsAt: 'Ends at {{time}}',
+    endedAt: 'Ended at {{time}}',
     sessionNumber: 'Session {{number}} today',
     countsTomorrow: 'Counts for tomorrow',
     paused: 'Paused',
@@ -154,6 +155,7 @@ export const en = {
     title: 'On a break',
     over: 'Break’s over',
     todayTotal: '{{duration}} focused today',
+    noSessionToday: 'No session yet today',
     goHome: 'Go Home',
   },
   dayStart: {

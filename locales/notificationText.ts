@@ -20,7 +20,7 @@ export const notificationText = {
     },
     timer: {
       name: 'Current session',
-      description: 'Counts down your focus session on the lock screen.',
+      description: 'Counts down your session or break on the lock screen.',
     },
   },
   // The running text stays true after the end time, in case the user has blocked the alert that replaces it.

@@ -6,7 +6,8 @@ import { createSourceFile, isStringLiteralLike, type Node, ScriptTarget } from '
 
 import { type Mood, MOODS } from '@/domain/characters/characters';
 import { buildWidgetTimeline, getWidgetSnapshot } from '@/domain/progress/widgetTimeline';
-import { createSession, pauseSession } from '@/domain/sessions/session';
+import { createBreak } from '@/domain/sessions/breaks';
+import { completeSession, createSession, pauseSession } from '@/domain/sessions/session';
 import { INITIAL_USER_DATA } from '@/domain/userData';
 import { createFormatters } from '@/locales/formatters';
 import { buildSessionActivityProps } from '@/widgets/ios/sessionActivityProps';
@@ -51,13 +52,16 @@ function listWidgetCases(): LayoutCase[] {
 
 function listActivityCases(): LayoutCase[] {
   const runningSession = createSession({ id: 'session', goalId: 'goal', plannedMin: 25 }, NOW);
+  const activeBreak = createBreak(completeSession(runningSession, '2027-02-10'), NOW);
   return [
-    { session: runningSession, isStale: false },
-    { session: pauseSession(runningSession, NOW), isStale: false },
-    { session: runningSession, isStale: true },
-  ].map(({ session, isStale }) => {
+    { interval: runningSession, isStale: false },
+    { interval: pauseSession(runningSession, NOW), isStale: false },
+    { interval: runningSession, isStale: true },
+    { interval: activeBreak, isStale: false },
+    { interval: activeBreak, isStale: true },
+  ].map(({ interval, isStale }) => {
     const props = buildSessionActivityProps({
-      interval: session,
+      interval,
       now: NOW,
       timeZone: TIME_ZONE,
       formatters: FORMATTERS,

@@ -1,5 +1,5 @@
 import { getTickDelayMs } from '@/domain/sessions/countdown';
-import { findActiveInterval } from '@/domain/sessions/timer';
+import { findUnfinishedInterval } from '@/domain/sessions/timer';
 
 import { applyElapsedTime } from './elapsedTime';
 import type { StoreContext } from './storeState';
@@ -10,9 +10,9 @@ export function startTicker(context: StoreContext): void {
 
   function scheduleTick(): void {
     clearTimeout(tickTimeout);
-    const { loadStatus, isForeground, timer } = context.getState();
+    const { loadStatus, isForeground, timer, now } = context.getState();
     if (loadStatus !== 'ready' || !isForeground) return;
-    const delayMs = getTickDelayMs(findActiveInterval(timer), context.services.clock.getNow());
+    const delayMs = getTickDelayMs(findUnfinishedInterval(timer, now), context.services.clock.getNow());
     tickTimeout = setTimeout(() => applyElapsedTime(context), delayMs);
   }
 

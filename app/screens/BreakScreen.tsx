@@ -28,7 +28,11 @@ export function BreakScreen({ activeBreak }: { activeBreak: Break }): ReactEleme
   return (
     <CountdownScreen
       title={isOver ? t('break.over') : t('break.title')}
-      subtitle={t('break.todayTotal', { duration: formatDuration(todayMinutes) })}
+      subtitle={
+        todayMinutes === 0
+          ? t('break.noSessionToday')
+          : t('break.todayTotal', { duration: formatDuration(todayMinutes) })
+      }
       remark={remark}
       interval={activeBreak}
       footer={

@@ -9,18 +9,18 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { PauseIcon, PlayIcon } from '@/components/ui/icons';
 import { buildRemark } from '@/domain/characters/remark';
 import { getTimerMoment } from '@/domain/characters/timerMoment';
-import type { ActiveSession } from '@/domain/sessions/session';
+import { type ActiveSession, getRemainingMs } from '@/domain/sessions/session';
 import { useActions, useFormatters, useStoreState } from '@/hooks/useAppStore';
 import { useScript } from '@/hooks/useCharacter';
+import { useDayEnd } from '@/hooks/useDayEnd';
 import { useGoalTitle } from '@/hooks/useGoals';
 
 /** Returns which of today's sessions this is, or that it will count for the next date. */
 function useSessionSubtitle(session: ActiveSession): string {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const endsTomorrow = useStoreState(
-    ({ timer, today }) => session.status === 'running' && (timer.endDate ?? today) > today,
-  );
+  const dayEndMs = useDayEnd().getTime();
+  const endsTomorrow = useStoreState(({ now }) => now.getTime() + getRemainingMs(session, now) >= dayEndMs);
   const completedCount = useStoreState((state) => state.statistics.dayStats[state.today]?.sessions ?? 0);
   return endsTomorrow
     ? t('timer.countsTomorrow')

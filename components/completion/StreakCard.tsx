@@ -40,6 +40,7 @@ export function StreakCard({
   const isCreditShown = useHasElapsed(CREDIT_DELAY_MS) || !isFirstOfDate;
   const isTodayDone = useTodayMinutes() > 0;
   const hiddenDayCount = isCreditShown ? 0 : 1;
+  const shownStreak = Math.max(streak - hiddenDayCount, 0);
 
   return (
     <Card style={styles.card}>
@@ -56,9 +57,9 @@ export function StreakCard({
             isFilled
           />
           <AppText variant="heading">
-            {streak === 0
+            {shownStreak === 0
               ? t('completion.noStreak')
-              : t('completion.streak', { number: formatNumber(streak - hiddenDayCount) })}
+              : t('completion.streak', { number: formatNumber(shownStreak) })}
           </AppText>
         </Entrance>
         {isNewBestStreak && isCreditShown && (

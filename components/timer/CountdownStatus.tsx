@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { type Glyph, Icon } from '@/components/ui/Icon';
-import { BellIcon, BellSlashIcon, PauseIcon, TimerIcon } from '@/components/ui/icons';
+import { BellIcon, BellSlashIcon, CheckCircleIcon, PauseIcon, TimerIcon } from '@/components/ui/icons';
 import { getAlertKind } from '@/domain/nudges/notificationPlan';
 import { hasReachedEnd, type Interval } from '@/domain/sessions/session';
 import { useFormatters, useStoreState } from '@/hooks/useAppStore';
@@ -18,33 +18,44 @@ const ALERT_GLYPHS: Record<DeliveryStatus, Glyph> = {
   unknown: TimerIcon,
 };
 
-/** The end time of a running interval, or "Paused". */
-export function CountdownStatus({ interval }: { interval: Interval }): ReactElement | null {
-  const { t } = useTranslation();
-  const { formatTime } = useFormatters();
-  const timeZone = useStoreState((state) => state.timeZone);
-  const alertStatus = useStoreState((state) => getDeliveryStatus(state, getAlertKind(interval)));
-  const hasEnded = useStoreState((state) => hasReachedEnd(interval, state.now));
-  if (hasEnded) return null;
+interface StatusRowProps {
+  glyph: Glyph;
+  color?: 'secondaryText' | 'warning';
+  text: string;
+  spokenText?: string;
+}
 
-  const time = formatTime(new Date(interval.endAt), timeZone);
-  const { glyph, color, text, label } =
-    interval.status === 'paused'
-      ? ({ glyph: PauseIcon, color: 'warning', text: t('timer.paused'), label: t('timer.paused') } as const)
-      : ({
-          glyph: ALERT_GLYPHS[alertStatus],
-          color: 'secondaryText',
-          text: time,
-          label: t('timer.endsAt', { time }),
-        } as const);
-
+function StatusRow({
+  glyph,
+  color = 'secondaryText',
+  text,
+  spokenText = text,
+}: StatusRowProps): ReactElement {
   return (
-    <View accessible role="group" aria-label={label} style={styles.status}>
+    <View accessible role="group" aria-label={spokenText} style={styles.status}>
       <Icon glyph={glyph} color={color} size={ICON_SIZE.sm} isFilled />
       <AppText variant="bodyStrong" color={color} maxFontSizeMultiplier={1.4}>
         {text}
       </AppText>
     </View>
+  );
+}
+
+/** The interval's end time, or "Paused". */
+export function CountdownStatus({ interval }: { interval: Interval }): ReactElement {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const timeZone = useStoreState((state) => state.timeZone);
+  const alertStatus = useStoreState((state) => getDeliveryStatus(state, getAlertKind(interval)));
+  const hasEnded = useStoreState((state) => hasReachedEnd(interval, state.now));
+  if (interval.status === 'paused')
+    return <StatusRow glyph={PauseIcon} color="warning" text={t('timer.paused')} />;
+
+  const time = formatTime(new Date(interval.endAt), timeZone);
+  return hasEnded ? (
+    <StatusRow glyph={CheckCircleIcon} text={time} spokenText={t('timer.endedAt', { time })} />
+  ) : (
+    <StatusRow glyph={ALERT_GLYPHS[alertStatus]} text={time} spokenText={t('timer.endsAt', { time })} />
   );
 }
 

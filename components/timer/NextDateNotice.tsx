@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { findLongestDurationBefore } from '@/domain/sessions/session';
 import { MS_PER_MINUTE } from '@/domain/time/localDate';
-import { getEndOfDate } from '@/domain/time/userDate';
-import { useFormatters } from '@/hooks/useAppStore';
-import { useCurrentDay } from '@/hooks/useCalendar';
+import { useFormatters, useStoreState } from '@/hooks/useAppStore';
+import { useDayEnd } from '@/hooks/useDayEnd';
 import { useCurrentStreak, useTodayMinutes } from '@/hooks/useProgress';
 
 interface NextDateNoticeProps {
@@ -18,15 +17,15 @@ interface NextDateNoticeProps {
 export function NextDateNotice({ plannedMin, onShorten }: NextDateNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatDuration, formatNumber } = useFormatters();
-  const { now, today, timeZone, dayStartHour } = useCurrentDay();
   const streak = useCurrentStreak();
   const isTodayDone = useTodayMinutes() > 0;
-  const dayEnd = getEndOfDate(today, timeZone, dayStartHour);
+  const dayEnd = useDayEnd();
+  const endsToday = useStoreState(({ now }) => now.getTime() + plannedMin * MS_PER_MINUTE < dayEnd.getTime());
+  const shorterMinutes = useStoreState(({ now }) => findLongestDurationBefore(dayEnd, now));
 
-  if (now.getTime() + plannedMin * MS_PER_MINUTE < dayEnd.getTime()) return null;
+  if (endsToday) return null;
   if (isTodayDone || streak === 0) return <Notice kind="warning" message={t('setup.countsTomorrow')} />;
 
-  const shorterMinutes = findLongestDurationBefore(dayEnd, now);
   const action =
     shorterMinutes === null
       ? undefined

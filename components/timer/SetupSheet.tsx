@@ -73,8 +73,9 @@ function SetupForm(): ReactElement {
             </AppText>
             <EndTimePreview plannedMin={plannedMin} />
           </View>
-          <DurationPicker plannedMin={plannedMin} onChange={setPlannedMin} />
+          {/* The sheet grows upward, so a notice above the picker moves no control. */}
           <NextDateNotice plannedMin={plannedMin} onShorten={setPlannedMin} />
+          <DurationPicker plannedMin={plannedMin} onChange={setPlannedMin} />
         </>
       )}
       <View style={[styles.header, styles.goalHeader]}>

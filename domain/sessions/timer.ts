@@ -42,6 +42,12 @@ export function findActiveInterval({ activeSession, activeBreak }: TimerState): 
   return activeSession ?? activeBreak;
 }
 
+/** Returns the active interval, unless it is a break that has ended. */
+export function findUnfinishedInterval(timer: TimerState, now: Date): Interval | null {
+  const interval = findActiveInterval(timer);
+  return interval?.status === 'break' && hasReachedEnd(interval, now) ? null : interval;
+}
+
 function findRunningInterval(timer: TimerState): RunningSession | Break | null {
   return findRunningSession(timer) ?? timer.activeBreak;
 }

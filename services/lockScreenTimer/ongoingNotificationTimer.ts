@@ -1,8 +1,8 @@
 import * as Notifications from 'expo-notifications';
 
 import { getAlertId } from '@/domain/nudges/notificationPlan';
-import { type Interval, getRemainingMs } from '@/domain/sessions/session';
-import { MS_PER_MINUTE, MS_PER_SECOND } from '@/domain/time/localDate';
+import { getRemainingMinutes, getRemainingMs, type Interval } from '@/domain/sessions/session';
+import { MS_PER_SECOND } from '@/domain/time/localDate';
 import { i18n } from '@/locales/i18n';
 import type { AndroidNotificationData } from '@/modules/android-receivers';
 import { SESSION_MOODS } from '@/widgets/sessionMoods';
@@ -20,7 +20,7 @@ const MIN_REMAINING_MS = 5 * MS_PER_SECOND;
 function buildText({ interval, now, timeZone }: LockScreenTimerState): { title: string; body: string } {
   const { formatDuration, formatTime } = getDeviceFormatters();
   if (interval.status === 'paused') {
-    const remainingMinutes = Math.ceil(getRemainingMs(interval, now) / MS_PER_MINUTE);
+    const remainingMinutes = getRemainingMinutes(interval, now);
     return {
       title: i18n.t('notifications.timer.pausedTitle'),
       body: i18n.t('notifications.timer.pausedBody', { duration: formatDuration(remainingMinutes) }),

@@ -1,4 +1,5 @@
 import { buildWidgetTimeline } from '@/domain/progress/widgetTimeline';
+import { hasReachedEnd } from '@/domain/sessions/session';
 import { findActiveInterval } from '@/domain/sessions/timer';
 import type { Services } from '@/services/services';
 
@@ -29,7 +30,9 @@ export function listDisplaySteps(
   ];
   if (session !== null) {
     steps.push({ name: 'Dismissing nudges', run: () => notifier.dismissDelivered('nudge') });
-  } else if (pendingCompletion === null) {
+  }
+  const isCompletionUnseen = pendingCompletion !== null || (session !== null && hasReachedEnd(session, now));
+  if (!isCompletionUnseen) {
     steps.push({
       name: 'Dismissing completion alerts',
       run: () => notifier.dismissDelivered('completion'),

@@ -111,6 +111,15 @@ it('goes from the completion screen to Home', async () => {
   expect(getButton('Start now')).toBeVisible();
 });
 
+it('ends a break and goes to Home', async () => {
+  await resumeApp(await launchWithRunningTimer(), '2027-02-10 10:30');
+  await pressButton('5 min break');
+
+  await pressBack();
+
+  expect(getButton('Start now')).toBeVisible();
+});
+
 it('goes from the share card to the Celebration, and from there to Home', async () => {
   await launchIntoCelebration();
   await pressButton('Share card');

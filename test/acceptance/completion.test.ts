@@ -1,5 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { CharacterScene } from '@/components/scene/CharacterScene';
+import { CHARACTER_SCRIPTS } from '@/locales/characters';
+import { buildStreakSessions } from '@/test/support/builders';
+
 import {
   advanceTime,
   configureAppTests,
@@ -8,7 +12,7 @@ import {
   relaunchApp,
   resumeApp,
 } from './renderedApp';
-import { getButton, getHeading, listAnnouncements } from './screenQueries';
+import { getButton, getCharacterLine, getHeading, listAnnouncements } from './screenQueries';
 import { pressButton } from './userActions';
 
 configureAppTests();
@@ -82,5 +86,36 @@ describe('Celebration', () => {
     await pressButton('Close');
 
     expect(getHeading('Three-Day Quitter')).toBeVisible();
+  });
+});
+
+describe.each([
+  { rankIndex: 1, earlierDayCount: 2 },
+  { rankIndex: 6, earlierDayCount: 99 },
+])('the prop of rank $rankIndex', ({ rankIndex, earlierDayCount }) => {
+  const getSceneProps = () => screen.UNSAFE_getByType(CharacterScene).props;
+
+  beforeEach(async () => {
+    const sessions = buildStreakSessions('2027-02-09', earlierDayCount);
+    await resumeApp(await launchWithRunningTimer({ sessions }), '2027-02-10 10:30');
+  });
+
+  it('is not yet in the room on the completion screen', () => {
+    expect(getSceneProps().rankIndex).toBe(rankIndex - 1);
+  });
+
+  it("is revealed by the Celebration, with the rank's line", async () => {
+    await pressButton('Continue');
+
+    expect(getSceneProps()).toMatchObject({ rankIndex, isNewestPropRevealed: true });
+    expect(getCharacterLine()).toBe(CHARACTER_SCRIPTS.default.newRanks[rankIndex - 1]);
+  });
+
+  it('stays in the room on Home', async () => {
+    await pressButton('Continue');
+
+    await pressButton('Close');
+
+    expect(getSceneProps().rankIndex).toBe(rankIndex);
   });
 });

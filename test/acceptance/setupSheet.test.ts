@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { REPEAT_INTERVAL_MS } from '@/components/ui/StepperButton';
 import { createGoals } from '@/dev/scenarios/generateHistory';
 import { launchOnboardedDevice } from '@/test/support/testDevice';
 
-import { configureAppTests, launchApp, launchOnboardedApp, relaunchApp } from './renderedApp';
+import { advanceTime, configureAppTests, launchApp, launchOnboardedApp, relaunchApp } from './renderedApp';
 import { getButton, getHeading, queryButton, queryHeading } from './screenQueries';
 import { chooseOption, enterText, pressButton } from './userActions';
 
@@ -136,6 +137,46 @@ describe('setup sheet', () => {
     await pressButton('Start');
 
     expect(getHeading('Read chapter 437')).toBeOnTheScreen();
+  });
+});
+
+describe('holding a stepper button', () => {
+  /** Advances by single repeats, because React renders only between two `act` calls. */
+  async function advanceRepeats(repeatCount: number) {
+    for (let index = 0; index < repeatCount; index += 1) await advanceTime(REPEAT_INTERVAL_MS);
+  }
+
+  async function holdButton(name: string) {
+    await launchOnboardedApp();
+    await pressButton('Start now');
+    fireEvent(getButton(name), 'longPress');
+  }
+
+  it('repeats the step until the release', async () => {
+    await holdButton('Increase duration');
+    await advanceRepeats(3);
+
+    fireEvent(getButton('Increase duration'), 'pressOut');
+    await advanceRepeats(3);
+
+    expect(screen.getByText('45 min')).toBeOnTheScreen();
+  });
+
+  it('stops at the limit', async () => {
+    await holdButton('Decrease duration');
+
+    await advanceRepeats(8);
+
+    expect(screen.getByText('5 min')).toBeOnTheScreen();
+  });
+
+  it('does not continue when the button is enabled again', async () => {
+    await holdButton('Decrease duration');
+    await advanceRepeats(8);
+
+    await pressButton('60 minutes');
+
+    expect(screen.getByText('60 min')).toBeOnTheScreen();
   });
 });
 

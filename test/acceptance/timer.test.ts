@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import * as storeHooks from '@/hooks/useAppStore';
+import { KeepScreenOn } from '@/components/timer/KeepScreenOn';
 import { GOAL_ID } from '@/test/support/builders';
 import { launchOnboardedDevice } from '@/test/support/testDevice';
 
@@ -23,6 +23,7 @@ import {
   listMomentLines,
   queryHeading,
 } from './screenQueries';
+import { listRenderedValues } from './tickRenders';
 import { pressButton } from './userActions';
 
 configureAppTests();
@@ -76,15 +77,30 @@ describe('running timer', () => {
 
   it('re-renders only the countdown on a tick', async () => {
     await launchWithRunningTimer();
-    // A tick can re-render only a component that calls this hook.
-    const useStoreState = jest.spyOn(storeHooks, 'useStoreState');
+
+    expect(await listRenderedValues(1000)).toEqual([(24 * 60 + 59) * 1000]);
+    expect(getCountdown()).toHaveTextContent('24:59');
+  });
+
+  it.each([
+    ['halfway', '10:12:29'],
+    ['lastMinute', '10:23:59'],
+  ] as const)('changes to a %s line on the tick after %s', async (moment, time) => {
+    await resumeApp(await launchWithRunningTimer(), `2027-02-10 ${time}`);
+    expect(listMomentLines(moment)).not.toContain(getCharacterLine());
 
     await advanceTime(1000);
 
-    const selectedValues = useStoreState.mock.results.map((result) => result.value);
-    useStoreState.mockRestore();
-    expect(selectedValues).toEqual([(24 * 60 + 59) * 1000]);
-    expect(getCountdown()).toHaveTextContent('24:59');
+    expect(listMomentLines(moment)).toContain(getCharacterLine());
+  });
+
+  it('has another line after 10 of 60 minutes', async () => {
+    const device = await launchWithRunningTimer({}, 60);
+    const firstLine = getCharacterLine();
+
+    await resumeApp(device, '2027-02-10 10:10');
+
+    expect(getCharacterLine()).not.toBe(firstLine);
   });
 
   it('announces nothing while it counts down', async () => {
@@ -173,6 +189,24 @@ describe('Give up', () => {
     expect(getButton('Pause')).toBeVisible();
   });
 
+  it('says how many minutes are left', async () => {
+    await resumeApp(await launchWithRunningTimer(), '2027-02-10 10:18');
+
+    await pressButton('Give up');
+
+    expect(screen.getByText(/^7 minutes left\./)).toBeVisible();
+  });
+
+  it('resumes a paused timer on Keep going', async () => {
+    await launchWithRunningTimer();
+    await pressButton('Pause');
+
+    await pressButton('Give up');
+    await pressButton('Keep going');
+
+    expect(getButton('Pause')).toBeVisible();
+  });
+
   it('completes and credits the session when confirmed after endAt', async () => {
     const device = await launchWithRunningTimer();
     await pressButton('Give up');
@@ -182,5 +216,36 @@ describe('Give up', () => {
 
     expect(screen.getByText('+25 minutes')).toBeVisible();
     expect(device.listStoredSessions()).toMatchObject([{ status: 'completed' }]);
+  });
+});
+
+describe('Keep screen on', () => {
+  const isScreenKeptOn = () => screen.UNSAFE_queryByType(KeepScreenOn) !== null;
+  const launchWithSetting = () => launchWithRunningTimer({ settings: { keepScreenOn: true } });
+
+  it('is off by default', async () => {
+    await launchWithRunningTimer();
+
+    expect(isScreenKeptOn()).toBe(false);
+  });
+
+  it('applies while the session runs', async () => {
+    await launchWithSetting();
+
+    expect(isScreenKeptOn()).toBe(true);
+  });
+
+  it('ends on Pause', async () => {
+    await launchWithSetting();
+
+    await pressButton('Pause');
+
+    expect(isScreenKeptOn()).toBe(false);
+  });
+
+  it('ends with the session', async () => {
+    await resumeApp(await launchWithSetting(), '2027-02-10 10:25');
+
+    expect(isScreenKeptOn()).toBe(false);
   });
 });

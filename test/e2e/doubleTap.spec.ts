@@ -5,6 +5,7 @@ import {
   openPreview,
   openTab,
   pressButton,
+  startBreak,
   startSession,
   test,
   typeText,
@@ -50,6 +51,40 @@ for (const gapMs of [60, 200, 400]) {
 
       await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
       await expect(page.getByRole('dialog')).toHaveCount(0);
+    });
+
+    for (const { screenName, buttonName, showScreen } of [
+      { screenName: 'Home', buttonName: 'Just 5 min', showScreen: async () => {} },
+      { screenName: 'the completion screen', buttonName: 'Another 25 minutes', showScreen: completeSession },
+      { screenName: 'a break', buttonName: 'Another 25 minutes', showScreen: startBreak },
+    ]) {
+      test(`on ${buttonName} of ${screenName} leave a running timer`, async ({ page }) => {
+        await openPreview(page, { scenario: 'onboarded' });
+        await showScreen(page);
+
+        await tapTwice(page, buttonName, gapMs);
+
+        await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
+        await expect(page.getByRole('dialog')).toHaveCount(0);
+      });
+    }
+
+    test('on 5 min break leave a running break', async ({ page }) => {
+      await openPreview(page, { scenario: 'onboarded' });
+      await completeSession(page);
+
+      await tapTwice(page, '5 min break', gapMs);
+
+      await expect(page.getByRole('heading', { name: 'On a break' })).toBeVisible();
+    });
+
+    test('on Go Home of a break show Home', async ({ page }) => {
+      await openPreview(page, { scenario: 'onboarded' });
+      await startBreak(page);
+
+      await tapTwice(page, 'Go Home', gapMs);
+
+      await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName('Home');
     });
 
     test('on Next of onboarding step 1 show step 2', async ({ page }) => {

@@ -5,6 +5,9 @@ export { expect };
 /** Wednesday, 10:00 in New York. */
 export const NOW = '2027-02-10T15:00:00.000Z';
 
+/** 23:40 on the date of `NOW`. */
+export const LATE_EVENING = '2027-02-11T04:40:00.000Z';
+
 /** Fails any test during which the page logs an error or throws. */
 export const test = baseTest.extend<{ allowedErrors: RegExp | null; consoleGuard: void }>({
   allowedErrors: [null, { option: true }],
@@ -77,6 +80,12 @@ export async function completeSession(page: Page) {
   await startSession(page);
   await resumeAfter(page, 26);
   await page.getByRole('heading', { name: 'Session complete' }).waitFor();
+}
+
+export async function startBreak(page: Page) {
+  await completeSession(page);
+  await pressButton(page, '5 min break');
+  await page.getByRole('heading', { name: 'On a break' }).waitFor();
 }
 
 export async function setWindowTime(page: Page, field: 'From' | 'Until', time: string) {

@@ -3,21 +3,12 @@ import * as fc from 'fast-check';
 import { findActiveGoal } from '@/domain/goals/goals';
 import { findUncelebratedRankIndex } from '@/domain/progress/progress';
 import { MINUTES_PER_DAY, MS_PER_MINUTE } from '@/domain/time/localDate';
-import { addMinutes, formatLocalTime } from '@/test/support/builders';
 import { preferencesArbitrary, timeZoneArbitrary } from '@/test/support/nudgeArbitraries';
 import { takeLoggedErrors, type TestDevice } from '@/test/support/testDevice';
 import { type CallName, hangNextCall } from '@/test/support/hangNextCall';
 import { DAY_START_HOURS } from '@/domain/time/userDate';
 
-/** What the app must hold, tracked without the session rules in domain/. */
-export interface Model {
-  /** `endMs` and `endDate` are set while the session runs, and `remainingMs` while it is paused. */
-  session: { plannedMin: number; endMs?: number; endDate?: string; remainingMs?: number } | null;
-  credits: { localDate: string; creditedMin: number }[];
-  dayStartHour: number;
-  abandonedCount: number;
-  celebratedRankIndexes: number[];
-}
+import { getNowMs, type Model, moveClock, observeClock, observeStart, resumeAfter } from './model';
 
 export interface Command {
   /** Shown in a counterexample. */
@@ -40,56 +31,28 @@ function defineCommand<Input>(
   };
 }
 
-function getNowMs(device: TestDevice): number {
-  return device.services.clock.getNow().getTime();
-}
-
-/** Returns the date that `epochMs` counts for, from its wall clock reading alone. */
-function computeDate(model: Model, device: TestDevice, epochMs: number): string {
-  const wallClock = formatLocalTime(new Date(epochMs), device.services.clock.timeZone);
-  return addMinutes(`${wallClock.replace(' ', 'T')}Z`, -60 * model.dayStartHour)
-    .toISOString()
-    .slice(0, 10);
-}
-
-/** Applies what the app must do whenever it reads the clock in the foreground. */
-function observeClock(model: Model, device: TestDevice): void {
-  const { session } = model;
-  if (session?.endMs === undefined) return;
-  if (session.endMs > getNowMs(device)) {
-    session.endDate = computeDate(model, device, session.endMs);
-  } else {
-    model.credits.push({ localDate: session.endDate!, creditedMin: session.plannedMin });
-    model.session = null;
-  }
-}
-
-/** A clock that is set back takes the end of a running session with it. */
-function moveClock(model: Model, device: TestDevice, minuteCount: number): void {
-  device.setTime(addMinutes(device.services.clock.getNow(), minuteCount));
-  if (minuteCount < 0 && model.session?.endMs !== undefined)
-    model.session.endMs += minuteCount * MS_PER_MINUTE;
-  observeClock(model, device);
-}
-
-/** Leaves the app, and returns to it `minuteCount` minutes later in `timeZone`. */
-function resumeAfter(
-  model: Model,
-  device: TestDevice,
-  minuteCount: number,
-  timeZone = device.services.clock.timeZone,
-): void {
-  device.services.lifecycle.setForeground(false);
-  device.services.clock.timeZone = timeZone;
-  moveClock(model, device, minuteCount);
-  device.services.lifecycle.setForeground(true);
+function ensureActiveGoalId({ state, actions }: TestDevice): string {
+  return findActiveGoal(state.goalList)?.id ?? actions.addGoal('New goal');
 }
 
 function startSession(model: Model, device: TestDevice, plannedMin: number): void {
-  const goalId = findActiveGoal(device.state.goalList)?.id ?? device.actions.addGoal('New goal');
-  device.actions.startTimer(goalId, plannedMin);
-  model.session ??= { plannedMin, endMs: getNowMs(device) + plannedMin * MS_PER_MINUTE };
-  observeClock(model, device);
+  device.actions.startTimer(ensureActiveGoalId(device), plannedMin);
+  if (model.session === null) model.rememberedMinutes = plannedMin;
+  observeStart(model, device, plannedMin);
+}
+
+const BREAK_MINUTES_BY_SESSION_MINUTES: Record<number, number> = { 5: 5, 25: 5, 60: 10, 180: 15 };
+
+/** First waits for the end of a running session, so that most calls start a break. */
+function startBreak(model: Model, device: TestDevice): void {
+  const endMs = model.session?.endMs;
+  if (endMs !== undefined) resumeAfter(model, device, Math.ceil((endMs - getNowMs(device)) / MS_PER_MINUTE));
+  device.actions.startBreak();
+  if (model.completedMinutes === null) return;
+  model.breakEndMs =
+    getNowMs(device) + BREAK_MINUTES_BY_SESSION_MINUTES[model.completedMinutes]! * MS_PER_MINUTE;
+  model.breakCount += 1;
+  model.completedMinutes = null;
 }
 
 /** Makes the next such call hang during a resume and a Start, then lets the timeout and the retry pass. */
@@ -127,6 +90,21 @@ const title = fc.constantFrom('Study for exam', 'Tax return', '👩‍💻', '{{
 
 export const commandArbitrary = fc.oneof(
   defineCommand('start', 9, fc.constantFrom(5, 25, 60, 180), startSession),
+  defineCommand('startShortest', 1, noInput, (model, device) => {
+    ensureActiveGoalId(device);
+    device.actions.startShortestTimer();
+    observeStart(model, device, 5);
+  }),
+  defineCommand('startNext', 2, noInput, (model, device) => {
+    ensureActiveGoalId(device);
+    device.actions.startNextTimer();
+    observeStart(model, device, model.rememberedMinutes);
+  }),
+  defineCommand('startBreak', 5, noInput, startBreak),
+  defineCommand('endBreak', 1, noInput, (model, device) => {
+    device.actions.endBreak();
+    model.breakEndMs = null;
+  }),
   defineCommand('pause', 1, noInput, (model, device) => {
     device.actions.pauseTimer();
     if (model.session?.endMs === undefined) return;
@@ -209,6 +187,7 @@ export const commandArbitrary = fc.oneof(
 /** Dismisses the completion screen and each Celebration, and records the Celebrations. */
 export function dismissScreens(model: Model, device: TestDevice): void {
   device.actions.dismissCompletion();
+  model.completedMinutes = null;
   const rankIndex = findUncelebratedRankIndex(device.state.progress);
   if (rankIndex === null) return;
   model.celebratedRankIndexes.push(rankIndex);

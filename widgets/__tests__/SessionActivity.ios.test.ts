@@ -1,5 +1,6 @@
 import { MOODS } from '@/domain/characters/characters';
-import { createSession, pauseSession, resumeSession } from '@/domain/sessions/session';
+import { createBreak } from '@/domain/sessions/breaks';
+import { completeSession, createSession, pauseSession, resumeSession } from '@/domain/sessions/session';
 
 import { SessionActivity } from '../ios/SessionActivity';
 import { buildSessionActivityProps } from '../ios/sessionActivityProps';
@@ -10,6 +11,7 @@ import { FORMATTERS, TIME_ZONE } from './widgetFixtures';
 const NOW = new Date('2027-02-10T19:00:00Z');
 const RUNNING_SESSION = createSession({ id: 'session', goalId: 'goal', plannedMin: 25 }, NOW);
 const PAUSED_SESSION = pauseSession(RUNNING_SESSION, new Date('2027-02-10T19:10:00Z'));
+const BREAK = createBreak(completeSession(RUNNING_SESSION, '2027-02-10'), NOW);
 const REGIONS_WITH_TIME = ['banner', 'bannerSmall', 'compactTrailing', 'expandedBottom'];
 
 let renderIosLayout;
@@ -73,10 +75,24 @@ it('shows the finished state and no running timer once it is stale', () => {
   expect(listTimerIntervals(regions)).toEqual([]);
 });
 
+it('names a break and its end time', () => {
+  expect(listTexts(renderActivity(BREAK).banner)).toEqual(['On a break', 'Until 14:05']);
+});
+
+it('claims no focus for a finished break', () => {
+  expect(listTexts(renderActivity(BREAK, true).banner)).toEqual([
+    'Break’s over',
+    '5 minutes of rest',
+    'Done',
+  ]);
+});
+
 it.each([
   ['watching', RUNNING_SESSION, false],
   ['nagging', PAUSED_SESSION, false],
   ['proud', RUNNING_SESSION, true],
+  ['proud', BREAK, false],
+  ['nagging', BREAK, true],
 ])('marks the state with the %s character', (expectedMood, session, isStale) => {
   const [image] = findNodes(renderActivity(session, isStale).banner, 'ImageView');
 
@@ -86,6 +102,7 @@ it.each([
 it.each([
   ['timer', RUNNING_SESSION, false],
   ['pause.fill', PAUSED_SESSION, false],
+  ['cup.and.saucer.fill', BREAK, false],
   ['checkmark.circle.fill', RUNNING_SESSION, true],
 ])('marks the state with the %s symbol in the Dynamic Island', (expectedSymbolName, session, isStale) => {
   const { compactLeading, minimal } = renderActivity(session, isStale);

@@ -22,7 +22,7 @@ import type { JSX } from 'react';
 
 import type { SessionActivityProps } from './sessionActivityProps';
 
-/** The Live Activity of the active session. It runs under the same restrictions as `StreakWidget`. */
+/** The Live Activity of a session or a break. It runs under the same restrictions as `StreakWidget`. */
 export function SessionActivity(
   props: SessionActivityProps,
   environment: LiveActivityEnvironment,

@@ -10,6 +10,7 @@ import {
   abandonSession,
   completeSession,
   createSession,
+  findLongestDurationBefore,
   getRemainingMs,
   hasReachedEnd,
   mergeSessions,
@@ -115,4 +116,16 @@ it('keeps one session per id when merging', () => {
   const secondSession = buildCompletedSession('2027-02-10 11:00');
 
   expect(mergeSessions([firstSession], [firstSession, secondSession])).toEqual([firstSession, secondSession]);
+});
+
+it.each([
+  ['23:39:59', 20],
+  ['23:40:00', 15],
+  ['23:54:59', 5],
+  ['23:55:00', null],
+  ['10:00:00', 180],
+])('finds at %s that the longest length before midnight is %s', (time, expectedMinutes) => {
+  const now = parseLocalTime(`2027-02-10 ${time}`);
+
+  expect(findLongestDurationBefore(parseLocalTime('2027-02-11 00:00'), now)).toBe(expectedMinutes);
 });

@@ -1,4 +1,5 @@
-import { createSession, pauseSession } from '@/domain/sessions/session';
+import { createBreak } from '@/domain/sessions/breaks';
+import { completeSession, createSession, pauseSession } from '@/domain/sessions/session';
 
 import { createLiveActivityTimer } from '../liveActivityTimer';
 
@@ -72,4 +73,22 @@ it('removes the activity of an earlier launch at once', async () => {
   await createLiveActivityTimer().hide();
 
   expect(mockActivities).toEqual([]);
+});
+
+describe('a break', () => {
+  const activeBreak = createBreak(completeSession(SESSION, '2027-02-10'), NOW);
+
+  beforeEach(() => createLiveActivityTimer().show({ ...STATE, interval: activeBreak }));
+
+  it('has an activity that becomes stale at its endAt', () => {
+    expect(mockActivities).toMatchObject([{ staleDate: new Date('2027-02-10T19:05:00Z') }]);
+  });
+
+  it('is replaced by the next session in the same activity', async () => {
+    await createLiveActivityTimer().show(STATE);
+
+    expect(mockActivities).toMatchObject([
+      { staleDate: new Date(SESSION.endAt), props: { activeState: { title: 'Focusing' } } },
+    ]);
+  });
 });

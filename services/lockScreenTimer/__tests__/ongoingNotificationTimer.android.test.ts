@@ -1,7 +1,14 @@
 import { AppState } from 'react-native';
 
 import { getAlertId } from '@/domain/nudges/notificationPlan';
-import { createSession, type Interval, pauseSession, resumeSession } from '@/domain/sessions/session';
+import { createBreak } from '@/domain/sessions/breaks';
+import {
+  completeSession,
+  createSession,
+  type Interval,
+  pauseSession,
+  resumeSession,
+} from '@/domain/sessions/session';
 import {
   advanceTo,
   device,
@@ -189,6 +196,53 @@ describe('at the end of the session', () => {
     await showTimer(session);
 
     expect(listDeliveredText()).toEqual([]);
+  });
+});
+
+describe('a break', () => {
+  const activeBreak = createBreak(completeSession(session, '2027-02-10'), new Date(session.startedAt));
+  const BREAK_ALERT_TEXT = 'Cold Boss | Back to work.';
+
+  async function startBreak() {
+    await createExpoNotifier().schedule({
+      ...COMPLETION_ALERT,
+      id: getAlertId(activeBreak),
+      kind: 'break',
+      fireAt: activeBreak.endAt,
+      body: 'Back to work.',
+    });
+    await showTimer(activeBreak);
+  }
+
+  it('shows its end time', async () => {
+    await startBreak();
+
+    expect(listDeliveredText()).toEqual(['Break until 10:05 AM | 5 min break. Tap to open Ahem.']);
+  });
+
+  it('is replaced by its alert without the app', async () => {
+    await startBreak();
+    killProcess();
+
+    await advanceTo(activeBreak.endAt);
+
+    expect(listDeliveredText()).toEqual([BREAK_ALERT_TEXT]);
+  });
+
+  it('is replaced by its alert in the foreground', async () => {
+    await startBreak();
+
+    await advanceTo(activeBreak.endAt);
+
+    expect(listDeliveredText()).toEqual([BREAK_ALERT_TEXT]);
+  });
+
+  it("is replaced by the next session's timer", async () => {
+    await startBreak();
+
+    await startTimer({ ...session, id: 'session-2' });
+
+    expect(listDeliveredText()).toEqual([RUNNING_TEXT]);
   });
 });
 
