@@ -22,6 +22,7 @@ import { useActions, useFormatters, useStoreState } from '@/hooks/useAppStore';
 import { useCharacterColors } from '@/hooks/useCharacter';
 import { useCompletionResult } from '@/hooks/useCompletionResult';
 import { useGoalTitle } from '@/hooks/useGoals';
+import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { useTodayMinutes } from '@/hooks/useProgress';
 
 /** The speech box, the credit, the streak card and the footer. */
@@ -33,6 +34,7 @@ export function CompletionScreen({ session }: { session: FinishedSession }): Rea
   const { formatCount, formatDate, formatDuration } = useFormatters();
   const insets = useSafeAreaInsets();
   const { wall } = useCharacterColors();
+  const { isLargeText } = useLayoutMetrics();
   const sceneHeight = useSceneHeight(FIXED_CONTENT_HEIGHT, insets.top);
   const { remark, isNewBestStreak } = useCompletionResult(session);
   const todayMinutes = useTodayMinutes();
@@ -48,19 +50,21 @@ export function CompletionScreen({ session }: { session: FinishedSession }): Rea
   const creditText = isToday
     ? t('completion.todayTotal', { duration: formatDuration(todayMinutes) })
     : t('completion.creditedTo', { date: formatDate(session.localDate, 'short') });
+  // With large text these scroll, because three stacked buttons would cover the result.
+  const continuationButtons = canContinue && (
+    <ButtonRow>
+      <Button
+        kind="secondary"
+        glyph={CoffeeIcon}
+        label={t('completion.break', { duration: formatDuration(getBreakMinutes(session.creditedMin)) })}
+        onPress={startBreak}
+      />
+      <NextSessionButton kind="secondary" />
+    </ButtonRow>
+  );
   const footer = (
     <>
-      {canContinue && (
-        <ButtonRow>
-          <Button
-            kind="secondary"
-            glyph={CoffeeIcon}
-            label={t('completion.break', { duration: formatDuration(getBreakMinutes(session.creditedMin)) })}
-            onPress={startBreak}
-          />
-          <NextSessionButton kind="secondary" />
-        </ButtonRow>
-      )}
+      {!isLargeText && continuationButtons}
       <Button label={t('completion.continue')} onPress={dismissCompletion} />
     </>
   );
@@ -82,6 +86,7 @@ export function CompletionScreen({ session }: { session: FinishedSession }): Rea
         </AppText>
       </View>
       <StreakCard creditedDate={session.localDate} isNewBestStreak={isNewBestStreak} />
+      {isLargeText && continuationButtons}
     </Screen>
   );
 }

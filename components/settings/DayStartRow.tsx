@@ -2,10 +2,9 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
-import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { MoonIcon } from '@/components/ui/icons';
 import { ListCard } from '@/components/ui/ListCard';
-import { ListRow } from '@/components/ui/ListRow';
+import { ListRow, RadioRow } from '@/components/ui/ListRow';
 import { SectionNote } from '@/components/ui/Section';
 import { Sheet, type SheetControls } from '@/components/ui/Sheet';
 import { toTimeOfDay } from '@/domain/time/timeOfDay';
@@ -20,9 +19,7 @@ interface DayStartRowProps {
 /** Shows when the user's day starts, and opens the sheet that changes it. */
 export function DayStartRow({ dayStartHour, onChange }: DayStartRowProps): ReactElement {
   const { t } = useTranslation();
-
   const { formatTimeOfDay } = useFormatters();
-
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const sheetRef = useRef<SheetControls>(null);
   const formatHour = (hour: DayStartHour): string =>
@@ -47,16 +44,16 @@ export function DayStartRow({ dayStartHour, onChange }: DayStartRowProps): React
             {t('dayStart.title')}
           </AppText>
           <AppText color="secondaryText">{t('dayStart.explanation')}</AppText>
-          <ChipGroup>
+          <ListCard>
             {DAY_START_HOURS.map((hour) => (
-              <Chip
+              <RadioRow
                 key={hour}
                 label={formatHour(hour)}
                 isChecked={hour === dayStartHour}
                 onPress={() => selectHour(hour)}
               />
             ))}
-          </ChipGroup>
+          </ListCard>
         </Sheet>
       )}
     </>

@@ -60,6 +60,8 @@ export function CountdownScreen({
   );
   const sceneHeight = useSceneHeight(fixedHeight + ringSize);
 
+  // Large text does not fit inside the ring.
+  const status = <CountdownStatus interval={interval} />;
   const content = (
     <>
       <View style={[styles.wall, { paddingTop: insets.top + SPACING.md, backgroundColor: wall }]}>
@@ -71,8 +73,9 @@ export function CountdownScreen({
         </AppText>
         <View style={styles.countdown}>
           <Countdown interval={interval} size={ringSize} accentColor={accent}>
-            <CountdownStatus interval={interval} />
+            {!isLargeText && status}
           </Countdown>
+          {isLargeText && status}
         </View>
         {alertKind !== null && (
           <DeliveryNotice

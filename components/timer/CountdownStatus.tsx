@@ -34,7 +34,7 @@ function StatusRow({
   return (
     <View accessible role="group" aria-label={spokenText} style={styles.status}>
       <Icon glyph={glyph} color={color} size={ICON_SIZE.sm} isFilled />
-      <AppText variant="bodyStrong" color={color} maxFontSizeMultiplier={1.4}>
+      <AppText variant="bodyStrong" color={color}>
         {text}
       </AppText>
     </View>
@@ -60,5 +60,5 @@ export function CountdownStatus({ interval }: { interval: Interval }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  status: { alignSelf: 'center', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

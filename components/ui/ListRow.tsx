@@ -9,6 +9,7 @@ import { AppText } from './AppText';
 import { type Glyph, Icon } from './Icon';
 import { CaretRightIcon } from './icons';
 import { PressTarget } from './PressTarget';
+import { RadioMark } from './RadioMark';
 
 interface ListRowProps {
   glyph: Glyph;
@@ -75,6 +76,23 @@ export function SwitchRow({ glyph, label, isOn, onChange }: SwitchRowProps): Rea
   );
 }
 
+interface RadioRowProps {
+  label: string;
+  isChecked: boolean;
+  onPress(): void;
+}
+
+export function RadioRow(props: RadioRowProps): ReactElement {
+  return (
+    <PressTarget {...props} role="radio" style={[styles.row, styles.radioRow]}>
+      <AppText variant="bodyStrong" color={props.isChecked ? 'primary' : 'text'} style={styles.texts}>
+        {props.label}
+      </AppText>
+      <RadioMark isChecked={props.isChecked} />
+    </PressTarget>
+  );
+}
+
 const styles = StyleSheet.create({
   row: {
     minHeight: 56,
@@ -84,6 +102,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: CARD_PADDING,
     paddingVertical: SPACING.sm,
   },
+  radioRow: { minHeight: 48 },
   texts: {
     flex: 1,
     flexDirection: 'row',

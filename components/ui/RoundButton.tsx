@@ -23,7 +23,6 @@ export function RoundButton({ glyph, kind = 'filled', ...props }: RoundButtonPro
     <PressTarget
       {...props}
       size="small"
-
       style={[styles.surface, kind === 'filled' && { backgroundColor: palette.mutedSurface }]}
     >
       {kind === 'floating' && <GlassFill borderRadius={MIN_TOUCH_SIZE / 2} />}
