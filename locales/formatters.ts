@@ -11,6 +11,7 @@ const DATE_STYLES = {
   weekday: { weekday: 'short' },
   weekdayInitial: { weekday: 'narrow' },
   month: { month: 'short' },
+  monthAndDay: { month: 'short', day: 'numeric' },
   year: { year: 'numeric' },
   short: { weekday: 'short', month: 'short', day: 'numeric' },
   shortWithYear: { month: 'short', day: 'numeric', year: 'numeric' },
@@ -27,8 +28,12 @@ export interface Formatters {
   formatDuration(totalMinutes: number): string;
   formatDate(date: LocalDate | LocalMonth, style: DateStyle): string;
   formatTimeOfDay(time: TimeOfDay): string;
+  /** Returns a whole hour, such as "8 PM" or "20:00". */
+  formatHour(hour: number): string;
   formatTime(instant: Date, timeZone: string): string;
 }
+
+const MINUTES_BEFORE_DAY_PERIOD_PATTERN = /[:.]00(?=\s)/;
 
 /** A language, an optional script, and then the captured region. */
 const REGION_PATTERN = /^[a-z]+(?:-[a-z]{4})?-([a-z]{2}|\d{3})(?:-|$)/i;
@@ -82,6 +87,8 @@ export function createFormatters({ languageTag, uses24hourClock }: RegionalSetti
       return dateFormats[style].format(Date.parse(date));
     },
     formatTimeOfDay: (time) => timeFormat.format(parseTimeOfDay(time) * MS_PER_MINUTE),
+    formatHour: (hour) =>
+      timeFormat.format(hour * 60 * MS_PER_MINUTE).replace(MINUTES_BEFORE_DAY_PERIOD_PATTERN, ''),
     formatTime: (instant, timeZone) =>
       timeFormat.format(getLocalTime(instant, timeZone).minuteOfDay * MS_PER_MINUTE),
   };

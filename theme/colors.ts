@@ -1,4 +1,5 @@
 import type { CharacterId } from '@/domain/characters/characters';
+import type { Goal } from '@/domain/goals/goals';
 import type { GridLevel } from '@/domain/progress/grid';
 import type { RankId } from '@/domain/progress/rank';
 
@@ -36,6 +37,8 @@ export interface Palette {
   /** The name tag and the countdown ring. At least 4.5:1 against the character's wall. */
   characterAccents: Record<CharacterId, string>;
   onCharacterAccent: string;
+  /** By a goal's `colorIndex`. At least 3:1 against each surface, and never the color of text. */
+  goalColors: readonly string[];
 }
 
 /** The name of a palette entry that is a single color. */
@@ -87,6 +90,7 @@ export const LIGHT_PALETTE: Palette = {
     ceo: '#8A5200',
   },
   onCharacterAccent: '#FFFFFF',
+  goalColors: ['#16909B', '#D4651C', '#8B5FE0', '#DE4678', '#2F7FD6', '#43923F', '#A87C00', '#B247B8'],
 };
 
 export const DARK_PALETTE: Palette = {
@@ -127,7 +131,14 @@ export const DARK_PALETTE: Palette = {
     ceo: '#F8C65C',
   },
   onCharacterAccent: '#0E1113',
+  goalColors: ['#2FB0BB', '#E8894A', '#A988F0', '#F277A0', '#62A6F0', '#72C06A', '#E3BE45', '#D883DD'],
 };
+
+/** `goal` is null for a deleted goal, and `other` for the goals that a chart does not name. */
+export function getGoalColor(palette: Palette, goal: Goal | null | 'other'): string {
+  if (goal === 'other') return palette.controlBorder;
+  return (goal && palette.goalColors[goal.colorIndex]) ?? palette.secondaryText;
+}
 
 /** Each rank's badge and progress bar, from light to dark. The same in both themes. */
 export const RANK_GRADIENTS: Record<RankId, Gradient> = {
@@ -142,7 +153,7 @@ export const RANK_GRADIENTS: Record<RankId, Gradient> = {
 
 export const RANK_GLYPH_COLOR = '#1D2330';
 
-/** The deep teal of the app icon, the Celebration and the share card. The same in both themes. */
+/** The deep teal of the app icon and the Celebration. The same in both themes. */
 export const BRAND_COLORS = {
   teal: '#0B6470',
   deepTeal: '#06363C',

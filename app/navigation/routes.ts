@@ -1,5 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import type { LocalDate } from '@/domain/time/localDate';
+
 export type TabParams = {
   Home: undefined;
   /** `showsToday` resets the scroll positions and the selected day. */
@@ -15,7 +17,8 @@ export type RootParams = {
   Break: undefined;
   Celebration: undefined;
   Tabs: NavigatorScreenParams<TabParams>;
-  Share: undefined;
+  /** Opens on the review of the week of `weekStart`, or without it on the progress card. */
+  Share: { weekStart: LocalDate } | undefined;
 };
 
 declare global {

@@ -2,11 +2,13 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { CharacterMessage } from '@/components/character/CharacterMessage';
+import { RemarkBubble } from '@/components/character/CharacterBubble';
+import { GoalCard } from '@/components/goals/GoalCard';
 import { GoalOptions } from '@/components/goals/GoalOptions';
-import { GoalRow } from '@/components/goals/GoalRow';
 import { GoalSuggestions } from '@/components/goals/GoalSuggestions';
 import { GoalTitleDialog } from '@/components/goals/GoalTitleDialog';
+import { EmptyMessage } from '@/components/stats/EmptyMessage';
+import { ReadFailureNotice } from '@/components/stats/ReadFailureNotice';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { PlusIcon } from '@/components/ui/icons';
@@ -16,12 +18,25 @@ import { TitleBar } from '@/components/ui/TitleBar';
 import { showToast } from '@/components/ui/Toast';
 import { findGoalByTitle, type Goal, listArchivedGoals } from '@/domain/goals/goals';
 import { useActions, useStoreState } from '@/hooks/useAppStore';
+import {
+  useDescribeGoal,
+  useLastDateBackfill,
+  useNeglectRemark,
+  useRecentGoalDays,
+} from '@/hooks/useGoalActivity';
 import { useActiveGoal, useUnarchivedGoals } from '@/hooks/useGoals';
 import { SPACING } from '@/theme/layout';
 
+/** As many as fill a large phone. */
+const INITIAL_CARD_COUNT = 7;
+
 export function GoalsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { addGoal, selectGoal } = useActions();
+  const { addGoal, selectGoal, openSetupSheet } = useActions();
+  const describeGoal = useDescribeGoal();
+  const neglectRemark = useNeglectRemark();
+  const { dayIndexesByGoalId, recentRead } = useRecentGoalDays();
+  useLastDateBackfill();
   const unarchivedGoals = useUnarchivedGoals();
   const archivedGoals = listArchivedGoals(useStoreState((state) => state.goalList.goals));
   const activeGoalId = useActiveGoal()?.id;
@@ -45,27 +60,38 @@ export function GoalsScreen(): ReactElement {
     listRef.current?.scrollToOffset({ offset: 0 });
   }
 
-  function handleRowPress(goal: Goal): void {
-    if (goal.archived) {
-      setEditedGoal(goal);
-    } else {
-      selectGoal(goal.id);
-    }
+  function openSetupForGoal(goalId: string): void {
+    selectGoal(goalId);
+    openSetupSheet();
   }
 
   function renderGoal({ item: goal }: { item: Goal }): ReactElement {
     return (
-      <View style={styles.item}>
-        {goal === archivedGoals[0] && <SectionHeading title={t('goals.archived')} />}
-        <GoalRow
+      <>
+        {goal === archivedGoals[0] && (
+          <View style={styles.archivedHeading}>
+            <SectionHeading title={t('goals.archived')} />
+          </View>
+        )}
+        <GoalCard
+          {...describeGoal(goal)}
           goal={goal}
           isActive={goal.id === activeGoalId}
-          onPress={handleRowPress}
+          focusedDayIndexes={dayIndexesByGoalId.get(goal.id)}
+          onSelect={selectGoal}
+          onStart={openSetupForGoal}
           onShowOptions={setEditedGoal}
         />
-      </View>
+      </>
     );
   }
+
+  const listHeader = (
+    <View style={styles.listHeader}>
+      <ReadFailureNotice read={recentRead} message={t('goals.readFailed')} />
+      {neglectRemark === null ? <SectionNote text={note} /> : <RemarkBubble remark={neglectRemark} />}
+    </View>
+  );
 
   const header = (
     <TitleBar title={t('tabs.goals')}>
@@ -77,7 +103,7 @@ export function GoalsScreen(): ReactElement {
 
   const emptyState = (
     <View style={styles.emptyState}>
-      <CharacterMessage mood="nagging" title={t('goals.emptyTitle')} message={t('goals.emptyMessage')} />
+      <EmptyMessage title={t('goals.emptyTitle')} message={t('goals.emptyMessage')} />
       <Button glyph={PlusIcon} label={t('goals.add')} onPress={() => setIsAdding(true)} />
       <GoalSuggestions onSelect={addGoal} />
     </View>
@@ -90,10 +116,10 @@ export function GoalsScreen(): ReactElement {
         data={goals}
         keyExtractor={(goal) => goal.id}
         renderItem={renderGoal}
-        ListHeaderComponent={goals.length > 0 ? <SectionNote text={note} /> : null}
-        ListHeaderComponentStyle={styles.item}
+        ListHeaderComponent={goals.length > 0 ? listHeader : null}
         ListEmptyComponent={emptyState}
-        windowSize={7}
+        initialNumToRender={INITIAL_CARD_COUNT}
+        windowSize={9}
         contentContainerStyle={[SCREEN_CONTENT_STYLE, styles.list]}
       />
       {isAdding && (
@@ -110,8 +136,8 @@ export function GoalsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // A gap between items would break the list's offset estimates, so each item has a padding.
   list: { gap: 0, paddingTop: SPACING.sm },
-  item: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+  listHeader: { gap: SPACING.sm, paddingBottom: SPACING.md },
+  archivedHeading: { paddingBottom: SPACING.sm },
   emptyState: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md },
 });

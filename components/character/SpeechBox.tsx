@@ -22,10 +22,12 @@ export const SPEECH_HEIGHT = BOX_HEIGHT - SCENE_OVERLAP;
 interface SpeechBoxProps {
   characterId: CharacterId;
   line: string;
+  /** For a share card: smaller, and independent of the system text size. */
+  hasFixedSize?: boolean;
 }
 
 /** A line under the character's name tag. It overlaps the bottom of the scene above it. */
-export function SpeechBox({ characterId, line }: SpeechBoxProps): ReactElement {
+export function SpeechBox({ characterId, line, hasFixedSize = false }: SpeechBoxProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   return (
@@ -35,12 +37,14 @@ export function SpeechBox({ characterId, line }: SpeechBoxProps): ReactElement {
           text={t(`characters.${characterId}`)}
           color="onCharacterAccent"
           backgroundColor={palette.characterAccents[characterId]}
+          hasFixedSize={hasFixedSize}
         />
       </View>
-      <Card style={styles.box}>
+      <Card style={[styles.box, hasFixedSize && styles.fixedBox]}>
         <AppText
-          testID="character-line"
-          variant={line.length > MAX_LARGE_LINE_LENGTH ? 'smallHeading' : 'subheading'}
+          testID={hasFixedSize ? 'card-line' : 'character-line'}
+          allowFontScaling={!hasFixedSize}
+          variant={hasFixedSize || line.length > MAX_LARGE_LINE_LENGTH ? 'smallHeading' : 'subheading'}
           isCentered
         >
           {line}
@@ -54,4 +58,5 @@ const styles = StyleSheet.create({
   container: { marginTop: -SCENE_OVERLAP - TAG_HEIGHT / 2 },
   nameTag: { zIndex: 1, alignSelf: 'center', marginBottom: -TAG_HEIGHT / 2 },
   box: { minHeight: BOX_HEIGHT, justifyContent: 'center', paddingHorizontal: SPACING.md, paddingBottom: 10 },
+  fixedBox: { minHeight: 62, paddingTop: 14, paddingBottom: SPACING.sm },
 });

@@ -1,18 +1,18 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { Sheet, type SheetControls } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { type Goal, searchGoals } from '@/domain/goals/goals';
-import { useActions } from '@/hooks/useAppStore';
+import { useActions, useFormatters, useStoreState } from '@/hooks/useAppStore';
 import { useActiveGoal, useUnarchivedGoals } from '@/hooks/useGoals';
 import { SPACING } from '@/theme/layout';
 
-import { GoalRow } from './GoalRow';
+import { GoalPickerRow } from './GoalPickerRow';
 
 /** More goals than this get a search field and a virtualized list. */
 const MAX_SHORT_LIST_LENGTH = 8;
@@ -46,7 +46,7 @@ function SearchableGoals({ goals, renderGoal }: SearchableGoalsProps): ReactElem
         initialNumToRender={MAX_SHORT_LIST_LENGTH}
         maxToRenderPerBatch={MAX_SHORT_LIST_LENGTH}
         windowSize={3}
-        contentContainerStyle={[styles.list, { paddingBottom: insets.bottom + SPACING.md }]}
+        contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.md }}
       />
     </>
   );
@@ -56,6 +56,8 @@ function SearchableGoals({ goals, renderGoal }: SearchableGoalsProps): ReactElem
 export function GoalPickerSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const { selectGoal } = useActions();
+  const { formatDuration } = useFormatters();
+  const minutesByGoalId = useStoreState((state) => state.statistics.minutesByGoalId);
   const goals = useUnarchivedGoals();
   const activeGoalId = useActiveGoal()?.id;
   const sheetRef = useRef<SheetControls>(null);
@@ -67,7 +69,16 @@ export function GoalPickerSheet({ onClose }: { onClose(): void }): ReactElement 
   }
 
   function renderGoal(goal: Goal): ReactElement {
-    return <GoalRow key={goal.id} goal={goal} isActive={goal.id === activeGoalId} onPress={handleSelect} />;
+    const totalText = formatDuration(minutesByGoalId[goal.id] ?? 0);
+    return (
+      <GoalPickerRow
+        key={goal.id}
+        goal={goal}
+        totalText={totalText}
+        isActive={goal.id === activeGoalId}
+        onSelect={handleSelect}
+      />
+    );
   }
 
   return (
@@ -75,12 +86,15 @@ export function GoalPickerSheet({ onClose }: { onClose(): void }): ReactElement 
       <AppText variant="heading" role="heading" style={styles.title}>
         {t('goals.pickerTitle')}
       </AppText>
-      {isLongList ? <SearchableGoals goals={goals} renderGoal={renderGoal} /> : goals.map(renderGoal)}
+      {isLongList ? (
+        <SearchableGoals goals={goals} renderGoal={renderGoal} />
+      ) : (
+        <View>{goals.map(renderGoal)}</View>
+      )}
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   title: { flexShrink: 0 },
-  list: { gap: SPACING.sm },
 });

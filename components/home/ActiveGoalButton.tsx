@@ -2,15 +2,18 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { GoalDot } from '@/components/goals/GoalDot';
 import { GoalPickerSheet } from '@/components/goals/GoalPickerSheet';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { CaretDownIcon, TargetIcon } from '@/components/ui/icons';
+import { CaretDownIcon } from '@/components/ui/icons';
 import { PressTarget } from '@/components/ui/PressTarget';
+import { useActiveGoal } from '@/hooks/useGoals';
 import { ICON_SIZE, MIN_TOUCH_SIZE, SPACING } from '@/theme/layout';
 
 export function ActiveGoalButton({ title }: { title: string }): ReactElement {
   const { t } = useTranslation();
+  const goal = useActiveGoal();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <>
@@ -21,7 +24,7 @@ export function ActiveGoalButton({ title }: { title: string }): ReactElement {
         layoutStyle={styles.touchArea}
         style={styles.button}
       >
-        <Icon glyph={TargetIcon} color="primary" />
+        <GoalDot goal={goal} />
         <AppText variant="bodyStrong" color="secondaryText" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {title}
         </AppText>
@@ -38,7 +41,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-
     gap: SPACING.sm,
   },
 });

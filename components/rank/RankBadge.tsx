@@ -16,9 +16,10 @@ interface RankBadgeProps {
   /** The height of the hexagon and of the box. The top rank's crown extends above it by 15%. */
   size: number;
   isReached?: boolean;
+  onDisplay?(): void;
 }
 
-export function RankBadge({ rankId, size, isReached = true }: RankBadgeProps): ReactElement {
+export function RankBadge({ rankId, size, isReached = true, onDisplay }: RankBadgeProps): ReactElement {
   const { scheme } = usePalette();
   const { reached, unreached } = BADGES[rankId];
   const width = size * RANK_BADGE_ASPECT_RATIO;
@@ -28,6 +29,7 @@ export function RankBadge({ rankId, size, isReached = true }: RankBadgeProps): R
       <Image
         {...ART_IMAGE_PROPS}
         source={isReached ? reached : unreached[scheme]}
+        onDisplay={onDisplay}
         style={[styles.image, { width, height: imageHeight }]}
       />
     </View>

@@ -65,7 +65,7 @@ function LadderStep({ rank, status, hint }: LadderStepProps): ReactElement {
             {hint}
           </AppText>
         )}
-      </View>{' '}
+      </View>
       {status === 'reached' && <Icon glyph={CheckIcon} color="primary" size={ICON_SIZE.sm} />}
     </View>
   );

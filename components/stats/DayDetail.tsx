@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,13 +15,14 @@ import { BORDER_WIDTH, SPACING } from '@/theme/layout';
 import { DaySessions } from './DaySessions';
 
 interface DayDetailProps {
+  ref: Ref<View>;
   date: LocalDate;
   startDate: LocalDate;
   onSelectDate(date: LocalDate): void;
 }
 
 /** The selected day. Its buttons stand in for grid cells, which are below `MIN_TOUCH_SIZE`. */
-export function DayDetail({ date, startDate, onSelectDate }: DayDetailProps): ReactElement {
+export function DayDetail({ ref, date, startDate, onSelectDate }: DayDetailProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const { formatDate } = useFormatters();
@@ -31,7 +32,7 @@ export function DayDetail({ date, startDate, onSelectDate }: DayDetailProps): Re
   useChangeAnnouncement(label);
 
   return (
-    <View style={[styles.detail, { borderColor: palette.border }]}>
+    <View ref={ref} style={[styles.detail, { borderColor: palette.border }]}>
       <View style={styles.header}>
         <View accessible style={styles.texts}>
           <AppText variant="subheading" role="heading">

@@ -3,32 +3,31 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Notice } from '@/components/ui/Notice';
-import { showToast } from '@/components/ui/Toast';
-import { findGoalTitle } from '@/domain/goals/goals';
+import { findGoal } from '@/domain/goals/goals';
 import type { FinishedSession } from '@/domain/sessions/session';
-import { addDays, getMonth, type LocalDate } from '@/domain/time/localDate';
+import { addDays, type LocalDate } from '@/domain/time/localDate';
 import { getLocalTime, type LocalTime } from '@/domain/time/timeZone';
 import { useFormatters, useStoreState } from '@/hooks/useAppStore';
-import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
-import { useMonthSessions } from '@/hooks/useMonthSessions';
+import { usePalette } from '@/hooks/usePalette';
+import { useSessions } from '@/hooks/useSessions';
+import { getGoalColor } from '@/theme/colors';
 import { SPACING } from '@/theme/layout';
 import { TEXT_STYLES } from '@/theme/typography';
 
-const ROW_PADDING = 3;
-const ROW_HEIGHT = TEXT_STYLES.body.lineHeight + 2 * ROW_PADDING;
+import { ReadFailureNotice } from './ReadFailureNotice';
+
+const ROW_GAP = SPACING.sm;
+const ROW_STEP = TEXT_STYLES.body.lineHeight + ROW_GAP;
 const EVENING_START_MINUTE = 18 * 60;
 
 export function DaySessions({ date }: { date: LocalDate }): ReactElement | null {
   const { t } = useTranslation();
   const { formatDate, formatDuration, formatTime } = useFormatters();
-  const { isLargeText } = useLayoutMetrics();
+  const palette = usePalette();
   const timeZone = useStoreState((state) => state.timeZone);
   const goals = useStoreState((state) => state.goalList.goals);
   const sessionCount = useStoreState((state) => state.statistics.dayStats[date]?.sessions ?? 0);
-  const { sessions, retryRead } = useMonthSessions(getMonth(date), () =>
-    showToast({ kind: 'error', message: t('stats.retryFailed') }),
-  );
+  const read = useSessions([date]);
 
   function describeStart(start: LocalTime): string {
     return start.date === addDays(date, -1) && start.minuteOfDay >= EVENING_START_MINUTE
@@ -40,57 +39,45 @@ export function DaySessions({ date }: { date: LocalDate }): ReactElement | null 
   function renderRow(session: FinishedSession, rowIndex: number): ReactElement {
     const startedAt = new Date(session.startedAt);
     const start = getLocalTime(startedAt, timeZone);
-    const goalTitle = findGoalTitle(goals, session.goalId);
+    const goal = findGoal(goals, session.goalId);
+    const details = [formatTime(startedAt, timeZone), formatDuration(session.creditedMin)];
+    if (start.date !== date) details.push(describeStart(start));
     return (
       <View
         key={rowIndex}
         accessible
         testID="session-row"
-        style={isLargeText ? styles.stackedRow : styles.row}
+        style={[styles.row, { borderColor: getGoalColor(palette, goal) }]}
       >
-        <AppText variant="caption" color="mutedText" style={styles.time}>
-          {formatTime(startedAt, timeZone)}
+        <AppText color={goal === null ? 'mutedText' : 'text'}>{goal?.title ?? t('goals.deleted')}</AppText>
+        <AppText variant="caption" color="mutedText">
+          {details.join(' · ')}
         </AppText>
-        <AppText color={goalTitle === null ? 'mutedText' : 'text'} style={!isLargeText && styles.goal}>
-          {goalTitle ?? t('goals.deleted')}
-        </AppText>
-        <AppText variant="label">{formatDuration(session.creditedMin)}</AppText>
-        {start.date !== date && (
-          <AppText variant="caption" color="mutedText" style={styles.startNote}>
-            {describeStart(start)}
-          </AppText>
-        )}
       </View>
     );
   }
 
   if (sessionCount === 0) return null;
-  if (sessions === 'newerFormat')
-    return <Notice kind="warning" message={t('storage.writeFailures.newerFormat')} />;
-  if (sessions === 'readFailed') {
-    return (
-      <Notice
-        kind="error"
-        message={t('stats.sessionsFailed')}
-        action={{ label: t('common.retry'), onPress: retryRead }}
-      />
-    );
-  }
   // Reserves the rows' height while they load, so that the content below does not jump.
-  if (sessions === 'loading') return <View style={{ height: sessionCount * ROW_HEIGHT }} />;
-  return <View>{sessions.filter((session) => session.localDate === date).map(renderRow)}</View>;
+  if (read.status === 'loading') return <View style={{ height: sessionCount * ROW_STEP - ROW_GAP }} />;
+  if (read.status !== 'ready') return <ReadFailureNotice read={read} message={t('stats.sessionsFailed')} />;
+  return (
+    <View style={styles.list}>
+      {read.sessions.filter(({ status }) => status === 'completed').map(renderRow)}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
+  list: { gap: ROW_GAP },
+  // A long title takes the whole width, and the details wrap under it.
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'baseline',
+    alignItems: 'center',
+    justifyContent: 'space-between',
     columnGap: SPACING.sm,
-    paddingVertical: ROW_PADDING,
+    paddingLeft: SPACING.sm,
+    borderLeftWidth: SPACING.xs,
   },
-  stackedRow: { paddingVertical: SPACING.sm },
-  time: { minWidth: 58 },
-  goal: { flex: 1 },
-  startNote: { width: '100%' },
 });

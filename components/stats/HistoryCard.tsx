@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, type Ref, type RefObject, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GridLegend } from '@/components/grid/GridLegend';
@@ -18,25 +18,34 @@ function useFirstFocusedDate(): LocalDate | null {
   return findFirstFocusedDate(useStoreState((state) => state.statistics.dayStats));
 }
 
-/** The year grid with the selected day's detail. The selection follows today until the user picks a day. */
-export function HistoryCard(): ReactElement {
+interface HistoryCardProps {
+  selectedDate: LocalDate;
+  gridRef: RefObject<YearGridHandle | null>;
+  dayDetailRef: Ref<View>;
+  onSelectDate(date: LocalDate): void;
+}
+
+/** The year grid with the selected day's detail. */
+export function HistoryCard({
+  selectedDate,
+  gridRef,
+  dayDetailRef,
+  onSelectDate,
+}: HistoryCardProps): ReactElement {
   const today = useStoreState((state) => state.today);
-  const [pickedDate, setPickedDate] = useState<LocalDate | null>(null);
   const [scrolledYear, setScrolledYear] = useState<number | null>(null);
-  const gridRef = useRef<YearGridHandle>(null);
   const firstFocusedDate = useFirstFocusedDate();
   const startDate = getGridStartDate(today, firstFocusedDate);
   const hasOverYearOfHistory = startDate === firstFocusedDate;
-  const selectedDate = pickedDate !== null && pickedDate < today ? pickedDate : today;
 
   function showYear(year: number): void {
     const lastDate = year === getYear(today) ? today : `${year}-12-31`;
-    setPickedDate(lastDate);
+    onSelectDate(lastDate);
     gridRef.current?.scrollToDate(lastDate);
   }
 
   function stepToDate(date: LocalDate): void {
-    setPickedDate(date);
+    onSelectDate(date);
     gridRef.current?.revealDate(date);
   }
 
@@ -55,7 +64,7 @@ export function HistoryCard(): ReactElement {
           startDate={startDate}
           selectedDate={selectedDate}
           ref={gridRef}
-          onSelectDate={setPickedDate}
+          onSelectDate={onSelectDate}
           onScrolledYearChange={setScrolledYear}
         />
         <View style={styles.gridFooter}>
@@ -63,7 +72,7 @@ export function HistoryCard(): ReactElement {
           {scrolledYear !== null && <TodayButton onPress={() => showYear(getYear(today))} />}
         </View>
       </View>
-      <DayDetail date={selectedDate} startDate={startDate} onSelectDate={stepToDate} />
+      <DayDetail ref={dayDetailRef} date={selectedDate} startDate={startDate} onSelectDate={stepToDate} />
     </Card>
   );
 }

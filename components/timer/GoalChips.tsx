@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { GoalDot } from '@/components/goals/GoalDot';
 import { GoalPickerSheet } from '@/components/goals/GoalPickerSheet';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { ListBulletsIcon, PlusIcon } from '@/components/ui/icons';
@@ -30,6 +31,7 @@ export function GoalChips({ activeGoal, onAddGoal }: GoalChipsProps): ReactEleme
         <Chip
           key={goal.id}
           label={goal.title}
+          marker={<GoalDot goal={goal} />}
           isChecked={goal === activeGoal}
           onPress={() => selectGoal(goal.id)}
         />

@@ -12,13 +12,15 @@ interface ChipProps {
   label: string;
   onPress(): void;
   glyph?: Glyph;
+  /** A decoration before the label, for a chip without a `glyph`. */
+  marker?: ReactNode;
   /** Makes the chip one option of a group. */
   isChecked?: boolean;
   /** Draws an action in the primary color. */
   isProminent?: boolean;
 }
 
-export function Chip({ label, onPress, glyph, isChecked, isProminent }: ChipProps): ReactElement {
+export function Chip({ label, onPress, glyph, marker, isChecked, isProminent }: ChipProps): ReactElement {
   const palette = usePalette();
   const isTinted = isChecked || isProminent;
   const backgroundColor = isTinted ? palette.primarySurface : palette.mutedSurface;
@@ -33,6 +35,7 @@ export function Chip({ label, onPress, glyph, isChecked, isProminent }: ChipProp
       layoutStyle={styles.touchArea}
       style={[styles.chip, { backgroundColor, borderColor: isChecked ? palette.primary : backgroundColor }]}
     >
+      {marker}
       {glyph && <Icon glyph={glyph} color={color} size={ICON_SIZE.sm} />}
       <AppText variant="label" color={color} numberOfLines={1}>
         {label}
@@ -52,7 +55,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
+    gap: 6,
     paddingHorizontal: SPACING.md,
     borderWidth: 2,
     borderRadius: RADIUS.pill,

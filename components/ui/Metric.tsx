@@ -7,44 +7,37 @@ import { ICON_SIZE, SPACING } from '@/theme/layout';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
-import { Entrance } from './Entrance';
 import { type Glyph, Icon } from './Icon';
 
-interface MetricProps {
+export interface MetricProps {
   glyph: Glyph;
   color: ColorName;
   value: string;
   label: string;
-  testID?: string;
-  /** Pops the value in, to show that it has just changed. */
-  isHighlighted?: boolean;
-  /** Ignores the phone's size and text size. */
+  /** For a share card: small, and independent of the phone's size and text size. */
   hasFixedSize?: boolean;
 }
 
-export function Metric({
-  glyph,
-  color,
-  value,
-  label,
-  testID,
-  isHighlighted,
-  hasFixedSize = false,
-}: MetricProps): ReactElement {
-  const isCompact = useLayoutMetrics().isCompact && !hasFixedSize;
+export function Metric({ glyph, color, value, label, hasFixedSize = false }: MetricProps): ReactElement {
+  const { isCompact } = useLayoutMetrics();
+  const screenVariant = isCompact ? 'heading' : 'title';
   return (
     <View accessible role="group" aria-label={`${value} ${label}`} style={styles.metric}>
-      <Entrance effect={isHighlighted ? 'pop' : 'none'} style={styles.value}>
-        <Icon glyph={glyph} color={color} size={isCompact ? ICON_SIZE.sm : ICON_SIZE.md} isFilled />
+      <View style={styles.value}>
+        <Icon
+          glyph={glyph}
+          color={color}
+          size={isCompact || hasFixedSize ? ICON_SIZE.sm : ICON_SIZE.md}
+          isFilled
+        />
         <AppText
-          variant={isCompact ? 'heading' : 'title'}
-          testID={testID}
+          variant={hasFixedSize ? 'button' : screenVariant}
           allowFontScaling={!hasFixedSize}
           style={styles.number}
         >
           {value}
         </AppText>
-      </Entrance>
+      </View>
       <AppText variant="caption" color="mutedText" allowFontScaling={!hasFixedSize}>
         {label}
       </AppText>

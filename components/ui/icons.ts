@@ -19,6 +19,7 @@ export { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
 export { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
 export { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 export { FireIcon } from 'phosphor-react-native/src/icons/Fire';
+export { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
 export { FlameIcon } from 'phosphor-react-native/src/icons/Flame';
 export { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
 export { HandshakeIcon } from 'phosphor-react-native/src/icons/Handshake';

@@ -1,4 +1,4 @@
-import type { Goal } from '@/domain/goals/goals';
+import { type Goal, GOAL_COLOR_COUNT } from '@/domain/goals/goals';
 import { computeHash } from '@/domain/hash';
 import { createSession, type FinishedSession, PRESET_DURATIONS_MINUTES } from '@/domain/sessions/session';
 import { addDays, listDates, type LocalDate, MS_PER_MINUTE } from '@/domain/time/localDate';
@@ -28,6 +28,7 @@ export function createGoals(titles: readonly string[]): Goal[] {
     id: createId('goal', goalIndex),
     title,
     createdAt: '2015-01-01T00:00:00.000Z',
+    colorIndex: goalIndex % GOAL_COLOR_COUNT,
     archived: false,
     deleted: false,
   }));

@@ -1,6 +1,7 @@
-import type { Goal } from '@/domain/goals/goals';
+import { addGoal, type Goal } from '@/domain/goals/goals';
 import { computeHash } from '@/domain/hash';
-import type { LocalDate } from '@/domain/time/localDate';
+import { abandonSession, createSession } from '@/domain/sessions/session';
+import { addDays, DAYS_PER_WEEK, type LocalDate } from '@/domain/time/localDate';
 import { resolveLocalTime } from '@/domain/time/timeZone';
 import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
 
@@ -49,13 +50,47 @@ function createIrregularHistory(options: ScenarioOptions, idleDayCount: number):
   return { goals, sessions: generateHistory({ ...options, dayCount: 96, goals, getSessionCount }) };
 }
 
+/** The irregular history with a goal that was never started, a session given up, and a promise every other day. */
+function createSetbackHistory(options: ScenarioOptions): Scenario {
+  const { goals, sessions } = createIrregularHistory(options, 0);
+  const weekAgo = addDays(options.today, -DAYS_PER_WEEK);
+  const getEvening = (date: LocalDate): Date =>
+    resolveLocalTime({ date, minuteOfDay: 20 * 60 }, options.timeZone).instant;
+  const goalList = addGoal(
+    { goals, selectedGoalId: null },
+    { id: 'essay', title: 'History essay' },
+    getEvening(weekAgo),
+  );
+  const abandonedSession = abandonSession(
+    createSession({ id: 'abandoned', goalId: 'essay', plannedMin: 25 }, getEvening(weekAgo)),
+    weekAgo,
+  );
+  const outcomes = [13, 11, 9, 7, 5, 3, 1].map((daysAgo) => {
+    const date = addDays(options.today, -daysAgo);
+    return {
+      date,
+      dueAt: getEvening(date).toISOString(),
+      isKept: sessions.some(({ localDate }) => localDate === date),
+    };
+  });
+  return {
+    goals: [...goalList.goals],
+    sessions: [...sessions, abandonedSession].sort((first, second) =>
+      first.startedAt.localeCompare(second.startedAt),
+    ),
+    commitments: { pending: null, outcomes },
+  };
+}
+
 const SCENARIO_BUILDERS = {
   'first-launch': () => null,
   onboarded: () => ({ goals: createGoals([FIRST_GOAL_TITLE]), sessions: [] }),
   'no-goals': () => ({ goals: [], sessions: [] }),
+  'one-session': (options) => createDailyHistory(options, 1, createGoals([FIRST_GOAL_TITLE]), 1),
   'before-new-rank': (options) => createDailyHistory(options, 2, createGoals([FIRST_GOAL_TITLE]), 1),
   'typical-history': (options) => createIrregularHistory(options, 0),
   'broken-streak': (options) => createIrregularHistory(options, 9),
+  setbacks: createSetbackHistory,
   'longest-text': (options) => ({
     ...createDailyHistory(
       options,

@@ -1,4 +1,5 @@
 import type { Goal } from '@/domain/goals/goals';
+import { type Commitments, NO_COMMITMENTS } from '@/domain/nudges/commitments';
 import { INITIAL_PROGRESS, raiseProgress } from '@/domain/progress/progress';
 import { buildStatistics } from '@/domain/progress/statistics';
 import type { FinishedSession } from '@/domain/sessions/session';
@@ -20,11 +21,12 @@ export interface Scenario {
   /** Oldest first. */
   sessions: FinishedSession[];
   settings?: Partial<Settings>;
+  commitments?: Commitments;
 }
 
 export async function storeScenario(
   storage: KeyValueStorage,
-  { goals, sessions, settings }: Scenario,
+  { goals, sessions, settings, commitments = NO_COMMITMENTS }: Scenario,
 ): Promise<void> {
   const statistics = buildStatistics(sessions);
   const progress = raiseProgress(INITIAL_PROGRESS, statistics.dayStats);
@@ -45,6 +47,7 @@ export async function storeScenario(
     writeRecord(storage, STATISTICS_RECORD, statistics),
     writeRecord(storage, FOCUS_RECORD, {
       ...FOCUS_RECORD.defaultData,
+      commitments,
       progress: {
         ...progress,
         celebratedRankIndex: progress.rankIndex,

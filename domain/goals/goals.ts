@@ -1,11 +1,15 @@
 import { getTitleKey } from './title';
 
+export const GOAL_COLOR_COUNT = 8;
+
 export interface Goal {
   id: string;
   /** Empty once the goal is deleted. */
   title: string;
   /** Null if the stored value was corrupt. */
   createdAt: string | null;
+  /** From 0 to `GOAL_COLOR_COUNT` - 1. It never changes. */
+  colorIndex: number;
   archived: boolean;
   deleted: boolean;
 }
@@ -32,8 +36,13 @@ export function findActiveGoal({ goals, selectedGoalId }: GoalList): Goal | null
 }
 
 /** Returns null for a deleted or unknown goal. */
+export function findGoal(goals: readonly Goal[], goalId: string): Goal | null {
+  return goals.find((goal) => goal.id === goalId && !goal.deleted) ?? null;
+}
+
+/** Returns null for a deleted or unknown goal. */
 export function findGoalTitle(goals: readonly Goal[], goalId: string): string | null {
-  return goals.find((goal) => goal.id === goalId && !goal.deleted)?.title ?? null;
+  return findGoal(goals, goalId)?.title ?? null;
 }
 
 export function findGoalByTitle(goals: readonly Goal[], title: string): Goal | null {
@@ -74,6 +83,15 @@ export function deleteGoal(goalList: GoalList, goalId: string): GoalList {
   return updateGoal(goalList, goalId, { title: '', deleted: true });
 }
 
+/** Returns the lowest of the color indexes that the fewest undeleted goals have. */
+function findLeastUsedColorIndex(goals: readonly Goal[]): number {
+  const goalCounts = Array.from(
+    { length: GOAL_COLOR_COUNT },
+    (_, colorIndex) => goals.filter((goal) => !goal.deleted && goal.colorIndex === colorIndex).length,
+  );
+  return goalCounts.indexOf(Math.min(...goalCounts));
+}
+
 /** Adds and selects a goal. An existing goal with that title is restored and selected instead. */
 export function addGoal(
   goalList: GoalList,
@@ -84,7 +102,14 @@ export function addGoal(
   if (existingGoal !== null) {
     return { ...setGoalArchived(goalList, existingGoal.id, false), selectedGoalId: existingGoal.id };
   }
-  const goal: Goal = { id, title, createdAt: now.toISOString(), archived: false, deleted: false };
+  const goal: Goal = {
+    id,
+    title,
+    createdAt: now.toISOString(),
+    colorIndex: findLeastUsedColorIndex(goalList.goals),
+    archived: false,
+    deleted: false,
+  };
   return { goals: [...goalList.goals, goal], selectedGoalId: id };
 }
 
@@ -105,13 +130,13 @@ export interface GoalTotal {
   minutes: number;
 }
 
-/** Returns the goals that have focused time, largest total first. */
+/** Returns the total of each undeleted goal, zeros included, and one for the other ids. Largest first. */
 export function listGoalTotals(
   goals: readonly Goal[],
   minutesByGoalId: Readonly<Record<string, number>>,
 ): GoalTotal[] {
   const goalsById = new Map(goals.filter((goal) => !goal.deleted).map((goal) => [goal.id, goal]));
-  const minutesByGoal = new Map<Goal | null, number>();
+  const minutesByGoal = new Map<Goal | null, number>(Array.from(goalsById.values(), (goal) => [goal, 0]));
   for (const [goalId, minutes] of Object.entries(minutesByGoalId)) {
     const goal = goalsById.get(goalId) ?? null;
     minutesByGoal.set(goal, (minutesByGoal.get(goal) ?? 0) + minutes);

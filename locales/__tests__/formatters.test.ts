@@ -124,3 +124,12 @@ it.each([
     expectedText,
   );
 });
+
+it.each([
+  [0, false, '12 AM'],
+  [20, false, '8 PM'],
+  [0, true, '00:00'],
+  [20, true, '20:00'],
+])('formats hour %i with uses24hourClock %s as "%s"', (hour, uses24hourClock, expectedText) => {
+  expect(normalizeSpaces(buildFormatters('en-US', uses24hourClock).formatHour(hour))).toBe(expectedText);
+});

@@ -187,7 +187,7 @@ it('shows no Celebration again after a late dismissal of a lower rank', async ()
   expect(findUncelebratedRankIndex(device.state.progress)).toBeNull();
 });
 
-it("lists a date's completed sessions in order, also one that is not stored yet", async () => {
+it("lists a month's finished sessions in order, also one that is not stored yet", async () => {
   const device = await launchOnboardedDevice({ sessions: buildStreakSessions('2027-02-10', 2) });
   await device.startTimer(60);
   device.actions.giveUpTimer();
@@ -195,9 +195,9 @@ it("lists a date's completed sessions in order, also one that is not stored yet"
   device.setTime('2027-02-10 10:15');
   device.services.lifecycle.setForeground(true);
 
-  const sessions = await device.actions.listCompletedSessions('2027-02-10');
+  const sessions = await device.actions.listMonthSessions('2027-02');
 
-  expect(sessions.map((session) => session.creditedMin)).toEqual([25, 15]);
+  expect(sessions.map((session) => session.creditedMin)).toEqual([25, 25, 0, 15]);
 });
 
 it.each([

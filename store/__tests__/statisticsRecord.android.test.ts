@@ -1,7 +1,9 @@
+import * as v from 'valibot';
+
 import { STATISTICS_RECORD } from '../persistence/recordDefinitions';
 
 function isAccepted(dayStats: unknown) {
-  return STATISTICS_RECORD.schema.safeParse({ dayStats, minutesByGoalId: {} }).success;
+  return v.is(STATISTICS_RECORD.schema, { ...STATISTICS_RECORD.defaultData, dayStats });
 }
 
 it.each([{}, { '2028-02-29': { minutes: 25, sessions: 1 } }])('accepts the day statistics %j', (dayStats) => {

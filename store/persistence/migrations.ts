@@ -8,9 +8,9 @@ type Fields = Record<string, unknown>;
 type Migration = Partial<Record<RecordName, (fields: Fields) => Fields>>;
 
 /** Applies `mapItem` to each object of a list, and leaves anything else for validation to report. */
-function mapItems(list: unknown, mapItem: (item: Fields, itemIndex: number) => Fields): unknown {
+function mapItems(list: unknown, mapItem: (item: Fields) => Fields): unknown {
   if (!Array.isArray(list)) return list;
-  return list.map((item, itemIndex) => (isObject(item) ? mapItem(item, itemIndex) : item));
+  return list.map((item) => (isObject(item) ? mapItem(item) : item));
 }
 
 /** A line id of format 1 is `CHARACTER-TONE-INDEX`. The table has the id of the text at each index. */
@@ -18,6 +18,18 @@ function convertLineId(lineId: unknown): unknown {
   const [characterId, tone, lineIndex] = String(lineId).split('-');
   const idsByList: Record<string, string> = format1LineIds;
   return idsByList[`${characterId}-${tone}`]?.split(' ')[Number(lineIndex)] ?? lineId;
+}
+
+const FORMAT_2_COLOR_COUNT = 8;
+
+/** Gives the undeleted goals the colors in turn. */
+function assignColorIndexes(goals: unknown): unknown {
+  let undeletedCount = 0;
+  return mapItems(goals, (goal) => {
+    const colorIndex = undeletedCount % FORMAT_2_COLOR_COUNT;
+    if (goal.deleted !== true) undeletedCount += 1;
+    return { ...goal, colorIndex };
+  });
 }
 
 const FORMAT_1_TO_2: Migration = {
@@ -29,6 +41,14 @@ const FORMAT_1_TO_2: Migration = {
     appearance: 'system',
     dayStartHour: 0,
     onboardedAt: null,
+  }),
+  goals: (fields) => ({ ...fields, goals: assignColorIndexes(fields.goals) }),
+  statistics: (fields) => ({
+    ...fields,
+    // The dates are in the month records, which launch does not read.
+    lastDateByGoalId: Object.fromEntries(
+      Object.keys(fields.minutesByGoalId ?? {}).map((goalId) => [goalId, null]),
+    ),
   }),
   focus: (fields) => ({
     timer: {

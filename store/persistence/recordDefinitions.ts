@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { CHARACTER_IDS } from '@/domain/characters/characters';
-import type { GoalList } from '@/domain/goals/goals';
+import { GOAL_COLOR_COUNT, type GoalList } from '@/domain/goals/goals';
 import { findWindowError, type NudgeWindow } from '@/domain/nudges/nudgeWindow';
 import { TOP_RANK_INDEX } from '@/domain/progress/rank';
 import type { DayStats, Statistics } from '@/domain/progress/statistics';
@@ -132,6 +132,7 @@ export const GOALS_RECORD: RecordDefinition<GoalList> = {
         id: v.string(),
         title: v.string(),
         createdAt: v.nullable(instantSchema),
+        colorIndex: v.pipe(countSchema, v.maxValue(GOAL_COLOR_COUNT - 1)),
         archived: v.boolean(),
         deleted: v.boolean(),
       }),
@@ -198,6 +199,7 @@ export const STATISTICS_RECORD: RecordDefinition<StoredStatistics> = {
   schema: v.object({
     dayStats: v.custom<DayStats>(isDayStats),
     minutesByGoalId: v.record(v.string(), countSchema),
+    lastDateByGoalId: v.record(v.string(), v.nullable(localDateSchema)),
     creditedJournalIds: v.optional(v.array(v.string())),
   }),
 };

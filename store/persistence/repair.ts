@@ -5,6 +5,7 @@ type Path = readonly PropertyKey[];
 /** Replacements for the fields without which a goal or a session is still usable. */
 const ITEM_FIELD_DEFAULTS: Record<PropertyKey, unknown> = {
   createdAt: null,
+  colorIndex: 0,
   archived: false,
   deleted: false,
   goalId: '',

@@ -27,12 +27,12 @@ describe('a title with template syntax is shown as typed', () => {
     expect(screen.getByRole('radio', { name: TITLE })).toHaveTextContent(TITLE);
   });
 
-  it("in Stats, for the day's session and the goal's total", async () => {
+  it("in Stats, for the day's session, the week's legend and the goal's total", async () => {
     await launchOnboardedApp({ goals, sessions: [buildCompletedSession('2027-02-10 08:00')] });
 
     await openTab('Stats');
 
-    expect(screen.getAllByText(TITLE)).toHaveLength(2);
+    expect(screen.getAllByText(TITLE)).toHaveLength(3);
   });
 
   describe('in Goals', () => {
@@ -42,7 +42,9 @@ describe('a title with template syntax is shown as typed', () => {
     });
 
     it('in the row', () => {
-      expect(screen.getByRole('radio', { name: `${TITLE}, Not started yet` })).toBeVisible();
+      expect(
+        screen.getByRole('radio', { name: `${TITLE}, Not started yet · added 40 days ago` }),
+      ).toBeVisible();
     });
 
     it('in the options sheet', async () => {

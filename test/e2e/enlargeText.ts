@@ -7,7 +7,7 @@ import { MAX_FONT_SCALES, TEXT_STYLES, type TextVariant } from '@/theme/typograp
  * from scaling is inside an element with one of `FIXED_TEXT_SELECTORS`.
  */
 const FIXED_TEXT_SELECTORS =
-  '[data-testid=progress-card], [role=timer], [role=tab], [data-testid=year-grid], [data-testid=weekday-labels]';
+  '[data-testid=share-card], [data-testid=week-bars], [role=timer], [role=tab], [data-testid=year-grid], [data-testid=weekday-labels]';
 
 export function enlargeText(page: Page) {
   const variants = Object.entries(TEXT_STYLES).map(([variant, style]) => ({

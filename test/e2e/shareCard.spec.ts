@@ -1,14 +1,18 @@
 import { writeFile } from 'node:fs/promises';
 
-import { enlargeText } from './enlargeText';
-import { expect, openPreview, openTab, pressButton, test, waitForAnimations } from './preview';
+import { en } from '@/locales/en';
 
-async function captureCard(page, options = {}) {
-  await openPreview(page, { scenario: 'typical-history', ...options });
+import { expect, openPreview, openTab, pressButton, test } from './preview';
+import { pickCharacter, selectOption } from './screenSteps';
+
+async function captureCard(page, kind, { characterName = 'Default', fontScale = '1' } = {}) {
+  await openPreview(page, { scenario: 'setbacks', fontScale });
+  if (characterName !== 'Default') {
+    for (const step of pickCharacter(characterName)) await step(page);
+  }
   await openTab(page, 'Stats');
   await pressButton(page, 'Share card');
-  await waitForAnimations(page);
-  if (options.fontScale) await enlargeText(page);
+  await selectOption(kind)(page);
   await pressButton(page, 'Share');
   const dataUri = await page.waitForFunction(() => devControls.listSharedImages()[0]);
   return Buffer.from((await dataUri.jsonValue()).split(',')[1], 'base64');
@@ -16,23 +20,29 @@ async function captureCard(page, options = {}) {
 
 test.use({ deviceScaleFactor: 3 });
 
-test('shares a PNG of 1080 × 1350 pixels', async ({ page }, testInfo) => {
-  const png = await captureCard(page);
+for (const kind of ['Progress', 'Weekly review']) {
+  for (const characterName of Object.values(en.characters)) {
+    test(`shares ${kind} with ${characterName} as a PNG of 1080 × 1350 pixels`, async ({
+      page,
+    }, testInfo) => {
+      const png = await captureCard(page, kind, { characterName });
 
-  await writeFile(testInfo.outputPath('card.png'), png);
-  const header = {
-    format: png.toString('ascii', 1, 4),
-    width: png.readUInt32BE(16),
-    height: png.readUInt32BE(20),
-  };
-  expect(header).toEqual({ format: 'PNG', width: 1080, height: 1350 });
-});
+      await writeFile(testInfo.outputPath('card.png'), png);
+      const header = {
+        format: png.toString('ascii', 1, 4),
+        width: png.readUInt32BE(16),
+        height: png.readUInt32BE(20),
+      };
+      expect(header).toEqual({ format: 'PNG', width: 1080, height: 1350 });
+    });
+  }
 
-test('shares the same image in the dark theme at 200% text size', async ({ page }) => {
-  const expectedPng = await captureCard(page);
-  await page.emulateMedia({ colorScheme: 'dark' });
+  test(`shares the same ${kind} image in the dark theme at 200% text size`, async ({ page }) => {
+    const expectedPng = await captureCard(page, kind);
+    await page.emulateMedia({ colorScheme: 'dark' });
 
-  const png = await captureCard(page, { fontScale: '2' });
+    const png = await captureCard(page, kind, { fontScale: '2' });
 
-  expect(png.equals(expectedPng)).toBe(true);
-});
+    expect(png.equals(expectedPng)).toBe(true);
+  });
+}

@@ -75,3 +75,11 @@ for (const [date, label] of [
     await expect(page.getByTestId('year-grid').getByText(label)).toBeInViewport({ ratio: 1 });
   });
 }
+
+test("brings a tapped bar's day into view", async ({ page }) => {
+  await page.getByTestId('week-total').evaluate((element) => element.scrollIntoView());
+
+  await pressButton(page, /^Mon, Feb 8:/);
+
+  await expect(page.getByRole('heading', { name: 'Mon, Feb 8' })).toBeInViewport();
+});

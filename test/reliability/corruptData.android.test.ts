@@ -1,3 +1,4 @@
+import { GOAL_COLOR_COUNT } from '@/domain/goals/goals';
 import { buildStatistics } from '@/domain/progress/statistics';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { FORMAT_VERSION } from '@/store/persistence/migrations';
@@ -10,6 +11,7 @@ import {
 } from '@/test/support/testDevice';
 
 import {
+  editData,
   listRecoveryValues,
   MONTH_KEY,
   relaunchWithCorruptValue,
@@ -184,4 +186,13 @@ it('opens with a corrupt ahem:nudges on a full disk', async () => {
 
   expect(device.state).toMatchObject({ loadStatus: 'ready', writeFailure: null });
   expect(takeLoggedErrors()).toContain('Writing the line history failed');
+});
+
+it('keeps a goal whose colorIndex is invalid, with the first color', async () => {
+  const { device } = await relaunchWithCorruptValue(
+    'ahem:goals',
+    editData((data) => (data.goals[1].colorIndex = GOAL_COLOR_COUNT)),
+  );
+
+  expect(device.state.goalList.goals[1]).toMatchObject({ title: 'Tax return', colorIndex: 0 });
 });

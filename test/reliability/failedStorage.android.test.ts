@@ -100,7 +100,7 @@ describe("a failed read of a month's sessions", () => {
   it("rejects the list of a date's sessions", async () => {
     const device = await completeWithFailedRead();
 
-    await expect(device.actions.listCompletedSessions('2027-02-09')).rejects.toThrow(MONTH_KEY);
+    await expect(device.actions.listMonthSessions('2027-02')).rejects.toThrow(MONTH_KEY);
   });
 });
 

@@ -1,6 +1,9 @@
 import { getLineId } from '@/domain/characters/lines';
+import { buildStatistics } from '@/domain/progress/statistics';
 import { formatCountdown } from '@/domain/sessions/countdown';
 import { getRemainingMs } from '@/domain/sessions/session';
+import { migrateFields } from '@/store/persistence/migrations';
+import { SESSIONS_KEY_PREFIX } from '@/store/persistence/recordDefinitions';
 import fixture from '@/test/fixtures/storage-format-1.json';
 import { AppProcess } from '@/test/support/appProcess';
 import { configureDeviceTests, TestDevice } from '@/test/support/testDevice';
@@ -157,5 +160,60 @@ describe('data of format 1', () => {
     });
 
     expect(writeCount).toBeGreaterThanOrEqual(8);
+  });
+});
+
+it('gives the undeleted goals of format 1 the colors in turn', () => {
+  const goals = Array.from({ length: 10 }, (_, index) => ({ deleted: index === 1 }));
+
+  const migratedGoals = migrateFields('goals', { goals }, 1).goals.filter((goal) => !goal.deleted);
+
+  expect(migratedGoals.map((goal) => goal.colorIndex)).toEqual([0, 1, 2, 3, 4, 5, 6, 7, 0]);
+});
+
+describe('the backfill of the last dates', () => {
+  const listMonthReads = (device: TestDevice) =>
+    device.process.calls.filter(
+      ({ name, argument }) => name === 'storage.getItem' && String(argument).startsWith(SESSIONS_KEY_PREFIX),
+    );
+
+  it('finds the dates that the sessions have', async () => {
+    const device = await launchWithFixture();
+
+    await device.actions.backfillLastDates();
+
+    expect(device.state.statistics.lastDateByGoalId).toEqual(
+      buildStatistics(finishedSessions).lastDateByGoalId,
+    );
+  });
+
+  it('is no part of a launch', async () => {
+    // The first launch moves the journal into its month.
+    const device = await launchWithFixture();
+
+    await device.launch();
+
+    expect(listMonthReads(device)).toEqual([]);
+  });
+
+  it('reads no older month than the undeleted goals need', async () => {
+    const device = await launchWithFixture();
+    await device.launch();
+    const [examGoal, , spanishGoal] = device.state.goalList.goals;
+    [examGoal, spanishGoal].forEach((goal) => device.actions.deleteGoal(goal.id));
+
+    await device.actions.backfillLastDates();
+
+    expect(listMonthReads(device)).toMatchObject([{ argument: 'ahem:sessions:2027-02' }]);
+  });
+
+  it('is not repeated after a relaunch', async () => {
+    const device = await launchWithFixture();
+    await device.actions.backfillLastDates();
+    await device.relaunchAt('2027-02-02 11:00');
+
+    await device.actions.backfillLastDates();
+
+    expect(listMonthReads(device)).toEqual([]);
   });
 });

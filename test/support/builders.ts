@@ -1,7 +1,8 @@
 import type { Goal } from '@/domain/goals/goals';
 import { INITIAL_PROGRESS, type Progress } from '@/domain/progress/progress';
-import type { DayStats } from '@/domain/progress/statistics';
+import { type DayStats, EMPTY_STATISTICS } from '@/domain/progress/statistics';
 import {
+  abandonSession,
   completeSession,
   createSession,
   type FinishedSession,
@@ -43,6 +44,7 @@ export function buildGoal(fields: Partial<Goal> = {}): Goal {
     id: GOAL_ID,
     title: 'Study for exam',
     createdAt: '2027-01-01T15:00:00.000Z',
+    colorIndex: 0,
     archived: false,
     deleted: false,
     ...fields,
@@ -57,6 +59,10 @@ export function buildRunningSession(startTime: string, plannedMin = 25, goalId =
 export function buildCompletedSession(startTime: string, plannedMin = 25, goalId = GOAL_ID): FinishedSession {
   const session = buildRunningSession(startTime, plannedMin, goalId);
   return completeSession(session, formatLocalTime(session.endAt).slice(0, 10));
+}
+
+export function buildAbandonedSession(startTime: string): FinishedSession {
+  return abandonSession(buildRunningSession(startTime), startTime.slice(0, 10));
 }
 
 /** Returns the `dateCount` consecutive dates that end on `endDate`. */
@@ -92,6 +98,6 @@ export function buildUserData({
     settings: { ...DEFAULT_SETTINGS, onboarded: true, nudgeSeed: 'seed', ...settings },
     timer: { ...IDLE_TIMER, ...timer },
     progress: { ...INITIAL_PROGRESS, ...progress },
-    statistics: { dayStats: buildDayStats(focusedDates), minutesByGoalId: {} },
+    statistics: { ...EMPTY_STATISTICS, dayStats: buildDayStats(focusedDates) },
   };
 }

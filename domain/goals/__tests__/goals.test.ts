@@ -5,6 +5,7 @@ import {
   deleteGoal,
   findActiveGoal,
   findGoalTitle,
+  type Goal,
   listArchivedGoals,
   listGoalTotals,
   listUnarchivedGoals,
@@ -158,6 +159,7 @@ it('sorts goal totals by minutes, with deleted and unknown goals as one entry', 
     { goal: archivedGoal, minutes: 60 },
     { goal: null, minutes: 45 },
     { goal: examGoal, minutes: 25 },
+    { goal: cafeGoal, minutes: 0 },
   ]);
 });
 
@@ -167,3 +169,31 @@ it.each(['Study for exam', 'STUDY for\u200B exam', 'Learn Spanish'])(
     expect(renameGoal(goalList, 'cafe', title)).toBe(goalList);
   },
 );
+
+describe("a new goal's color", () => {
+  function getNewColorIndex(goalFields: Partial<Goal>[]) {
+    const { goals } = addGoal(
+      { goals: goalFields.map(buildGoal), selectedGoalId: null },
+      { id: 'new', title: 'New' },
+      new Date(0),
+    );
+    return goals.at(-1)!.colorIndex;
+  }
+
+  it.each([
+    [[], 0],
+    [[0, 1, 3], 2],
+    [[0, 1, 2, 3, 4, 5, 6, 7, 0], 1],
+  ])('is the least used beside %j', (colorIndexes, expectedIndex) => {
+    expect(getNewColorIndex(colorIndexes.map((colorIndex) => ({ colorIndex })))).toBe(expectedIndex);
+  });
+
+  it("may be a deleted goal's, and not an archived goal's", () => {
+    expect(
+      getNewColorIndex([
+        { colorIndex: 0, archived: true },
+        { colorIndex: 1, deleted: true },
+      ]),
+    ).toBe(1);
+  });
+});

@@ -5,6 +5,7 @@ import {
   buildStatistics,
   countFocusedDays,
   creditSessions,
+  fillLastDates,
   findFirstFocusedDate,
   getMinutesOnDate,
   sumMinutes,
@@ -52,4 +53,18 @@ it('has 0 minutes on a date with only an abandoned session', () => {
 
 it('finds the earliest focused date', () => {
   expect(findFirstFocusedDate(statistics.dayStats)).toBe('2027-01-31');
+});
+
+it("keeps the date of each goal's latest completed session, in any order of sessions", () => {
+  expect(statistics.lastDateByGoalId).toEqual({ exam: '2027-02-10', taxes: '2027-02-10' });
+});
+
+it.each([
+  ['fills a null date', { exam: null }, { exam: '2027-01-31' }],
+  ['keeps a date that was credited meanwhile', { exam: '2027-02-10' }, { exam: '2027-02-10' }],
+  ['removes a date that it did not find', { taxes: null }, {}],
+])('the backfill %s', (_, lastDateByGoalId, expectedDates) => {
+  const filledStatistics = fillLastDates({ ...statistics, lastDateByGoalId }, { exam: '2027-01-31' });
+
+  expect(filledStatistics.lastDateByGoalId).toEqual(expectedDates);
 });
