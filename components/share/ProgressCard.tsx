@@ -41,9 +41,6 @@ export function ProgressCard(props: ShareCardProps): ReactElement {
               {t(`ranks.${rank.id}`)}
             </AppText>
           </View>
-          <AppText variant="caption" color="secondaryText" allowFontScaling={false}>
-            {focusedDays}
-          </AppText>
           <View style={styles.row}>
             <Metric
               glyph={FireIcon}
@@ -68,7 +65,7 @@ export function ProgressCard(props: ShareCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: SPACING.md },
-  figures: { flex: 1, justifyContent: 'space-between' },
+  figures: { flex: 1, justifyContent: 'space-between', paddingTop: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   rankName: { fontFamily: FONT_FAMILIES.headingSemiBold, lineHeight: 17 },
 });

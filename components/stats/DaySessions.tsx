@@ -40,8 +40,6 @@ export function DaySessions({ date }: { date: LocalDate }): ReactElement | null 
     const startedAt = new Date(session.startedAt);
     const start = getLocalTime(startedAt, timeZone);
     const goal = findGoal(goals, session.goalId);
-    const details = [formatTime(startedAt, timeZone), formatDuration(session.creditedMin)];
-    if (start.date !== date) details.push(describeStart(start));
     return (
       <View
         key={rowIndex}
@@ -50,9 +48,19 @@ export function DaySessions({ date }: { date: LocalDate }): ReactElement | null 
         style={[styles.row, { borderColor: getGoalColor(palette, goal) }]}
       >
         <AppText color={goal === null ? 'mutedText' : 'text'}>{goal?.title ?? t('goals.deleted')}</AppText>
-        <AppText variant="caption" color="mutedText">
-          {details.join(' · ')}
-        </AppText>
+        <View style={styles.details}>
+          <AppText variant="caption" color="mutedText">
+            {formatTime(startedAt, timeZone)}
+          </AppText>
+          <AppText variant="label" style={styles.duration}>
+            {formatDuration(session.creditedMin)}
+          </AppText>
+        </View>
+        {start.date !== date && (
+          <AppText variant="caption" color="mutedText" style={styles.startNote}>
+            {describeStart(start)}
+          </AppText>
+        )}
       </View>
     );
   }
@@ -75,9 +83,17 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: SPACING.sm,
     paddingLeft: SPACING.sm,
     borderLeftWidth: SPACING.xs,
   },
+  details: {
+    maxWidth: '100%',
+    marginLeft: 'auto',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+  duration: { minWidth: 50, textAlign: 'right' },
+  startNote: { width: '100%' },
 });

@@ -12,7 +12,7 @@ import {
   setForeground,
 } from './renderedApp';
 import { getButton, getHeading, listGridLevels, listHomeGridLevels } from './screenQueries';
-import { exportCard } from './statsActions';
+import { exportCard } from './shareActions';
 import {
   chooseOption,
   completeOnboarding,

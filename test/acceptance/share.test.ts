@@ -9,7 +9,8 @@ import { takeLoggedErrors, TestDevice } from '@/test/support/testDevice';
 
 import { advanceTime, configureAppTests, launchApp } from './renderedApp';
 import { getButton, getHeading, listAnnouncements, listMomentLines, queryButton } from './screenQueries';
-import { displayImages, exportCard, launchAtStats } from './statsActions';
+import { displayImages, exportCard } from './shareActions';
+import { launchAtStats } from './statsActions';
 import { chooseOption, openTab, pressButton } from './userActions';
 
 configureAppTests();

@@ -1,11 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
-import { Image } from 'expo-image';
 import { AccessibilityInfo } from 'react-native';
 
 import { buildCompletedSession, buildGoal } from '@/test/support/builders';
 
-import { launchOnboardedApp, settleApp } from './renderedApp';
-import { openTab, pressButton } from './userActions';
+import { launchOnboardedApp } from './renderedApp';
+import { openTab } from './userActions';
 
 export const HISTORY = {
   goals: [buildGoal(), buildGoal({ id: 'goal-2', title: '', deleted: true })],
@@ -23,15 +21,4 @@ export async function launchAtStats(
   const device = await launchOnboardedApp(options);
   await openTab('Stats');
   return device;
-}
-
-/** Jest loads no image, so this reports them as displayed. */
-export async function displayImages(images = screen.UNSAFE_getAllByType(Image)) {
-  act(() => images.forEach((image) => image.props.onDisplay?.()));
-  await settleApp();
-}
-
-export async function exportCard(buttonName: 'Share' | 'Save image') {
-  await pressButton(buttonName);
-  await displayImages();
 }
