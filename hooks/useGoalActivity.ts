@@ -76,16 +76,23 @@ export function useDescribeGoal(): (goal: Goal) => GoalDescription {
   };
 }
 
-/** Returns each goal's focused days among the last 7, and the read that they come from. */
+const NO_DAY_INDEXES: ReadonlySet<number> = new Set();
+
+/** Returns each goal's focused days among the last 7, which are null until `recentRead` succeeds. */
 export function useRecentGoalDays(): {
-  dayIndexesByGoalId: Map<string, ReadonlySet<number>>;
+  getDayIndexes(goalId: string): ReadonlySet<number> | null;
   recentRead: SessionsRead;
 } {
   const dates = listLastSevenDates(useStoreState((state) => state.today));
   // The read starts after the first frame, so that parsing a month does not delay the screen.
   const isFirstFrameDone = useDeferredValue(true, false);
   const recentRead = useSessions(isFirstFrameDone ? dates : []);
-  return { dayIndexesByGoalId: groupDayIndexesByGoalId(recentRead.sessions, dates), recentRead };
+  const indexesByGoalId = groupDayIndexesByGoalId(recentRead.sessions, dates);
+  const isKnown = isFirstFrameDone && recentRead.status === 'ready';
+  return {
+    getDayIndexes: (goalId) => (isKnown ? (indexesByGoalId.get(goalId) ?? NO_DAY_INDEXES) : null),
+    recentRead,
+  };
 }
 
 /** Starts the backfill whenever the screen gains focus, so that a failed one is repeated. */

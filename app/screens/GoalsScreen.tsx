@@ -27,15 +27,15 @@ import {
 import { useActiveGoal, useUnarchivedGoals } from '@/hooks/useGoals';
 import { SPACING } from '@/theme/layout';
 
-/** As many as fill a large phone. */
-const INITIAL_CARD_COUNT = 7;
+/** As many as fill a phone. */
+const INITIAL_CARD_COUNT = 6;
 
 export function GoalsScreen(): ReactElement {
   const { t } = useTranslation();
   const { addGoal, selectGoal, openSetupSheet } = useActions();
   const describeGoal = useDescribeGoal();
   const neglectRemark = useNeglectRemark();
-  const { dayIndexesByGoalId, recentRead } = useRecentGoalDays();
+  const { getDayIndexes, recentRead } = useRecentGoalDays();
   useLastDateBackfill();
   const unarchivedGoals = useUnarchivedGoals();
   const archivedGoals = listArchivedGoals(useStoreState((state) => state.goalList.goals));
@@ -77,7 +77,7 @@ export function GoalsScreen(): ReactElement {
           {...describeGoal(goal)}
           goal={goal}
           isActive={goal.id === activeGoalId}
-          focusedDayIndexes={dayIndexesByGoalId.get(goal.id)}
+          focusedDayIndexes={getDayIndexes(goal.id)}
           onSelect={selectGoal}
           onStart={openSetupForGoal}
           onShowOptions={setEditedGoal}

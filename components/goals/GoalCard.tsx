@@ -23,8 +23,8 @@ const TINT_ALPHA = '24';
 interface GoalCardProps extends GoalDescription {
   goal: Goal;
   isActive: boolean;
-  /** Indexes into the last 7 days. Undefined if there are none, or while they are unknown. */
-  focusedDayIndexes?: ReadonlySet<number>;
+  /** Indexes into the last 7 days. Null while they are unknown. */
+  focusedDayIndexes: ReadonlySet<number> | null;
   onSelect(goalId: string): void;
   onStart(goalId: string): void;
   onShowOptions(goal: Goal): void;
@@ -37,7 +37,7 @@ export const GoalCard = memo(function GoalCard(props: GoalCardProps): ReactEleme
   const palette = usePalette();
   const cardStyle = useCardStyle(isActive);
   const color = getGoalColor(palette, goal);
-  const recentDaysTexts = focusedDayIndexes
+  const recentDaysTexts = focusedDayIndexes?.size
     ? [t('goals.recentDays', { dayCount: focusedDayIndexes.size })]
     : [];
 

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { buildCellsPath } from '@/components/grid/cellGeometry';
@@ -26,16 +27,18 @@ const ALL_CELLS_PATH = buildRowPath(Array.from({ length: DAYS_PER_WEEK }, (_, da
 
 interface GoalDaysProps {
   color: string;
-  focusedDayIndexes?: ReadonlySet<number>;
+  /** Null while they are unknown. The row then keeps its height, and draws no day as missed. */
+  focusedDayIndexes: ReadonlySet<number> | null;
 }
 
 /** The last 7 days, ending today, with a check on each focused one. One drawing, so that a long list scrolls fast. */
 export function GoalDays({ color, focusedDayIndexes }: GoalDaysProps): ReactElement {
   const palette = usePalette();
+  if (focusedDayIndexes === null) return <View style={{ height: CELL_SIZE }} />;
   return (
     <Svg aria-hidden width={DAYS_PER_WEEK * STEP - GAP} height={CELL_SIZE}>
       <Path d={ALL_CELLS_PATH} fill={palette.gridLevels[0]} />
-      {focusedDayIndexes && (
+      {focusedDayIndexes.size > 0 && (
         <>
           <Path d={buildRowPath([...focusedDayIndexes])} fill={color} />
           <Path

@@ -26,8 +26,9 @@ function SearchableGoals({ goals, renderGoal }: SearchableGoalsProps): ReactElem
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [query, setQuery] = useState('');
-  // Deferred, so that typing never waits for the list.
-  const matchingGoals = searchGoals(goals, useDeferredValue(query));
+  const matchingGoals = searchGoals(goals, query);
+  // A keystroke renders only the rows above the keyboard. The others follow in a deferred render.
+  const isListComplete = useDeferredValue<string | null>(query, null) === query;
   return (
     <>
       <TextField
@@ -38,7 +39,7 @@ function SearchableGoals({ goals, renderGoal }: SearchableGoalsProps): ReactElem
         returnKeyType="search"
       />
       <BottomSheetFlatList
-        data={matchingGoals}
+        data={isListComplete ? matchingGoals : matchingGoals.slice(0, MAX_SHORT_LIST_LENGTH)}
         keyExtractor={(goal: Goal) => goal.id}
         renderItem={({ item }: { item: Goal }) => renderGoal(item)}
         ListEmptyComponent={<AppText color="secondaryText">{t('goals.noMatches')}</AppText>}
