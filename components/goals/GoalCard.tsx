@@ -51,11 +51,13 @@ export const GoalCard = memo(function GoalCard(props: GoalCardProps): ReactEleme
         layoutStyle={styles.fill}
         style={styles.content}
       >
-        <View style={styles.titleRow}>
-          <GoalDot goal={goal} />
-          <AppText variant="subheading" color={goal.archived ? 'secondaryText' : 'text'}>
-            {goal.title}
-          </AppText>
+        <View style={styles.header}>
+          <View style={styles.title}>
+            <GoalDot goal={goal} />
+            <AppText variant="subheading" color={goal.archived ? 'secondaryText' : 'text'}>
+              {goal.title}
+            </AppText>
+          </View>
           {isActive && (
             <Tag text={t('goals.active')} color="primary" backgroundColor={palette.primarySurface} />
           )}
@@ -96,8 +98,15 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', padding: 0, marginBottom: SPACING.sm },
   fill: { flex: 1 },
   content: { paddingVertical: SPACING.md, paddingLeft: CARD_PADDING },
-  // As tall as the tag, so that a selection moves nothing.
-  titleRow: { minHeight: 24, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  // As tall as the tag, which wraps under a long title.
+  header: {
+    minHeight: 24,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+  title: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   summary: { marginBottom: SPACING.sm },
   buttons: { justifyContent: 'space-between', paddingRight: SPACING.md, paddingBottom: SPACING.md },
   playButton: {

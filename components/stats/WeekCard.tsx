@@ -118,8 +118,14 @@ export function WeekCard({
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
-  header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.xs },
-  total: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    alignItems: 'flex-start',
+    gap: SPACING.xs,
+  },
+  total: { maxWidth: '100%' },
   legend: { gap: SPACING.xs },
   emptyNote: { ...StyleSheet.absoluteFill, bottom: 36, justifyContent: 'center', pointerEvents: 'none' },
 });
