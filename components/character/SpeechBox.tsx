@@ -30,6 +30,7 @@ interface SpeechBoxProps {
 export function SpeechBox({ characterId, line, hasFixedSize = false }: SpeechBoxProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
+  const isLongLine = line.length > MAX_LARGE_LINE_LENGTH;
   return (
     <View style={styles.container}>
       <View style={styles.nameTag}>
@@ -44,8 +45,9 @@ export function SpeechBox({ characterId, line, hasFixedSize = false }: SpeechBox
         <AppText
           testID={hasFixedSize ? 'card-line' : 'character-line'}
           allowFontScaling={!hasFixedSize}
-          variant={hasFixedSize || line.length > MAX_LARGE_LINE_LENGTH ? 'smallHeading' : 'subheading'}
+          variant={hasFixedSize || isLongLine ? 'smallHeading' : 'subheading'}
           isCentered
+          style={hasFixedSize && !isLongLine && styles.narrowLine}
         >
           {line}
         </AppText>
@@ -58,5 +60,7 @@ const styles = StyleSheet.create({
   container: { marginTop: -SCENE_OVERLAP - TAG_HEIGHT / 2 },
   nameTag: { zIndex: 1, alignSelf: 'center', marginBottom: -TAG_HEIGHT / 2 },
   box: { minHeight: BOX_HEIGHT, justifyContent: 'center', paddingHorizontal: SPACING.md, paddingBottom: 10 },
+  // Makes the two rows of a short line closer in length.
+  narrowLine: { paddingHorizontal: SPACING.xxl },
   fixedBox: { minHeight: 62, paddingTop: 14, paddingBottom: SPACING.sm },
 });
