@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useDeferredValue } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { buildRemark, type Remark } from '@/domain/characters/remark';
@@ -16,6 +16,7 @@ import { logError } from '@/services/logError';
 
 import { useActions, useFormatters, useStoreState } from './useAppStore';
 import { useScript } from './useCharacter';
+import { useIsPainted } from './useIsPainted';
 import { type SessionsRead, useSessions } from './useSessions';
 
 function useGoalCalendar(): GoalCalendar {
@@ -85,10 +86,10 @@ export function useRecentGoalDays(): {
 } {
   const dates = listLastSevenDates(useStoreState((state) => state.today));
   // The read starts after the first frame, so that parsing a month does not delay the screen.
-  const isFirstFrameDone = useDeferredValue(true, false);
-  const recentRead = useSessions(isFirstFrameDone ? dates : []);
+  const isPainted = useIsPainted();
+  const recentRead = useSessions(isPainted ? dates : []);
   const indexesByGoalId = groupDayIndexesByGoalId(recentRead.sessions, dates);
-  const isKnown = isFirstFrameDone && recentRead.status === 'ready';
+  const isKnown = isPainted && recentRead.status === 'ready';
   return {
     getDayIndexes: (goalId) => (isKnown ? (indexesByGoalId.get(goalId) ?? NO_DAY_INDEXES) : null),
     recentRead,

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { useCardStyle } from '@/components/ui/Card';
-import { DotsThreeIcon, PlayIcon } from '@/components/ui/icons';
+import { DotsThreeIcon } from '@/components/ui/icons';
 import { PressTarget } from '@/components/ui/PressTarget';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Tag } from '@/components/ui/Tag';
@@ -12,7 +12,7 @@ import type { Goal } from '@/domain/goals/goals';
 import type { GoalDescription } from '@/hooks/useGoalActivity';
 import { usePalette } from '@/hooks/usePalette';
 import { getGoalColor } from '@/theme/colors';
-import { CARD_PADDING, ICON_SIZE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
+import { CARD_PADDING, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
 
 import { GoalDays } from './GoalDays';
 import { GoalDot } from './GoalDot';
@@ -85,7 +85,7 @@ export const GoalCard = memo(function GoalCard(props: GoalCardProps): ReactEleme
             onPress={() => onStart(goal.id)}
             style={[styles.playButton, { backgroundColor: `${color}${TINT_ALPHA}` }]}
           >
-            <PlayIcon size={ICON_SIZE.md} color={color} weight="fill" />
+            <View style={[styles.playTriangle, { borderLeftColor: color }]} />
           </PressTarget>
         )}
       </View>
@@ -109,6 +109,15 @@ const styles = StyleSheet.create({
   title: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   summary: { marginBottom: SPACING.sm },
   buttons: { justifyContent: 'space-between', paddingRight: SPACING.md, paddingBottom: SPACING.md },
+  // One view, because an icon would add an SVG to every card.
+  playTriangle: {
+    marginLeft: SPACING.xs,
+    borderLeftWidth: 15,
+    borderTopWidth: 9,
+    borderBottomWidth: 9,
+    borderTopColor: 'transparent',
+    borderBottomColor: 'transparent',
+  },
   playButton: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
