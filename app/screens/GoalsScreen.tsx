@@ -119,7 +119,8 @@ export function GoalsScreen(): ReactElement {
         ListHeaderComponent={goals.length > 0 ? listHeader : null}
         ListEmptyComponent={emptyState}
         initialNumToRender={INITIAL_CARD_COUNT}
-        windowSize={9}
+        maxToRenderPerBatch={16}
+        windowSize={11}
         contentContainerStyle={[SCREEN_CONTENT_STYLE, styles.list]}
       />
       {isAdding && (

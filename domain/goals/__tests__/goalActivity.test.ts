@@ -18,7 +18,7 @@ import {
 const CALENDAR = { today: '2027-01-05', timeZone: NEW_YORK, dayStartHour: 0 } as const;
 const taxGoal = buildGoal({ id: 'taxes', createdAt: '2026-12-01T07:00:00.000Z' });
 
-const buildHistory = (date) => buildStatistics([buildCompletedSession(`${date} 08:00`)]);
+const buildStatisticsOnDate = (date) => buildStatistics([buildCompletedSession(`${date} 08:00`)]);
 
 describe('countIdleDays', () => {
   it.each([
@@ -26,7 +26,7 @@ describe('countIdleDays', () => {
     ['2027-01-05', 0],
     ['2026-12-30', 6],
   ])('counts from a session on %s', (date, expectedDays) => {
-    expect(countIdleDays(buildGoal(), buildHistory(date), CALENDAR)).toBe(expectedDays);
+    expect(countIdleDays(buildGoal(), buildStatisticsOnDate(date), CALENDAR)).toBe(expectedDays);
   });
 
   it.each([
@@ -40,7 +40,7 @@ describe('countIdleDays', () => {
     'is unknown for a started goal with the last dates %j',
     (lastDateByGoalId) => {
       expect(
-        countIdleDays(buildGoal(), { ...buildHistory('2027-01-05'), lastDateByGoalId }, CALENDAR),
+        countIdleDays(buildGoal(), { ...buildStatisticsOnDate('2027-01-05'), lastDateByGoalId }, CALENDAR),
       ).toBeNull();
     },
   );
@@ -51,13 +51,13 @@ describe('findNeglectedGoal', () => {
     ['2026-12-30', null],
     ['2026-12-29', { goal: buildGoal(), idleDays: 7 }],
   ])('needs 7 idle days after %s', (date, expectedResult) => {
-    expect(findNeglectedGoal([buildGoal()], buildHistory(date), CALENDAR)).toEqual(expectedResult);
+    expect(findNeglectedGoal([buildGoal()], buildStatisticsOnDate(date), CALENDAR)).toEqual(expectedResult);
   });
 
   it('finds the goal that was left longest, even an unstarted one', () => {
-    expect(findNeglectedGoal([buildGoal(), taxGoal], buildHistory('2026-12-20'), CALENDAR).goal).toBe(
-      taxGoal,
-    );
+    expect(
+      findNeglectedGoal([buildGoal(), taxGoal], buildStatisticsOnDate('2026-12-20'), CALENDAR).goal,
+    ).toBe(taxGoal);
   });
 
   it.each(['archived', 'deleted'])('skips a goal that is %s', (fieldName) => {
@@ -65,7 +65,7 @@ describe('findNeglectedGoal', () => {
   });
 
   it('waits for the backfill', () => {
-    const statistics = { ...buildHistory('2026-01-01'), lastDateByGoalId: { [GOAL_ID]: null } };
+    const statistics = { ...buildStatisticsOnDate('2026-01-01'), lastDateByGoalId: { [GOAL_ID]: null } };
 
     expect(findNeglectedGoal([buildGoal(), taxGoal], statistics, CALENDAR)).toBeNull();
   });
