@@ -36,12 +36,13 @@ function findHistorySituation(
 ): SituationFacts | null {
   const focusedDays = countFocusedDays(dayStats);
   if (focusedDays === 0) return { situation: 'neverFocused' };
+  const daysAway = streak > 0 ? 0 : (countDaysAway(dayStats, date) ?? 0);
+  if (daysAway >= MIN_DAYS_AWAY) return { situation: 'daysAway', daysAway };
   const nextRank = findNextRank(progress.rankIndex);
   if (nextRank?.minFocusedDays === focusedDays + 1) return { situation: 'rankNear', rankId: nextRank.id };
   if (streak >= MIN_LIVE_STREAK)
     return { situation: streak === progress.bestStreak ? 'bestStreakNear' : 'liveStreak', streak };
-  const daysAway = countDaysAway(dayStats, date) ?? 0;
-  return daysAway >= MIN_DAYS_AWAY ? { situation: 'daysAway', daysAway } : null;
+  return null;
 }
 
 /**

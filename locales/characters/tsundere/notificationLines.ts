@@ -213,7 +213,7 @@ export const TSUNDERE_NOTIFICATION_LINES: NotificationLines = {
       'It’s not like I counted down to {{time}}. But for your {{streak}}-day streak, ONE of us had to!',
       'We said {{time}}! After {{streak}} days in a row, NOW you’re “not ready to commit”?!',
       'We said {{time}}! Your {{streak}}-day streak doesn’t care which PLAYLIST it gets rescued to!',
-      'You said {{time}}! Got a {{streak}}-day streak to save, and NOW the sink needs you?!',
+      'You said {{time}}! Your {{streak}}-day streak needs you, and NOW you notice the dishes?!',
       'Hoping {{time}} slips by so it’s “too late anyway”? Your {{streak}}-day streak and I will WAIT.',
       'You said {{time}}! The group chat can survive without you. The {{streak}}-day streak CAN’T!',
       'It’s your {{time}}, and you need your GOOD pen? Save the {{streak}}-day streak with a bad one!',
