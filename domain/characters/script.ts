@@ -12,6 +12,7 @@ export type Situation =
   | 'rankNear'
   | 'bestStreakNear'
   | 'liveStreak'
+  | 'focusedYesterday'
   | 'daysAway'
   | 'neverFocused';
 

@@ -107,6 +107,7 @@ function applyCommitment(
 /** Returns the upcoming nudge times in order. A running session counts as a completion at its `endAt`. */
 export function planNudgeSlots(userData: UserData, now: Date, timeZone: string): NudgeSlot[] {
   const { settings, progress, statistics, commitments } = userData;
+  const { activeBreak } = userData.timer;
   const session = projectCompletedSession(userData, timeZone);
   const completedAt = session?.endAt ?? progress.lastCompletedAt;
   const today = getUserDate(now, timeZone, settings.dayStartHour);
@@ -122,5 +123,6 @@ export function planNudgeSlots(userData: UserData, now: Date, timeZone: string):
   return (commitment === null ? slots : applyCommitment(slots, commitment, settings, timeZone))
     .filter((slot) => slot.fireAt > now && !(slot.date in statistics.dayStats))
     .filter((slot) => session === null || slot.date > session.localDate)
+    .filter((slot) => activeBreak === null || slot.fireAt > new Date(activeBreak.endAt))
     .slice(0, MAX_PLANNED_NUDGES);
 }

@@ -42,7 +42,7 @@ function findHistorySituation(
   if (nextRank?.minFocusedDays === focusedDays + 1) return { situation: 'rankNear', rankId: nextRank.id };
   if (streak >= MIN_LIVE_STREAK)
     return { situation: streak === progress.bestStreak ? 'bestStreakNear' : 'liveStreak', streak };
-  return null;
+  return streak === 1 ? { situation: 'focusedYesterday' } : null;
 }
 
 /**

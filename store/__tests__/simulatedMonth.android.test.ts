@@ -21,12 +21,12 @@ describe.each(CHARACTER_IDS)('in months of mixed use with %s', (characterId) => 
     jest.useRealTimers();
   });
 
-  it('at least 40% of the delivered nudges state a fact', () => {
-    const nudges = months.flat();
-
-    expect(nudges.filter(({ isSituational }) => isSituational).length / nudges.length).toBeGreaterThanOrEqual(
-      0.4,
+  it('at least 40% of the delivered nudges of each month state a fact', () => {
+    const shares = months.map(
+      (nudges) => nudges.filter(({ isSituational }) => isSituational).length / nudges.length,
     );
+
+    expect(Math.min(...shares)).toBeGreaterThanOrEqual(0.4);
   });
 
   it('no line repeats within 14 days', () => {

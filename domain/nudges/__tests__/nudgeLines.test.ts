@@ -83,12 +83,17 @@ describe('listSentNudges', () => {
 });
 
 describe('assignLines', () => {
-  const listNames = buildPlan(buildUserData({ focusedDates: ['2027-02-09'] }), {
+  const listNames = buildPlan(buildUserData({ settings: { frequency: 8 } }), {
     now: START_TIME,
   }).notifications.map(({ body }) => parseNudge(body).listName);
 
   it('prefers unused lines of the matching tone', () => {
-    expect(listNames.slice(0, 4)).toEqual(['morning', 'any', 'any', 'evening']);
+    expect([1, 2, 3, 6].map((slotIndex) => listNames[slotIndex])).toEqual([
+      'morning',
+      'any',
+      'any',
+      'evening',
+    ]);
   });
 
   it('states the situation in the first and the last nudge of a date', () => {

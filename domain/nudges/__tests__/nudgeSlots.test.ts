@@ -1,4 +1,5 @@
 import {
+  buildCompletedSession,
   buildRunningSession,
   buildUserData,
   formatLocalTime,
@@ -6,6 +7,7 @@ import {
   parseLocalTime,
 } from '@/test/support/builders';
 
+import { createBreak } from '../../sessions/breaks';
 import { pauseSession } from '../../sessions/session';
 import type { UserData } from '../../userData';
 import { planNudgeSlots } from '../nudgeSlots';
@@ -125,4 +127,16 @@ it('keeps the last nudge of 02-11 after a completion at 22:30 on 02-10 in the wi
   const [firstTime] = planTimesAfterCompletion(settings, '2027-02-10 22:30');
 
   expect(firstTime).toMatch(/^2027-02-11 04:/);
+});
+
+it('plans no nudge during a break that runs into an unfocused date', () => {
+  const settings = { windowStart: '00:00', windowEnd: '02:00', frequency: 8 } as const;
+  const activeBreak = createBreak(
+    buildCompletedSession('2027-02-10 22:25', 90),
+    parseLocalTime('2027-02-10 23:59'),
+  );
+
+  const [firstTime] = planTimes(buildUserData({ settings, timer: { activeBreak } }), '2027-02-10 23:59');
+
+  expect(firstTime! > '2027-02-11 00:14').toBe(true);
 });

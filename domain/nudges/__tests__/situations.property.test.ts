@@ -108,13 +108,14 @@ function computeSituation(
   if (date === commitment?.date) return ['commitmentBroken', { time }];
   if (date === abandonedDate) return ['gaveUp', {}];
   if (focusedDates.size === 0) return ['neverFocused', {}];
+  const dayCount = countDaysBetween([...focusedDates].sort().at(-1)!, date);
+  if (dayCount >= 2) return ['daysAway', { days: String(dayCount) }];
   if (rank !== undefined) return ['rankNear', { rank }];
   if (streakLength >= 2) {
     const isBest = [...focusedDates].every((endDate) => countStreak(focusedDates, endDate) <= streakLength);
     return [isBest ? 'bestStreakNear' : 'liveStreak', { streak }];
   }
-  const dayCount = countDaysBetween([...focusedDates].sort().at(-1)!, date);
-  return dayCount >= 2 ? ['daysAway', { days: String(dayCount) }] : null;
+  return streakLength === 1 ? ['focusedYesterday', {}] : null;
 }
 
 it('samples every situation', () => {

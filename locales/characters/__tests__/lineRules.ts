@@ -24,6 +24,7 @@ export const SITUATION_RULES: Record<Situation, ListRule> = {
   paused: { minCount: 4 },
   commitmentBroken: { minCount: 4, required: ['time'] },
   gaveUp: { minCount: 4 },
+  focusedYesterday: { minCount: 8 },
   rankNear: { minCount: 4, required: ['rank'] },
   bestStreakNear: { minCount: 4, required: ['streak'] },
   liveStreak: { minCount: 15, required: ['streak'] },

@@ -127,6 +127,16 @@ export const BOSS_NOTIFICATION_LINES: NotificationLines = {
       'The {{streak}}-day streak ends today. I note you have skipped the fix and begun the apology.',
       'Shall I announce you are leaving the {{streak}}-day streak to spend more time with your phone?',
     ],
+    focusedYesterday: [
+      'You worked yesterday. I regret to inform you that the position is recurring.',
+      'Yesterday was your first day on the job. I see today is the sabbatical.',
+      'Your focus yesterday has been logged as an isolated incident.',
+      'One productive day, yesterday, and you have moved into an advisory role.',
+      'You keep citing yesterday. It is a short résumé, but you do read it well.',
+      'Yesterday you announced a new era. Facilities is asking whether to take the banner down.',
+      'You delivered yesterday. A trend requires two points. At present you are a dot.',
+      'Regarding yesterday’s session: I hope you did not mistake it for the annual one.',
+    ],
     daysAway: [
       '{{days}} days since you finished a session. As “quick breaks” go, it shows real ambition.',
       'For {{days}} days you have been “meaning to reach out” to your goal. I can introduce you.',

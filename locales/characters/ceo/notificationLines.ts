@@ -206,6 +206,16 @@ export const CEO_NOTIFICATION_LINES: NotificationLines = {
       'Discipline is your brand now, {{streak}} days in. Any plans to stock it today?',
       'You’ve said yes {{streak}} days running and still need the full sales pitch. Fine. Slide one.',
     ],
+    focusedYesterday: [
+      'You focused yesterday and went straight to the memoir. Bold exit.',
+      'One profitable day, yesterday, and you’re trying to live off the interest.',
+      'Yesterday was your grand opening. Interesting choice to be closed today.',
+      'You worked yesterday. Until there’s a second day, investors call that a pop-up.',
+      'Yesterday you had one good day and projected it over ten years. Now do the second one.',
+      'Great launch yesterday. Love that the roadmap after it is just a picture of a couch.',
+      'You finished yesterday’s free trial of discipline. This is where most people cancel.',
+      'One day of results, yesterday, and you’re already a thought leader. Lead a second.',
+    ],
     daysAway: [
       '{{days}} days of “looking at the big picture.” That’s my whole job. Shall we do one pixel?',
       'That goal has lived in your head rent-free for {{days}} days. As a landlord: go see it.',

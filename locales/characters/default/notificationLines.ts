@@ -206,6 +206,16 @@ export const DEFAULT_NOTIFICATION_LINES: NotificationLines = {
       '“I’m a consistent person now.” {{streak}} days agree. Today has asked for ID.',
       'Your laurels are {{streak}} days old and already have a dent where you sit.',
     ],
+    focusedYesterday: [
+      'You focused yesterday. I see the commemorations are running into a second day.',
+      'Yesterday you said “I should do this every day.” This is one of the days you meant.',
+      'One focused day, yesterday. That’s not a streak yet. That’s an anecdote.',
+      'You worked yesterday and have been describing it as your routine.',
+      'Yesterday you turned over a new leaf. Today you appear to be lying under it.',
+      'Yesterday was day one. You have a lovely collection of those. Ever seen a day two?',
+      'You focused yesterday. Most people wait a little longer before retiring.',
+      'Yesterday’s session doesn’t cover today, however often you reopen it to look.',
+    ],
     daysAway: [
       '{{days}} days. I kept your place. It wasn’t in demand.',
       'That “one day off” has turned {{days}}. They grow up so fast. Five minutes?',

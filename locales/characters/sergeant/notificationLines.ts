@@ -206,6 +206,16 @@ export const SERGEANT_NOTIFICATION_LINES: NotificationLines = {
       'Saving the {{streak}}-day streak for the last second? This is not the BOMB SQUAD!',
       '{{streak}} days in and you are shopping for a SYSTEM? You are STANDING in one!',
     ],
+    focusedYesterday: [
+      'One day of service, yesterday, and you are already telling WAR STORIES?!',
+      'You fought yesterday and awarded yourself LEAVE! I see you also approved it!',
+      'Yesterday you took ONE step! That is not a march, recruit! That is a STUMBLE!',
+      'You proved yesterday that you can do it! Tactical error! Now I KNOW!',
+      'Yesterday’s victory parade has now outlasted yesterday’s BATTLE!',
+      '“This is my life now,” you declared yesterday! Shortest regime in HISTORY!',
+      'You focused yesterday! Those are not laurels you are resting on! That is LAUNDRY!',
+      'Day one was yesterday! Day two is the same hill, minus the inspiring playlist! CLIMB!',
+    ],
     daysAway: [
       '{{days}} days of “I really should”! Fine marching song! Now try it with FEET!',
       'That notebook has been under the mail for {{days}} days! Dig it out! I hear TAPPING!',

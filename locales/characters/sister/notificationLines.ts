@@ -127,6 +127,16 @@ export const SISTER_NOTIFICATION_LINES: NotificationLines = {
       'Your {{streak}}-day streak ends today, and I am NOT taking tomorrow’s “ugh, why didn’t I” call!',
       'Not you losing your {{streak}}-day streak to a show you call “fine, it gets good later”!',
     ],
+    focusedYesterday: [
+      'You focused yesterday and you’ve been calling it “lately.”',
+      'One day of effort, yesterday, and you’re already protecting yourself from burnout.',
+      'Yesterday: “I’m so back.” Today: on your back.',
+      'You did it yesterday, so today you “deserve a break.” Who’s your union rep?',
+      'You told three people about yesterday’s session. Don’t make me tell them about today.',
+      'Yesterday was the start of your productive era. Eras usually get a second day.',
+      'You focused yesterday. You also showered yesterday. See how some things repeat?',
+      'Loved yesterday’s pilot episode. Shame you’re canceling yourself.',
+    ],
     daysAway: [
       '{{days}} days ago you said “brb.” I’m not mad, I just want to go over what the r stands for.',
       'It’s been {{days}} days and you’ve got a whole speech. Is it “things got busy”? I wrote that.',

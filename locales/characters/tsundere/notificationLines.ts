@@ -127,6 +127,16 @@ export const TSUNDERE_NOTIFICATION_LINES: NotificationLines = {
       'Your {{streak}}-day streak is at the airport! This is where you RUN, not “finish this video”!',
       'You stay loyal to shows you don’t even LIKE, and you’d drop your {{streak}}-day streak today?!',
     ],
+    focusedYesterday: [
+      'ONE focused day, yesterday, and now you’re on a victory tour of the sofa?!',
+      'Yesterday you were “a whole new person.” Did they only book the one night?!',
+      'You showed up yesterday, so today is a “rest day”? From WHAT, the excitement?',
+      'I told the group you studied yesterday. Don’t make me issue a correction!',
+      'Yesterday you said it was easier than you expected. So why are you hiding from it NOW?',
+      'One good day and you’re already shopping for a planner? Do day TWO first!',
+      'Stop gazing at yesterday’s little square! It’s not going to make a friend on its own!',
+      'You focused yesterday, so “I just can’t” is off the table. Ha! Trapped yourself!',
+    ],
     daysAway: [
       'You’ve kept that tab open {{days}} days so it won’t feel dumped. That’s sweet. Click it.',
       'Oh, has it been {{days}} days? That’s your longest “five more minutes” yet. Come sit.',
