@@ -11,7 +11,7 @@ import { getLineId } from '../../characters/lines';
 import type { Settings } from '../../settings';
 import { countDaysBetween, MS_PER_DAY } from '../../time/localDate';
 import { parseTimeOfDay } from '../../time/timeOfDay';
-import type { ScheduledNudge } from '../../userData';
+import type { ScheduledNudge, UserData } from '../../userData';
 import { getTone, listSentNudges } from '../nudgeLines';
 
 const START_TIME = parseLocalTime('2027-02-10 08:00');
@@ -83,11 +83,15 @@ describe('listSentNudges', () => {
 });
 
 describe('assignLines', () => {
-  const listNames = buildPlan(buildUserData({ settings: { frequency: 8 } }), {
-    now: START_TIME,
-  }).notifications.map(({ body }) => parseNudge(body).listName);
+  function planListNames(userData: UserData) {
+    return buildPlan(userData, { now: START_TIME }).notifications.map(
+      ({ body }) => parseNudge(body).listName,
+    );
+  }
 
   it('prefers unused lines of the matching tone', () => {
+    const listNames = planListNames(buildUserData({ settings: { frequency: 8 } }));
+
     expect([1, 2, 3, 6].map((slotIndex) => listNames[slotIndex])).toEqual([
       'morning',
       'any',
@@ -97,6 +101,8 @@ describe('assignLines', () => {
   });
 
   it('states the situation in the first and the last nudge of a date', () => {
+    const listNames = planListNames(buildUserData({ focusedDates: ['2027-02-09'] }));
+
     expect(listNames.slice(4, 8)).toEqual(['daysAway', 'any', 'any', 'daysAway']);
   });
 
@@ -104,12 +110,14 @@ describe('assignLines', () => {
     const { neverFocused } = CHARACTER_SCRIPTS.default.situations;
     const scheduledNudges = neverFocused.map((text) => buildNudge(getLineId(text), '2027-02-01'));
 
-    const [nudge] = buildPlan({ ...buildUserData(), scheduledNudges }, { now: START_TIME }).notifications;
+    const [listName] = planListNames({ ...buildUserData(), scheduledNudges });
 
-    expect(parseNudge(nudge.body).listName).toBe('morning');
+    expect(listName).toBe('morning');
   });
 
   it('gives a final line to the last slot and to no other', () => {
+    const listNames = planListNames(buildUserData());
+
     expect(listNames.indexOf('final')).toBe(listNames.length - 1);
   });
 });
