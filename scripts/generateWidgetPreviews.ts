@@ -1,7 +1,4 @@
 // Draws the images that Android's widget picker and Settings show in place of the real widgets.
-import { mkdirSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { Resvg } from '@resvg/resvg-js';
 
 import type { Mood } from '@/domain/characters/characters';
@@ -13,9 +10,10 @@ import { buildCheckSvg, buildFlameSvg } from '@/widgets/android/iconSvg';
 import { ANDROID_WIDGET_PLUGIN_OPTIONS } from '@/widgets/pluginConfig';
 import { getWidgetColors } from '@/widgets/widgetColors';
 
+import { writeAsset } from './generateAssets/output';
 import { buildPortraitSvg } from './generateAssets/portraits';
+import { buildSvg } from './generateAssets/svg';
 
-const OUTPUT_DIRECTORY = 'assets/widgets';
 const PIXELS_PER_DP = 3;
 const HEIGHT = 160;
 const PORTRAIT_SIZE = 66;
@@ -67,17 +65,13 @@ function drawGrid(x: number, y: number): string {
 
 function writePreview(fileName: string, width: number, backgroundColor: string, layers: string[]): void {
   const background = `<rect width="${width}" height="${HEIGHT}" rx="${RADIUS.lg}" fill="${backgroundColor}"/>`;
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${HEIGHT}">${background}${layers.join('')}</svg>`;
+  const svg = buildSvg({ x: 0, y: 0, width, height: HEIGHT }, background, ...layers);
   const renderer = new Resvg(svg, {
     fitTo: { mode: 'zoom', value: PIXELS_PER_DP },
     font: { loadSystemFonts: false, fontFiles: ANDROID_WIDGET_PLUGIN_OPTIONS.fonts },
   });
-  const outputPath = path.join(OUTPUT_DIRECTORY, fileName);
-  writeFileSync(outputPath, renderer.render().asPng());
-  console.log(outputPath);
+  writeAsset(`widgets/${fileName}`, renderer.render().asPng());
 }
-
-mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 
 const pendingColors = getWidgetColors(LIGHT_PALETTE, { characterId: 'default', status: 'pending' });
 writePreview('small-preview.png', HEIGHT, pendingColors.smallBackground, [

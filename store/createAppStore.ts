@@ -2,8 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { INITIAL_USER_DATA } from '@/domain/userData';
-import { createFormatters } from '@/locales/formatters';
-import { readRegionalSettings } from '@/services/regionalSettings';
+import { getDeviceFormatters, readRegionalSettings } from '@/services/regionalSettings';
 import type { Services } from '@/services/services';
 import { addTimeouts } from '@/services/timeouts';
 
@@ -43,15 +42,14 @@ export interface AppStore {
 }
 
 function createInitialState({ clock }: Services): StoreState {
-  const regionalSettings = readRegionalSettings();
   return {
     ...INITIAL_USER_DATA,
     ...INITIAL_UI_STATE,
     ...readTimeState(clock, INITIAL_USER_DATA.settings.dayStartHour),
     loadStatus: 'loading',
     isForeground: false,
-    regionalSettings,
-    formatters: createFormatters(regionalSettings),
+    regionalSettings: readRegionalSettings(),
+    formatters: getDeviceFormatters(),
     permission: null,
     blockedKinds: [],
   };

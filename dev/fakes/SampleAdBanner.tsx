@@ -1,10 +1,10 @@
+import { PlantIcon } from 'phosphor-react-native/src/icons/Plant';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { PlantIcon } from '@/components/ui/icons';
 import { usePalette } from '@/hooks/usePalette';
 import type { AdBannerProps } from '@/services/ads/adBanner';
 import { AD_HEIGHT, RADIUS, SPACING } from '@/theme/layout';

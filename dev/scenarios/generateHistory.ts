@@ -1,6 +1,11 @@
 import { type Goal, GOAL_COLOR_COUNT } from '@/domain/goals/goals';
 import { computeHash } from '@/domain/hash';
-import { createSession, type FinishedSession, PRESET_DURATIONS_MINUTES } from '@/domain/sessions/session';
+import {
+  completeSession,
+  createSession,
+  type FinishedSession,
+  PRESET_DURATIONS_MINUTES,
+} from '@/domain/sessions/session';
 import { addDays, listDates, type LocalDate, MS_PER_MINUTE } from '@/domain/time/localDate';
 import { resolveLocalTime } from '@/domain/time/timeZone';
 
@@ -52,7 +57,7 @@ export function generateHistory(options: HistoryOptions): FinishedSession[] {
           { id: createId('session', date, sessionIndex), goalId, plannedMin },
           startedAt,
         );
-        return { ...session, status: 'completed', creditedMin: plannedMin, localDate: date };
+        return completeSession(session, date);
       },
     );
   });

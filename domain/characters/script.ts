@@ -1,5 +1,4 @@
-export const NUDGE_TONES = ['morning', 'any', 'evening'] as const;
-export type NudgeTone = (typeof NUDGE_TONES)[number];
+export type NudgeTone = 'morning' | 'any' | 'evening';
 
 /** A fact about the user that a nudge can state. */
 export type Situation =

@@ -11,7 +11,7 @@ export interface CommitmentOption {
   dueAt: Date;
 }
 
-/** The user's current date, and where the clock stands in it. */
+/** The current instant and date, with the settings that define the date's boundaries. */
 export interface CurrentDay {
   now: Date;
   today: LocalDate;

@@ -4,7 +4,7 @@ import { type CurrentDay, findDueAtError } from './commitmentTimes';
 
 /** A session may start this long after `dueAt`, and no other nudge comes before it has passed. */
 const GRACE_PERIOD_MS = 15 * MS_PER_MINUTE;
-const MAX_OUTCOME_COUNT = 100;
+export const MAX_OUTCOME_COUNT = 100;
 
 /** The user's promise to start at `dueAt`. */
 export interface Commitment {

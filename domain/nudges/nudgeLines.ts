@@ -10,7 +10,7 @@ import { findSituation, type SituationFacts } from './situations';
 const MIN_REPEAT_NUDGE_COUNT = 20;
 const MIN_REPEAT_INTERVAL_MS = 14 * MS_PER_DAY;
 
-/** The user must hear these, even in a recent line. */
+/** These situations take one of their own lines even if all of them are recent. */
 const URGENT_SITUATIONS: readonly Situation[] = ['commitmentDue', 'commitmentDueForStreak', 'streakEnding'];
 
 export interface NudgeLine {

@@ -11,7 +11,7 @@ import { findMuteEndDate } from './mute';
 import { getWindowLengthMinutes, type NudgeWindow } from './nudgeWindow';
 
 /** Leaves room for the timer's alert and a commitment within the 64 pending requests that iOS holds. */
-export const MAX_PLANNED_NUDGES = 56;
+const MAX_PLANNED_NUDGES = 56;
 
 /** The previous date's window, which may run past midnight, then those of 7 dates. */
 const PLANNED_WINDOW_COUNT = 8;

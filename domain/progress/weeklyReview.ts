@@ -1,13 +1,11 @@
 import type { Moment } from '../characters/script';
-import type { CommitmentOutcome } from '../nudges/commitments';
+import { type CommitmentOutcome, MAX_OUTCOME_COUNT } from '../nudges/commitments';
 import type { FinishedSession } from '../sessions/session';
 import { addDays, DAYS_PER_WEEK, listDates, type LocalDate } from '../time/localDate';
 import { type DayStats, getMinutesOnDate, sumMinutesOnDates } from './statistics';
 
 /** A week is steady if it differs from the week before by at most this fraction of that week. */
 const MAX_STEADY_CHANGE_RATIO = 0.1;
-/** A list of outcomes of this length may have lost its oldest ones. */
-const FULL_OUTCOME_COUNT = 100;
 
 export type Verdict = Extract<Moment, `${string}Week`>;
 
@@ -42,7 +40,7 @@ function countCommitments(
   dates: readonly LocalDate[],
 ): WeeklyReview['commitments'] {
   const weekOutcomes = outcomes.filter(({ date }) => dates.includes(date));
-  const mayBeTruncated = outcomes.length >= FULL_OUTCOME_COUNT && weekOutcomes[0] === outcomes[0];
+  const mayBeTruncated = outcomes.length >= MAX_OUTCOME_COUNT && weekOutcomes[0] === outcomes[0];
   if (weekOutcomes.length === 0 || mayBeTruncated) return null;
   return { keptCount: weekOutcomes.filter(({ isKept }) => isKept).length, totalCount: weekOutcomes.length };
 }

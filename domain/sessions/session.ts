@@ -1,9 +1,10 @@
+import { shiftInstant } from '../time/instant';
 import { type LocalDate, MS_PER_MINUTE } from '../time/localDate';
 import type { Break } from './breaks';
 
 export const PRESET_DURATIONS_MINUTES = [15, 25, 45, 60] as const;
 export const MIN_DURATION_MINUTES = 5;
-export const MAX_DURATION_MINUTES = 180;
+const MAX_DURATION_MINUTES = 180;
 export const DURATION_STEP_MINUTES = 5;
 export const DEFAULT_DURATION_MINUTES = 25;
 
@@ -71,7 +72,7 @@ export function createSession(
     goalId,
     plannedMin,
     startedAt: now.toISOString(),
-    endAt: new Date(now.getTime() + plannedMin * MS_PER_MINUTE).toISOString(),
+    endAt: shiftInstant(now.toISOString(), plannedMin * MS_PER_MINUTE),
     pausedTotalMs: 0,
     pausedAt: null,
     status: 'running',
@@ -107,7 +108,7 @@ export function resumeSession(session: PausedSession, now: Date): RunningSession
     status: 'running',
     pausedAt: null,
     pausedTotalMs: session.pausedTotalMs + pausedMs,
-    endAt: new Date(now.getTime() + getRemainingMs(session, now)).toISOString(),
+    endAt: shiftInstant(now.toISOString(), getRemainingMs(session, now)),
   };
 }
 

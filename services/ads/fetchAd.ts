@@ -66,7 +66,7 @@ async function requestAd(adUrl: string, signal: AbortSignal): Promise<AdResult> 
   }
 }
 
-/** Loads one banner from `adUrl` within `timeoutMs`. Never rejects. docs/ads.md describes the reply. */
+/** Loads one banner from `adUrl` within `timeoutMs`. Never rejects. docs/ads.md describes the response. */
 export async function fetchAd(adUrl: string | undefined, timeoutMs = DEFAULT_TIMEOUT_MS): Promise<AdResult> {
   if (!adUrl) return { status: 'failed', reason: 'missingUrl' };
 

@@ -1,5 +1,6 @@
 import { getCalendars } from 'expo-localization';
 
+import { toTimeOfDay } from '@/domain/time/timeOfDay';
 import { isSupportedTimeZone } from '@/domain/time/timeZone';
 
 import type { Clock } from './clock';
@@ -7,9 +8,7 @@ import type { Clock } from './clock';
 /** Returns the device's current UTC offset, such as `+05:30`. */
 function getUtcOffset(): string {
   const offsetMinutes = -new Date().getTimezoneOffset();
-  const hours = String(Math.floor(Math.abs(offsetMinutes) / 60)).padStart(2, '0');
-  const minutes = String(Math.abs(offsetMinutes) % 60).padStart(2, '0');
-  return `${offsetMinutes < 0 ? '-' : '+'}${hours}:${minutes}`;
+  return `${offsetMinutes < 0 ? '-' : '+'}${toTimeOfDay(Math.abs(offsetMinutes))}`;
 }
 
 function isUsableTimeZone(timeZone: string): boolean {

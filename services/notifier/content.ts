@@ -3,16 +3,10 @@ import * as v from 'valibot';
 
 import { CHARACTER_IDS, MOODS } from '@/domain/characters/characters';
 import { NOTIFICATION_KINDS, type NotificationKind } from '@/domain/nudges/notificationPlan';
-import { i18n } from '@/locales/i18n';
 
 import { SOUND_FILES, VIBRATION_PATTERNS } from './channels';
 import type { NotificationRequest } from './notifier';
-
-const NUDGE_CATEGORY_ID = 'nudge';
-const PAUSED_NUDGE_CATEGORY_ID = 'pausedNudge';
-export const QUICK_START_ACTION_ID = 'quickStart';
-const POSTPONE_ACTION_ID = 'postpone';
-export const ACTION_IDS = [QUICK_START_ACTION_ID, POSTPONE_ACTION_ID] as const;
+import { NUDGE_CATEGORY_ID, PAUSED_NUDGE_CATEGORY_ID } from './nudgeActions';
 
 /** Loose, so that the optional fields of a request survive too. */
 const requestSchema = v.looseObject({
@@ -32,22 +26,6 @@ const KIND_CONTENT: Record<NotificationKind, Notifications.NotificationContentIn
   completion: { interruptionLevel: 'timeSensitive' },
   break: { interruptionLevel: 'timeSensitive' },
 };
-
-function buildAction(identifier: string, buttonTitle: string): Notifications.NotificationAction {
-  return { identifier, buttonTitle, options: { opensAppToForeground: true } };
-}
-
-export async function registerNudgeActions(): Promise<void> {
-  const postponeAction = buildAction(POSTPONE_ACTION_ID, i18n.t('commitment.notNow'));
-  await Notifications.setNotificationCategoryAsync(NUDGE_CATEGORY_ID, [
-    buildAction(QUICK_START_ACTION_ID, i18n.t('notifications.quickStartAction')),
-    postponeAction,
-  ]);
-  await Notifications.setNotificationCategoryAsync(PAUSED_NUDGE_CATEGORY_ID, [
-    buildAction(QUICK_START_ACTION_ID, i18n.t('notifications.resumeAction')),
-    postponeAction,
-  ]);
-}
 
 export function buildContent(
   request: Omit<NotificationRequest, 'fireAt'>,

@@ -4,8 +4,9 @@ import { Platform } from 'react-native';
 import { MS_PER_SECOND } from '@/domain/time/localDate';
 
 import { logError } from '../logError';
-import { ACTION_IDS, readKind } from './content';
+import { readKind } from './content';
 import type { NotificationResponse } from './notifier';
+import { ACTION_IDS } from './nudgeActions';
 
 export function subscribeToResponses(listener: (response: NotificationResponse) => void): () => void {
   function handleResponse({ notification, actionIdentifier }: Notifications.NotificationResponse): void {

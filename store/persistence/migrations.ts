@@ -1,6 +1,6 @@
 import format1LineIds from './format1LineIds.json';
+import { isObject } from './json';
 import type { RecordName } from './recordDefinitions';
-import { isObject } from './repair';
 
 type Fields = Record<string, unknown>;
 

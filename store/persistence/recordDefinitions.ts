@@ -12,6 +12,8 @@ import { TIME_OF_DAY_PATTERN } from '@/domain/time/timeOfDay';
 import { DAY_START_HOURS } from '@/domain/time/userDate';
 import { type FocusData, INITIAL_USER_DATA, selectFocusData, type UserData } from '@/domain/userData';
 
+import { isObject } from './json';
+
 export const KEY_PREFIX = 'ahem:';
 export const SESSIONS_KEY_PREFIX = `${KEY_PREFIX}sessions:`;
 
@@ -180,15 +182,15 @@ function isCount(value: unknown): boolean {
   return Number.isSafeInteger(value) && Number(value) >= 0;
 }
 
+function isDayStat(value: unknown): boolean {
+  return isObject(value) && isCount(value.minutes) && isCount(value.sessions);
+}
+
 /** Launch waits for this check of every focused date, and `v.record` takes several times as long. */
 function isDayStats(value: unknown): boolean {
   return (
-    typeof value === 'object' &&
-    value !== null &&
-    !Array.isArray(value) &&
-    Object.entries(value).every(
-      ([date, dayStat]) => isLocalDate(date) && isCount(dayStat?.minutes) && isCount(dayStat?.sessions),
-    )
+    isObject(value) &&
+    Object.entries(value).every(([date, dayStat]) => isLocalDate(date) && isDayStat(dayStat))
   );
 }
 

@@ -2,9 +2,10 @@ import * as v from 'valibot';
 
 import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
 
+import { isObject, parseJson } from './json';
 import { FORMAT_VERSION, migrateFields } from './migrations';
 import type { RecordDefinition, RecordName } from './recordDefinitions';
-import { isObject, parseJson, repairValue } from './repair';
+import { repairValue } from './repair';
 
 const versionSchema = v.object({ formatVersion: v.pipe(v.number(), v.integer(), v.minValue(1)) });
 const envelopeSchema = v.object({ data: v.custom<Record<string, unknown>>(isObject) });

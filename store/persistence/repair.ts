@@ -1,4 +1,4 @@
-import { jsonrepair } from 'jsonrepair';
+import { isObject } from './json';
 
 type Path = readonly PropertyKey[];
 
@@ -12,27 +12,6 @@ const ITEM_FIELD_DEFAULTS: Record<PropertyKey, unknown> = {
   pausedAt: null,
   pausedTotalMs: 0,
 };
-
-export function isObject(value: unknown): value is Record<string, unknown> {
-  return typeof value === 'object' && value !== null && !Array.isArray(value);
-}
-
-function salvageJson(text: string): unknown {
-  try {
-    return JSON.parse(jsonrepair(text));
-  } catch {
-    return null;
-  }
-}
-
-/** Parses `text`, or as much of it as is readable. `json` is null if nothing is. */
-export function parseJson(text: string): { json: unknown; isIntact: boolean } {
-  try {
-    return { json: JSON.parse(text), isIntact: true };
-  } catch {
-    return { json: salvageJson(text), isIntact: false };
-  }
-}
 
 function listChildPaths(paths: readonly Path[], key: PropertyKey): Path[] {
   return paths.filter((path) => path[0] === key).map((path) => path.slice(1));

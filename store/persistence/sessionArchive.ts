@@ -1,3 +1,4 @@
+import { listMonths } from '@/domain/progress/statistics';
 import { type FinishedSession, mergeSessions } from '@/domain/sessions/session';
 import { getMonth, type LocalMonth } from '@/domain/time/localDate';
 import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
@@ -38,7 +39,7 @@ export async function archiveSessions(
   sessions: readonly FinishedSession[],
 ): Promise<void> {
   const { storage } = context.services;
-  for (const month of new Set(sessions.map((session) => getMonth(session.localDate)))) {
+  for (const month of listMonths(sessions.map((session) => session.localDate))) {
     const archive = await readMonthSessions(storage, [month]);
     await reportCorruptRecords(context, archive.corruptRecords);
     await writeRecoveryCopies(storage, archive.corruptRecords);

@@ -39,7 +39,7 @@ function formatTimeOfDay(minute: number): string {
   return new Date(minute * 60_000).toISOString().slice(11, 16);
 }
 
-export const windowArbitrary = fc
+const windowArbitrary = fc
   .tuple(fc.nat(MINUTES_PER_DAY - 1), fc.integer({ min: MIN_WINDOW_MINUTES, max: MINUTES_PER_DAY - 1 }))
   .map(([startMinute, lengthMinutes]) => ({
     windowStart: formatTimeOfDay(startMinute),

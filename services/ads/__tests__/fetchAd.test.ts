@@ -23,8 +23,8 @@ async function startServer(listener: RequestListener) {
   return `http://127.0.0.1:${(server.address() as AddressInfo).port}/banner.json`;
 }
 
-function serveJson(reply: unknown) {
-  return startServer((_, response) => response.end(JSON.stringify(reply)));
+function serveJson(responseBody: unknown) {
+  return startServer((_, response) => response.end(JSON.stringify(responseBody)));
 }
 
 beforeEach(() => {
@@ -133,8 +133,8 @@ it.each([
   ['altText of 201 characters', { ...AD, altText: 'a'.repeat(201) }],
   ['an empty object', {}],
   ['null', null],
-])('fails on a reply with %s', async (_, reply) => {
-  const adUrl = await serveJson(reply);
+])('fails on a response with %s', async (_, responseBody) => {
+  const adUrl = await serveJson(responseBody);
 
   expect(await fetchAd(adUrl)).toEqual({ status: 'failed', reason: 'invalidResponse' });
 });

@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 
-import { QUICK_START_ACTION_ID } from '../content';
 import { createExpoNotifier } from '../expoNotifier';
+import { QUICK_START_ACTION_ID } from '../nudgeActions';
 import * as library from './expoNotificationsMock';
 import { COMPLETION_ALERT, NUDGE, registerDeviceHooks } from './fixtures';
 
