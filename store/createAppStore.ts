@@ -2,7 +2,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { INITIAL_USER_DATA } from '@/domain/userData';
-import { getDeviceFormatters, readRegionalSettings } from '@/services/regionalSettings';
+import { createFormatters } from '@/locales/formatters';
+import { readRegionalSettings } from '@/services/regionalSettings';
 import type { Services } from '@/services/services';
 import { addTimeouts } from '@/services/timeouts';
 
@@ -42,14 +43,15 @@ export interface AppStore {
 }
 
 function createInitialState({ clock }: Services): StoreState {
+  const regionalSettings = readRegionalSettings();
   return {
     ...INITIAL_USER_DATA,
     ...INITIAL_UI_STATE,
     ...readTimeState(clock, INITIAL_USER_DATA.settings.dayStartHour),
     loadStatus: 'loading',
     isForeground: false,
-    regionalSettings: readRegionalSettings(),
-    formatters: getDeviceFormatters(),
+    regionalSettings,
+    formatters: createFormatters(regionalSettings),
     permission: null,
     blockedKinds: [],
   };

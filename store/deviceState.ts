@@ -3,9 +3,10 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { followClockChange, updateEndDate } from '@/domain/sessions/timer';
 import { getLocalTime } from '@/domain/time/timeZone';
 import { type DayStartHour, getUserDate } from '@/domain/time/userDate';
+import { createFormatters } from '@/locales/formatters';
 import type { Clock } from '@/services/clock/clock';
 import { logError } from '@/services/logError';
-import { getDeviceFormatters, readRegionalSettings } from '@/services/regionalSettings';
+import { readRegionalSettings } from '@/services/regionalSettings';
 
 import type { StoreContext, TimeState } from './storeState';
 
@@ -31,7 +32,7 @@ export function refreshTime({ services, getState, setState }: StoreContext): voi
 export function refreshRegionalSettings({ getState, setState }: StoreContext): void {
   const regionalSettings = readRegionalSettings();
   if (!shallow(regionalSettings, getState().regionalSettings)) {
-    setState({ regionalSettings, formatters: getDeviceFormatters() });
+    setState({ regionalSettings, formatters: createFormatters(regionalSettings) });
   }
 }
 

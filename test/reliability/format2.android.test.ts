@@ -6,8 +6,8 @@ import {
   SETTINGS_RECORD,
   STATISTICS_RECORD,
 } from '@/store/persistence/recordDefinitions';
+import { isObject } from '@/store/persistence/json';
 import { readRecord } from '@/store/persistence/records';
-import { isObject } from '@/store/persistence/repair';
 import { configureDeviceTests, TestDevice } from '@/test/support/testDevice';
 
 import fixture from '../fixtures/storage-format-2.json';
