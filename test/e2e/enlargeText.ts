@@ -7,7 +7,10 @@ import { MAX_FONT_SCALES, TEXT_STYLES, type TextVariant } from '@/theme/typograp
  * from scaling is inside an element with one of `FIXED_TEXT_SELECTORS`.
  */
 const FIXED_TEXT_SELECTORS =
-  '[data-testid=share-card], [data-testid=week-bars], [role=timer], [role=tab], [data-testid=year-grid], [data-testid=weekday-labels]';
+  '[data-testid=share-card], [data-testid=week-bars], [role=timer], [data-testid=year-grid], [data-testid=weekday-labels]';
+
+/** Text inside these elements sets `maxFontSizeMultiplier` to 1.3. */
+const LIMITED_TEXT_SELECTORS = '[role=tab], div:has(> [aria-label^="Active goal"])';
 
 export function enlargeText(page: Page) {
   const variants = Object.entries(TEXT_STYLES).map(([variant, style]) => ({
@@ -22,10 +25,11 @@ export function enlargeText(page: Page) {
           (candidate) => fontFamily.includes(candidate.fontFamily) && fontSize === `${candidate.fontSize}px`,
         );
         if (variant === undefined || element.closest(parameters.fixedTextSelectors)) continue;
-        element.style.fontSize = `${variant.fontSize * variant.scale}px`;
-        element.style.lineHeight = `${variant.lineHeight * variant.scale}px`;
+        const scale = element.closest(parameters.limitedTextSelectors) ? 1.3 : variant.scale;
+        element.style.fontSize = `${variant.fontSize * scale}px`;
+        element.style.lineHeight = `${variant.lineHeight * scale}px`;
       }
     },
-    { variants, fixedTextSelectors: FIXED_TEXT_SELECTORS },
+    { variants, fixedTextSelectors: FIXED_TEXT_SELECTORS, limitedTextSelectors: LIMITED_TEXT_SELECTORS },
   );
 }

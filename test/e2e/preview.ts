@@ -94,9 +94,9 @@ export async function setWindowTime(page: Page, field: 'From' | 'Until', time: s
   await pressButton(page, 'Done');
 }
 
-/** Waits for the sheet and dialog transitions, and for every animation that ends. */
-export async function waitForAnimations(page: Page) {
-  await page.waitForTimeout(600);
+/** Waits `delayMs` for the sheet and dialog transitions, and then for every animation that ends. */
+export async function waitForAnimations(page: Page, delayMs = 600) {
+  await page.waitForTimeout(delayMs);
   await page.evaluate(() =>
     Promise.allSettled(
       document

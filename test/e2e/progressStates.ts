@@ -5,6 +5,7 @@ import {
   type ScreenState,
   scrollToText,
   selectOption,
+  setScrollTarget,
   showTab,
   type Step,
   tapButton,
@@ -14,8 +15,7 @@ import {
 
 const toShare = [showTab('Stats'), tapButton('Share card')];
 const toReview = [...toShare, selectOption('Weekly review')];
-const scrollToWeek: Step = (page) =>
-  page.getByTestId('week-bars').evaluate((element) => element.scrollIntoView({ block: 'center' }));
+const scrollToWeek: Step = (page) => setScrollTarget(page.getByTestId('week-bars'));
 const toWeek = [showTab('Stats'), scrollToWeek];
 const toHours = [showTab('Stats'), scrollToText('Focus by hour')];
 const toGoalOptions = [showTab('Goals'), tapButton('Options for Tax return')];

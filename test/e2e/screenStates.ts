@@ -103,7 +103,12 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
   'error-newer-format': defineState(TYPICAL, [relaunchWithValue('ahem:settings', '{"formatVersion":3}')]),
   'error-recovered': defineState(TYPICAL, [relaunchWithValue('ahem:statistics', '{')]),
   'error-write': defineState(TYPICAL, [enableFailure('storageWrite'), startSession]),
-  'error-crash': defineState(TYPICAL, [...toNudgeHours, enableFailure('render'), tapButton(/^From,/)]),
+  'error-crash': defineState('first-launch', [
+    ...toScheduleStep,
+    enableFailure('render'),
+    tapButton(/^From,/),
+    waitForText('Back to Ahem'),
+  ]),
 };
 
 /** The error that the `error-crash` state provokes. */

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import type { FailureName } from '@/dev/fakes/failures';
 
@@ -18,6 +18,19 @@ export interface ScreenState {
   /** The preview's query options. */
   options: Record<string, string>;
   steps: Step[];
+}
+
+/** Scrolls to the element that `setScrollTarget` marked, if any. */
+export function centerScrollTarget(page: Page) {
+  return page.evaluate(() =>
+    document.querySelector('[data-scroll-target]')?.scrollIntoView({ block: 'center' }),
+  );
+}
+
+/** Scrolls to `target` and marks it, so that `centerScrollTarget` finds it after a resize. */
+export async function setScrollTarget(target: Locator) {
+  await target.evaluate((element) => element.setAttribute('data-scroll-target', ''));
+  await centerScrollTarget(target.page());
 }
 
 export const tapButton =
@@ -47,10 +60,7 @@ export const advanceMinutes =
 export const scrollToText =
   (text: string): Step =>
   (page) =>
-    page
-      .getByText(text)
-      .last()
-      .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    setScrollTarget(page.getByText(text).last());
 export const waitForText =
   (text: string): Step =>
   (page) =>
