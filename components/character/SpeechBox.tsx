@@ -1,20 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Tag } from '@/components/ui/Tag';
 import type { CharacterId } from '@/domain/characters/characters';
+import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { usePalette } from '@/hooks/usePalette';
-import { SPACING } from '@/theme/layout';
+import { BORDER_WIDTH, SPACING } from '@/theme/layout';
+import { TEXT_STYLES } from '@/theme/typography';
+
+import { getBalancedWidth, getSpeechVariant } from './speechLayout';
 
 /** Two rows of text and the padding. */
 const BOX_HEIGHT = 74;
 const SCENE_OVERLAP = SPACING.lg;
 const TAG_HEIGHT = 24;
-/** A longer line gets smaller type, so that it still fits two rows. */
-const MAX_LARGE_LINE_LENGTH = 66;
 
 /** What the speech box adds to the height of the scene above it. */
 export const SPEECH_HEIGHT = BOX_HEIGHT - SCENE_OVERLAP;
@@ -22,15 +24,20 @@ export const SPEECH_HEIGHT = BOX_HEIGHT - SCENE_OVERLAP;
 interface SpeechBoxProps {
   characterId: CharacterId;
   line: string;
-  /** For a share card: smaller, and independent of the system text size. */
-  hasFixedSize?: boolean;
+  /** For a share card: the box is smaller, and independent of the window and the system text size. */
+  fixedWidth?: number;
 }
 
 /** A line under the character's name tag. It overlaps the bottom of the scene above it. */
-export function SpeechBox({ characterId, line, hasFixedSize = false }: SpeechBoxProps): ReactElement {
+export function SpeechBox({ characterId, line, fixedWidth }: SpeechBoxProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const isLongLine = line.length > MAX_LARGE_LINE_LENGTH;
+  const { fontScale } = useWindowDimensions();
+  const { contentWidth } = useLayoutMetrics();
+  const hasFixedSize = fixedWidth !== undefined;
+  const maxTextWidth = (fixedWidth ?? contentWidth) - 2 * (SPACING.md + BORDER_WIDTH);
+  const variant = hasFixedSize ? 'smallHeading' : getSpeechVariant(line, maxTextWidth);
+  const fontSize = TEXT_STYLES[variant].fontSize * (hasFixedSize ? 1 : fontScale);
   return (
     <View style={styles.container}>
       <View style={styles.nameTag}>
@@ -45,9 +52,9 @@ export function SpeechBox({ characterId, line, hasFixedSize = false }: SpeechBox
         <AppText
           testID={hasFixedSize ? 'card-line' : 'character-line'}
           allowFontScaling={!hasFixedSize}
-          variant={hasFixedSize || isLongLine ? 'smallHeading' : 'subheading'}
+          variant={variant}
           isCentered
-          style={hasFixedSize && !isLongLine && styles.narrowLine}
+          style={[styles.line, { width: getBalancedWidth(line, maxTextWidth, fontSize) }]}
         >
           {line}
         </AppText>
@@ -60,7 +67,6 @@ const styles = StyleSheet.create({
   container: { marginTop: -SCENE_OVERLAP - TAG_HEIGHT / 2 },
   nameTag: { zIndex: 1, alignSelf: 'center', marginBottom: -TAG_HEIGHT / 2 },
   box: { minHeight: BOX_HEIGHT, justifyContent: 'center', paddingHorizontal: SPACING.md, paddingBottom: 10 },
-  // Makes the two rows of a short line closer in length.
-  narrowLine: { paddingHorizontal: SPACING.xxl },
+  line: { alignSelf: 'center' },
   fixedBox: { minHeight: 62, paddingTop: 14, paddingBottom: SPACING.sm },
 });

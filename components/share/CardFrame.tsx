@@ -85,7 +85,7 @@ export function CardFrame({
             onLoad={() => setIsSceneLoaded(true)}
           />
           <View style={styles.content}>
-            <SpeechBox characterId={characterId} line={line} hasFixedSize />
+            <SpeechBox characterId={characterId} line={line} fixedWidth={LAYOUT_WIDTH - 2 * CARD_PADDING} />
             {children}
             <View style={styles.footer}>
               <Image
