@@ -4,6 +4,7 @@ export const statsText = {
   noFocus: 'No focus',
   previousDay: 'Previous day',
   nextDay: 'Next day',
+  readFailed: 'Part of your history didn’t load.',
   sessionsFailed: 'Ahem couldn’t read this day’s sessions.',
   retryFailed: 'Still no luck. Try again in a moment, or restart Ahem.',
   beganEveningBefore: 'Began the evening before',

@@ -9,6 +9,7 @@ import { DayCharts } from '@/components/stats/DayCharts';
 import { EmptyMessage } from '@/components/stats/EmptyMessage';
 import { GoalTotals } from '@/components/stats/GoalTotals';
 import { HourCard } from '@/components/stats/HourCard';
+import { ReadFailureGroup } from '@/components/stats/ReadFailureGroup';
 import { TotalMetrics } from '@/components/stats/TotalMetrics';
 import { StartNowButton } from '@/components/timer/StartNowButton';
 import { Chip } from '@/components/ui/Chip';
@@ -51,33 +52,35 @@ function StatsContent(): ReactElement {
 
   return (
     <Screen header={header} isScrollable={false}>
-      <ScrollView
-        ref={scrollViewRef}
-        onScroll={(event) => {
-          scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
-        }}
-        scrollEventThrottle={32}
-      >
-        <View ref={contentRef} collapsable={false} style={SCREEN_CONTENT_STYLE}>
-          {!hasHistory && (
-            <>
-              <EmptyMessage title={t('stats.emptyTitle')} message={t('stats.emptyMessage')} />
-              <StartNowButton />
-            </>
-          )}
-          <TotalMetrics />
-          <DayCharts isWeekShown={isFirstFrameDone} scrollIntoView={scrollIntoView} />
-          {isFirstFrameDone && (
-            <>
-              <GoalTotals />
-              <HourCard />
-              <Section title={t('stats.ladder')}>
-                <RankLadder />
-              </Section>
-            </>
-          )}
-        </View>
-      </ScrollView>
+      <ReadFailureGroup>
+        <ScrollView
+          ref={scrollViewRef}
+          onScroll={(event) => {
+            scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
+          }}
+          scrollEventThrottle={32}
+        >
+          <View ref={contentRef} collapsable={false} style={SCREEN_CONTENT_STYLE}>
+            {!hasHistory && (
+              <>
+                <EmptyMessage title={t('stats.emptyTitle')} message={t('stats.emptyMessage')} />
+                <StartNowButton />
+              </>
+            )}
+            <TotalMetrics />
+            <DayCharts isWeekShown={isFirstFrameDone} scrollIntoView={scrollIntoView} />
+            {isFirstFrameDone && (
+              <>
+                <GoalTotals />
+                <HourCard />
+                <Section title={t('stats.ladder')}>
+                  <RankLadder />
+                </Section>
+              </>
+            )}
+          </View>
+        </ScrollView>
+      </ReadFailureGroup>
     </Screen>
   );
 }

@@ -14,7 +14,7 @@ import { getGoalColor } from '@/theme/colors';
 import { SPACING } from '@/theme/layout';
 import { TEXT_STYLES } from '@/theme/typography';
 
-import { ReadFailureNotice } from './ReadFailureNotice';
+import { ReadFailureNote } from './ReadFailureGroup';
 
 const ROW_GAP = SPACING.sm;
 const ROW_STEP = TEXT_STYLES.body.lineHeight + ROW_GAP;
@@ -68,7 +68,7 @@ export function DaySessions({ date }: { date: LocalDate }): ReactElement | null 
   if (sessionCount === 0) return null;
   // Reserves the rows' height while they load, so that the content below does not jump.
   if (read.status === 'loading') return <View style={{ height: sessionCount * ROW_STEP - ROW_GAP }} />;
-  if (read.status !== 'ready') return <ReadFailureNotice read={read} message={t('stats.sessionsFailed')} />;
+  if (read.status !== 'ready') return <ReadFailureNote read={read} message={t('stats.sessionsFailed')} />;
   return (
     <View style={styles.list}>
       {read.sessions.filter(({ status }) => status === 'completed').map(renderRow)}

@@ -14,7 +14,7 @@ import { useSessions } from '@/hooks/useSessions';
 import { SPACING } from '@/theme/layout';
 import { TEXT_STYLES } from '@/theme/typography';
 
-import { ReadFailureNotice } from './ReadFailureNotice';
+import { ReadFailureNote } from './ReadFailureGroup';
 
 const MAX_BAR_HEIGHT = 64;
 const EMPTY_BAR_HEIGHT = 4;
@@ -88,7 +88,7 @@ export function HourCard(): ReactElement {
         <View accessible role="img" aria-hidden={!isReady} aria-label={summary}>
           <HourBars {...chart} />
         </View>
-        <ReadFailureNotice read={read} message={t('stats.hours.readFailed')} />
+        <ReadFailureNote read={read} message={t('stats.hours.readFailed')} />
       </Card>
     </Section>
   );

@@ -5,14 +5,13 @@ import { Notice } from '@/components/ui/Notice';
 import { showToast } from '@/components/ui/Toast';
 import type { SessionsRead } from '@/hooks/useSessions';
 
-/** Shows `message` with Retry if `read` has failed, and nothing otherwise. */
-export function ReadFailureNotice({
-  read,
-  message,
-}: {
+export interface ReadFailureProps {
   read: SessionsRead;
   message: string;
-}): ReactElement | null {
+}
+
+/** Shows `message` with Retry if `read` has failed, and nothing otherwise. */
+export function ReadFailureNotice({ read, message }: ReadFailureProps): ReactElement | null {
   const { t } = useTranslation();
 
   async function retryRead(): Promise<void> {

@@ -19,7 +19,7 @@ import { useFormatWeek, useWeekRange } from '@/hooks/useWeeks';
 import { SPACING } from '@/theme/layout';
 
 import { GoalTimeRow, useGoalName } from './GoalTimeRow';
-import { ReadFailureNotice } from './ReadFailureNotice';
+import { ReadFailureNote } from './ReadFailureGroup';
 import { ReviewLink } from './ReviewLink';
 import { WeekBars } from './WeekBars';
 import { WeekButtons } from './WeekButtons';
@@ -69,6 +69,8 @@ export function WeekCard({
   const read = useSessions(listWeekDates(weekStart, today));
   const { minutes, series, bars } = buildWeekChart({ weekStart, dayStats, goals, sessions: read.sessions });
   const isCurrentWeek = weekStart === range.lastWeekStart;
+  const changeMinutes = getWeekChange(dayStats, weekStart, today);
+  const hasComparison = weekStart > range.firstWeekStart && (minutes > 0 || changeMinutes !== 0);
   const finishedRange = dropLastWeek(range);
 
   return (
@@ -84,9 +86,7 @@ export function WeekCard({
         </View>
         <WeekButtons range={range} weekStart={weekStart} onChange={onChangeWeek} />
       </View>
-      {weekStart > range.firstWeekStart && (
-        <WeekChange minutes={getWeekChange(dayStats, weekStart, today)} isCurrentWeek={isCurrentWeek} />
-      )}
+      {hasComparison && <WeekChange minutes={changeMinutes} isCurrentWeek={isCurrentWeek} />}
       <View>
         <WeekBars
           bars={bars}
@@ -103,7 +103,7 @@ export function WeekCard({
         )}
       </View>
       {minutes > 0 && read.status === 'ready' && <WeekLegend series={series} />}
-      {minutes > 0 && <ReadFailureNotice read={read} message={t('stats.week.readFailed')} />}
+      {minutes > 0 && <ReadFailureNote read={read} message={t('stats.week.readFailed')} />}
       {finishedRange !== null && (
         <ReviewLink
           weekStart={getNearestWeekStart(finishedRange, weekStart)}

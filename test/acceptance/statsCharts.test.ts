@@ -25,6 +25,13 @@ describe('the week chart', () => {
     expect(screen.getByTestId('week-change')).toHaveTextContent('+1 hfrom the same days last week');
   });
 
+  it('compares nothing when both weeks are empty so far', async () => {
+    await launchAtStats({ sessions: [buildCompletedSession('2027-02-05 08:00')] });
+
+    expect(getWeekTotal()).toHaveTextContent('0 min');
+    expect(screen.queryByTestId('week-change')).toBeNull();
+  });
+
   it('steps to an earlier week that spans two months', async () => {
     await launchAtStats(TWO_WEEKS);
 
