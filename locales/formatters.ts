@@ -66,6 +66,11 @@ export function createFormatters({ languageTag, uses24hourClock }: RegionalSetti
     return i18n.t(`units.${unit}`, { count, number: numberFormat.format(count) });
   }
 
+  /** A no-break space keeps "PM" on the line of its digits. */
+  function formatMinuteOfDay(minuteOfDay: number): string {
+    return timeFormat.format(minuteOfDay * MS_PER_MINUTE).replace(/\s/g, '\u00A0');
+  }
+
   return {
     formatNumber: (value) => numberFormat.format(value),
     formatCount,
@@ -86,10 +91,8 @@ export function createFormatters({ languageTag, uses24hourClock }: RegionalSetti
       });
       return dateFormats[style].format(Date.parse(date));
     },
-    formatTimeOfDay: (time) => timeFormat.format(parseTimeOfDay(time) * MS_PER_MINUTE),
-    formatHour: (hour) =>
-      timeFormat.format(hour * 60 * MS_PER_MINUTE).replace(MINUTES_BEFORE_DAY_PERIOD_PATTERN, ''),
-    formatTime: (instant, timeZone) =>
-      timeFormat.format(getLocalTime(instant, timeZone).minuteOfDay * MS_PER_MINUTE),
+    formatTimeOfDay: (time) => formatMinuteOfDay(parseTimeOfDay(time)),
+    formatHour: (hour) => formatMinuteOfDay(hour * 60).replace(MINUTES_BEFORE_DAY_PERIOD_PATTERN, ''),
+    formatTime: (instant, timeZone) => formatMinuteOfDay(getLocalTime(instant, timeZone).minuteOfDay),
   };
 }

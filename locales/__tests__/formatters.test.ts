@@ -133,3 +133,7 @@ it.each([
 ])('formats hour %i with uses24hourClock %s as "%s"', (hour, uses24hourClock, expectedText) => {
   expect(normalizeSpaces(buildFormatters('en-US', uses24hourClock).formatHour(hour))).toBe(expectedText);
 });
+
+it('joins a time and its day period with a no-break space', () => {
+  expect(buildFormatters().formatTimeOfDay('20:00')).toBe('8:00\u00A0PM');
+});
