@@ -50,9 +50,10 @@ export function CommitmentForm({ onDone }: { onDone(): void }): ReactElement {
   const options = listCommitmentOptions(day);
   const latestDueAt = getLatestDueAt(day);
   const hasTimeLeft = latestDueAt > day.now;
+  const selectedOption = options.find(({ name }) => name === selection.optionName);
   const dueAt =
     selection.time === undefined
-      ? (options.find(({ name }) => name === selection.optionName)?.dueAt ?? latestDueAt)
+      ? (selectedOption?.dueAt ?? latestDueAt)
       : resolveTimeToday(parseTimeOfDay(selection.time), day);
   const error = findDueAtError(dueAt, day);
 
@@ -94,7 +95,7 @@ export function CommitmentForm({ onDone }: { onDone(): void }): ReactElement {
               hint={formatTime(option.dueAt)}
               title={t(`commitment.options.${option.name}.title`)}
               detail={formatTime(option.dueAt)}
-              isSelected={option.name === selection.optionName}
+              isSelected={option === selectedOption}
               onPress={() => setSelection({ optionName: option.name })}
             />
           ))}
@@ -105,7 +106,7 @@ export function CommitmentForm({ onDone }: { onDone(): void }): ReactElement {
           <ListRow
             glyph={ClockIcon}
             label={t('commitment.anotherTime')}
-            value={selection.time && formatters.formatTimeOfDay(selection.time)}
+            value={selectedOption === undefined ? formatTime(dueAt) : undefined}
             valueColor={error === null ? 'primary' : 'error'}
             onPress={() => setIsPickerOpen(true)}
           />

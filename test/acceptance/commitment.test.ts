@@ -77,6 +77,12 @@ describe('the sheet', () => {
     expect(getButton('I’ll start at 11:54 PM')).toBeEnabled();
   });
 
+  it('shows the offered time in its row when no option fits', async () => {
+    await launchAtCommitmentSheet({ localTime: '2027-02-10 23:45' });
+
+    expect(getButton('Another time, 11:54 PM')).toBeOnTheScreen();
+  });
+
   it("offers no time in the date's last minutes", async () => {
     await launchAtCommitmentSheet({ localTime: '2027-02-10 23:54' });
 
