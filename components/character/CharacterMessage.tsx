@@ -23,21 +23,25 @@ export function CharacterMessage({
   title,
   message,
 }: CharacterMessageProps): ReactElement {
-  const { contentWidth, isCompact } = useLayoutMetrics();
+  const { contentWidth, isCompact, isLargeText } = useLayoutMetrics();
+  // With large text on a small phone, the scene would push the message out of view.
+  const hasScene = !(isCompact && isLargeText);
   const characterId = useStoreState((state) => state.settings.characterId);
   const rankIndex = useStoreState((state) => state.progress.celebratedRankIndex);
   return (
     <View style={styles.container}>
-      <View style={styles.frame}>
-        <CharacterScene
-          characterId={characterId}
-          mood={mood}
-          rankIndex={rankIndex}
-          width={contentWidth}
-          height={isCompact ? 150 : 250}
-          motion={motion}
-        />
-      </View>
+      {hasScene && (
+        <View style={styles.frame}>
+          <CharacterScene
+            characterId={characterId}
+            mood={mood}
+            rankIndex={rankIndex}
+            width={contentWidth}
+            height={isCompact ? 150 : 250}
+            motion={motion}
+          />
+        </View>
+      )}
       <AppText variant="heading" role="heading" isCentered>
         {title}
       </AppText>

@@ -11,12 +11,10 @@ import { fillLine, findLeastRecentLine } from '@/domain/characters/lines';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { CHARACTER_SCRIPTS } from '@/locales/characters';
 
-import { StepFrame, type StepNavigation } from './StepFrame';
+import { MIN_HEIGHT_FOR_SCENE, StepFrame, type StepNavigation } from './StepFrame';
 
 /** The title, the speech box, the six options and the footer. */
 const FIXED_CONTENT_HEIGHT = 580;
-/** On a shorter screen a scene would push options out of view. */
-const MIN_HEIGHT_FOR_SCENE = 660;
 
 interface CharacterStepProps extends StepNavigation {
   goalTitle: string;

@@ -6,6 +6,7 @@ import { useSceneHeight } from '@/components/character/useSceneHeight';
 import { GoalSuggestions } from '@/components/goals/GoalSuggestions';
 import { GoalTitleField } from '@/components/goals/GoalTitleField';
 import { Button } from '@/components/ui/Button';
+import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { useTitleValidation } from '@/hooks/useTitleValidation';
 
 import { StepFrame, type StepNavigation } from './StepFrame';
@@ -21,7 +22,8 @@ const FIXED_CONTENT_HEIGHT = 510;
 export function GoalStep({ title, onChange, onNext, ...navigation }: GoalStepProps): ReactElement {
   const { t } = useTranslation();
   const sceneHeight = useSceneHeight(FIXED_CONTENT_HEIGHT);
-  // The field needs the scene's room while the keyboard is open.
+  // The field needs the scene's room while the keyboard is open, and with large text on a small phone.
+  const { isCompact, isLargeText } = useLayoutMetrics();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const { error, validateTitle } = useTitleValidation(title);
 
@@ -37,7 +39,7 @@ export function GoalStep({ title, onChange, onNext, ...navigation }: GoalStepPro
       {...navigation}
       characterId="default"
       scene={
-        isKeyboardVisible
+        isKeyboardVisible || (isCompact && isLargeText)
           ? null
           : { mood: 'nagging', height: sceneHeight, line: t('onboarding.goal.greeting') }
       }

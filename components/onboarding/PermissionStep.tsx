@@ -8,11 +8,12 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { BellRingingIcon, CheckCircleIcon, LockSimpleIcon, MoonIcon } from '@/components/ui/icons';
 import { useActions, useFormatters } from '@/hooks/useAppStore';
+import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import type { Preferences } from '@/store/actions/settingsActions';
 import { SPACING } from '@/theme/layout';
 
 import { NudgePreview } from './NudgePreview';
-import { StepFrame, type StepNavigation } from './StepFrame';
+import { MIN_HEIGHT_FOR_SCENE, StepFrame, type StepNavigation } from './StepFrame';
 
 /** The titles, the sample nudge, the assurances and the footer. */
 const FIXED_CONTENT_HEIGHT = 530;
@@ -26,6 +27,7 @@ export function PermissionStep({
   const { t } = useTranslation();
   const { requestPermission } = useActions();
   const { formatTimeOfDay } = useFormatters();
+  const hasScene = useLayoutMetrics().windowHeight >= MIN_HEIGHT_FOR_SCENE;
   const sceneHeight = useSceneHeight(FIXED_CONTENT_HEIGHT);
   const [isRequesting, setIsRequesting] = useState(false);
   const window = {
@@ -61,7 +63,7 @@ export function PermissionStep({
     <StepFrame
       {...navigation}
       characterId={preferences.characterId}
-      scene={{ mood: 'alarmed', height: sceneHeight }}
+      scene={hasScene ? { mood: 'alarmed', height: sceneHeight } : null}
       title={t('onboarding.permission.title')}
       description={t('onboarding.permission.description')}
       footer={footer}

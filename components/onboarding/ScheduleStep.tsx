@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSceneHeight } from '@/components/character/useSceneHeight';
 import { DayStartOffer } from '@/components/settings/DayStartRow';
@@ -15,8 +16,8 @@ import type { Preferences } from '@/store/actions/settingsActions';
 import { NudgeTimeline } from './NudgeTimeline';
 import { StepFrame, type StepNavigation } from './StepFrame';
 
-/** The titles, the pickers, the timeline and the footer. */
-const FIXED_CONTENT_HEIGHT = 640;
+/** The titles, the pickers, a timeline of two rows and the footer. */
+const FIXED_CONTENT_HEIGHT = 608;
 
 interface ScheduleStepProps extends StepNavigation {
   preferences: Preferences;
@@ -31,7 +32,7 @@ export function ScheduleStep({
 }: ScheduleStepProps): ReactElement {
   const { t } = useTranslation();
   const { isCompact } = useLayoutMetrics();
-  const sceneHeight = useSceneHeight(FIXED_CONTENT_HEIGHT);
+  const sceneHeight = useSceneHeight(useSafeAreaInsets().top + FIXED_CONTENT_HEIGHT);
   const isWindowValid = findWindowError(preferences) === null;
   return (
     <StepFrame

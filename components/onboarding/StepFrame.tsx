@@ -21,6 +21,9 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/layout';
 
 const STEP_NUMBERS = [1, 2, 3, 4];
 
+/** On a shorter screen a scene would push a long step's content out of view. */
+export const MIN_HEIGHT_FOR_SCENE = 660;
+
 export interface StepNavigation {
   stepNumber: number;
   onBack(): void;

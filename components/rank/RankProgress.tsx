@@ -49,7 +49,7 @@ export function RankProgress({ rankIndex, focusedDays }: RankProgressProps): Rea
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   progress: { flex: 1, gap: 6 },
   labels: {
     flexDirection: 'row',

@@ -53,6 +53,7 @@ export function NudgeHoursSheet({ onClose }: { onClose(): void }): ReactElement 
             value={secondWindow.weekdays}
             onChange={(weekdays) => setSecondWindow({ ...secondWindow, weekdays })}
           />
+          {lacksWeekdays && <Notice kind="error" message={t('schedule.noWeekdays')} />}
           <WindowPicker
             value={secondWindow}
             onChange={(times) => setSecondWindow({ ...secondWindow, ...times })}
@@ -63,7 +64,6 @@ export function NudgeHoursSheet({ onClose }: { onClose(): void }): ReactElement 
       {windows.some(crossesMidnight) && (
         <DayStartOffer dayStartHour={settings.dayStartHour} onChange={updateSettings} />
       )}
-      {lacksWeekdays && <Notice kind="error" message={t('schedule.noWeekdays')} />}
       <Button
         label={t('common.save')}
         isDisabled={lacksWeekdays || windows.some(findWindowError)}

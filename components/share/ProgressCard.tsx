@@ -36,7 +36,7 @@ export function ProgressCard(props: ShareCardProps): ReactElement {
         <RecentGrid cellSize={12} gap={2} />
         <View style={styles.figures}>
           <View style={styles.row}>
-            <RankBadge rankId={rank.id} size={34} onDisplay={() => setIsBadgeLoaded(true)} />
+            <RankBadge rankId={rank.id} size={31} onDisplay={() => setIsBadgeLoaded(true)} />
             <AppText variant="smallHeading" allowFontScaling={false} style={styles.rankName}>
               {t(`ranks.${rank.id}`)}
             </AppText>
@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: SPACING.md },
   figures: { flex: 1, justifyContent: 'space-between', paddingTop: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  rankName: { fontFamily: FONT_FAMILIES.headingSemiBold, lineHeight: 17 },
+  rankName: { marginLeft: SPACING.xs, fontFamily: FONT_FAMILIES.headingSemiBold, lineHeight: 17 },
 });

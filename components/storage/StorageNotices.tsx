@@ -64,6 +64,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: CONTENT_WIDTH_LIMIT,
     alignSelf: 'center',
+    marginBottom: SPACING.sm,
     paddingHorizontal: SCREEN_PADDING,
   },
 });
