@@ -1,6 +1,6 @@
 import { buildRemark, type Remark } from '@/domain/characters/remark';
 import { getTone, listNudgeTexts } from '@/domain/nudges/nudgeLines';
-import { countDaysAway } from '@/domain/progress/statistics';
+import { countDaysAway } from '@/domain/progress/streak';
 import { MIN_LIVE_STREAK } from '@/domain/progress/streakRisk';
 
 import { useFormatters, useStoreState } from './useAppStore';

@@ -1,5 +1,5 @@
-import { countFocusedDays, getMinutesOnDate } from '@/domain/progress/statistics';
-import { getCurrentStreak } from '@/domain/progress/streak';
+import { getMinutesOnDate } from '@/domain/progress/statistics';
+import { countFocusedDays, getCurrentStreak } from '@/domain/progress/streak';
 import { getRiskStart, MIN_LIVE_STREAK } from '@/domain/progress/streakRisk';
 import { MS_PER_MINUTE } from '@/domain/time/localDate';
 import { getEndOfDate } from '@/domain/time/userDate';

@@ -12,11 +12,7 @@ export type TabParams = {
 
 export type RootParams = {
   Onboarding: undefined;
-  Timer: undefined;
-  Completion: undefined;
-  Break: undefined;
-  Celebration: undefined;
-  Tabs: NavigatorScreenParams<TabParams>;
+  Main: NavigatorScreenParams<TabParams>;
   /** Opens on the review of the week of `weekStart`, or without it on the progress card. */
   Share: { weekStart: LocalDate } | undefined;
 };

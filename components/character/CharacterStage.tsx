@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { PressTarget } from '@/components/ui/PressTarget';
 import type { Remark } from '@/domain/characters/remark';
 import { useServices, useStoreState } from '@/hooks/useAppStore';
 import { useCharacterLine } from '@/hooks/useCharacterLine';
+import { useIsInView } from '@/hooks/useIsInView';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 
 import { SpeechBox } from './SpeechBox';
@@ -21,7 +21,7 @@ export function CharacterStage({ remark, motion, ...sceneProps }: CharacterStage
   const { t } = useTranslation();
   const { feedback } = useServices();
   const { windowWidth, contentWidth } = useLayoutMetrics();
-  const isFocused = useIsFocused();
+  const isInView = useIsInView();
   const characterId = useStoreState((state) => state.settings.characterId);
   // A prop enters the room at its rank's Celebration.
   const rankIndex = useStoreState((state) => state.progress.celebratedRankIndex);
@@ -47,7 +47,7 @@ export function CharacterStage({ remark, motion, ...sceneProps }: CharacterStage
         mood={remark.mood}
         rankIndex={rankIndex}
         width={windowWidth}
-        motion={isFocused ? motion : 'none'}
+        motion={isInView ? motion : 'none'}
         reactionCount={reactionCount}
       />
       <View style={[styles.speech, { width: contentWidth }]}>

@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, use } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import type { CharacterId, Mood } from '@/domain/characters/characters';
+import { CoveredContext } from '@/hooks/useIsInView';
 import { usePalette } from '@/hooks/usePalette';
 import { SCENES } from '@/theme/generated/scenes';
 
@@ -50,6 +51,7 @@ export function CharacterScene({
   onLoad,
 }: CharacterSceneProps): ReactElement {
   const { scheme, characterSurfaces } = usePalette();
+  const isCovered = use(CoveredContext);
   const motion = useReducedMotion() ? 'none' : requestedMotion;
   const isAnimated = motion !== 'none';
 
@@ -65,7 +67,7 @@ export function CharacterScene({
   return (
     <Animated.View
       aria-hidden
-      testID="character-scene"
+      testID={isCovered ? undefined : 'character-scene'}
       style={[
         styles.scene,
         { width, height, backgroundColor: characterSurfaces[characterId] },

@@ -5,7 +5,7 @@ import { GridLegend } from '@/components/grid/GridLegend';
 import { YearGrid, type YearGridHandle } from '@/components/grid/YearGrid';
 import { Card } from '@/components/ui/Card';
 import { getGridStartDate } from '@/domain/progress/grid';
-import { findFirstFocusedDate } from '@/domain/progress/statistics';
+import { findFirstFocusedDate } from '@/domain/progress/streak';
 import { getYear, type LocalDate } from '@/domain/time/localDate';
 import { useStoreState } from '@/hooks/useAppStore';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/layout';

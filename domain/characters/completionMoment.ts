@@ -1,6 +1,5 @@
 import { findOutcomeOfDate } from '../nudges/commitments';
-import { countDaysAway, countFocusedDays } from '../progress/statistics';
-import { getCurrentStreak } from '../progress/streak';
+import { countDaysAway, countFocusedDays, getCurrentStreak } from '../progress/streak';
 import { MIN_LIVE_STREAK } from '../progress/streakRisk';
 import type { FinishedSession } from '../sessions/session';
 import type { LocalDate } from '../time/localDate';

@@ -1,7 +1,6 @@
 import type { Situation } from '../characters/script';
 import { findNextRank, type RankId } from '../progress/rank';
-import { countDaysAway, countFocusedDays } from '../progress/statistics';
-import { getCurrentStreak } from '../progress/streak';
+import { countDaysAway, countFocusedDays, getCurrentStreak } from '../progress/streak';
 import { MIN_LIVE_STREAK } from '../progress/streakRisk';
 import type { LocalDate } from '../time/localDate';
 import type { UserData } from '../userData';

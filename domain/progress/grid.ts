@@ -11,7 +11,8 @@ import {
   type Weekday,
 } from '../time/localDate';
 import { type DayStartHour, getUserDate } from '../time/userDate';
-import { type DayStats, findFirstFocusedDate, getMinutesOnDate } from './statistics';
+import { type DayStats, getMinutesOnDate } from './statistics';
+import { findFirstFocusedDate } from './streak';
 
 export type GridLevel = 0 | 1 | 2 | 3 | 4;
 

@@ -1,7 +1,7 @@
 import type { LocalDate } from '../time/localDate';
 import { getRankIndex } from './rank';
-import { countFocusedDays, type DayStats } from './statistics';
-import { getLongestStreak } from './streak';
+import type { DayStats } from './statistics';
+import { countFocusedDays, getLongestStreak } from './streak';
 
 export interface Progress {
   bestStreak: number;

@@ -1,5 +1,5 @@
 import type { FinishedSession } from '../sessions/session';
-import { countDaysBetween, getMonth, type LocalDate, type LocalMonth } from '../time/localDate';
+import { getMonth, type LocalDate, type LocalMonth } from '../time/localDate';
 
 export interface DayStat {
   minutes: number;
@@ -68,26 +68,6 @@ export function listMonths(dates: readonly LocalDate[]): LocalMonth[] {
   return [...new Set(dates.map(getMonth))].sort();
 }
 
-export function countFocusedDays(dayStats: DayStats): number {
-  return Object.keys(dayStats).length;
-}
-
 export function sumMinutes({ minutesByGoalId }: Statistics): number {
   return Object.values(minutesByGoalId).reduce((sum, minutes) => sum + minutes, 0);
-}
-
-export function findFirstFocusedDate(dayStats: DayStats): LocalDate | null {
-  return Object.keys(dayStats).reduce<LocalDate | null>(
-    (firstDate, date) => (firstDate === null || date < firstDate ? date : firstDate),
-    null,
-  );
-}
-
-/** Returns the days from the last focused date before `date` to `date`, or null if there is none. */
-export function countDaysAway(dayStats: DayStats, date: LocalDate): number | null {
-  const lastDate = Object.keys(dayStats).reduce(
-    (latestDate, focusedDate) => (focusedDate < date && focusedDate > latestDate ? focusedDate : latestDate),
-    '',
-  );
-  return lastDate === '' ? null : countDaysBetween(lastDate, date);
 }

@@ -1,6 +1,5 @@
 import { findUncelebratedRankIndex } from '@/domain/progress/progress';
-import { countFocusedDays } from '@/domain/progress/statistics';
-import { getCurrentStreak } from '@/domain/progress/streak';
+import { countFocusedDays, getCurrentStreak } from '@/domain/progress/streak';
 import { formatCountdown } from '@/domain/sessions/countdown';
 import { getRemainingMs } from '@/domain/sessions/session';
 import { buildGoal, buildStreakSessions, GOAL_ID } from '@/test/support/builders';

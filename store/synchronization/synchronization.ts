@@ -80,6 +80,8 @@ export function createSynchronization(context: StoreContext): () => Promise<void
   const listNotificationSteps = createNotificationStepLister(context);
 
   const synchronize = createSerialTask(async (isSuperseded) => {
+    // Planning takes longer than a frame, so the result of the user's tap is drawn first.
+    await new Promise((resolve) => setTimeout(resolve));
     const state = getState();
     if (state.loadStatus !== 'ready') return;
     const now = services.clock.getNow();

@@ -1,15 +1,8 @@
 import { buildCompletedSession, buildRunningSession } from '@/test/support/builders';
 
 import { abandonSession } from '../../sessions/session';
-import {
-  buildStatistics,
-  countFocusedDays,
-  creditSessions,
-  fillLastDates,
-  findFirstFocusedDate,
-  getMinutesOnDate,
-  sumMinutes,
-} from '../statistics';
+import { buildStatistics, creditSessions, fillLastDates, getMinutesOnDate, sumMinutes } from '../statistics';
+import { countFocusedDays, findFirstFocusedDate } from '../streak';
 
 const sessions = [
   buildCompletedSession('2027-02-10 10:00', 25, 'exam'),
