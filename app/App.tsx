@@ -8,7 +8,6 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { OverlayHost } from '@/components/ui/OverlayHost';
 import { AppStoreContext } from '@/hooks/useAppStore';
 import { PaletteContext } from '@/hooks/usePalette';
 import { i18n } from '@/locales/i18n';
@@ -43,9 +42,7 @@ export function App({ services }: { services: Services }): ReactElement {
             <AppStoreContext value={store}>
               <StatusBar style="auto" />
               <KeyboardProvider>
-                <OverlayHost>
-                  <AppContent />
-                </OverlayHost>
+                <AppContent />
               </KeyboardProvider>
             </AppStoreContext>
           </PaletteContext>

@@ -4,6 +4,7 @@ import { type ReactElement, useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import { StorageNotices } from '@/components/storage/StorageNotices';
+import { OverlayHost } from '@/components/ui/OverlayHost';
 import { useActions, useStoreState } from '@/hooks/useAppStore';
 import { FONT_ASSETS } from '@/theme/fonts';
 
@@ -24,13 +25,19 @@ export function AppContent(): ReactElement | null {
   }, [isLoading]);
 
   if (isLoading) return null;
-  if (loadStatus !== 'ready') return <LoadErrorScreen failure={loadStatus} />;
+
   return (
-    <ErrorBoundary FallbackComponent={CrashScreen} onReset={closeSheet}>
-      <StorageNotices>
-        <RootNavigator />
-      </StorageNotices>
-      <RootSheets />
-    </ErrorBoundary>
+    <OverlayHost>
+      {loadStatus === 'ready' ? (
+        <ErrorBoundary FallbackComponent={CrashScreen} onReset={closeSheet}>
+          <StorageNotices>
+            <RootNavigator />
+          </StorageNotices>
+          <RootSheets />
+        </ErrorBoundary>
+      ) : (
+        <LoadErrorScreen failure={loadStatus} />
+      )}
+    </OverlayHost>
   );
 }

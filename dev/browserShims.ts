@@ -10,6 +10,9 @@ export function installBrowserShims({ fontScale = 1, screenReader }: PreviewOpti
   // A browser has no native controls to theme.
   Object.assign(Appearance, { setColorScheme() {} });
 
+  // Safari lacks this.
+  globalThis.requestIdleCallback ??= (callback) => window.setTimeout(callback);
+
   Object.assign(Linking, {
     openSettings: async () => console.info('A phone would open the system settings.'),
   });

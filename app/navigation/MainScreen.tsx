@@ -1,5 +1,6 @@
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { type ReactElement, useEffect, useEffectEvent, useLayoutEffect } from 'react';
+import { type ReactElement, useDeferredValue, useEffect, useEffectEvent, useLayoutEffect } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 
 import { Entrance } from '@/components/ui/Entrance';
@@ -36,11 +37,16 @@ function useSessionScreen(): ReactElement | null {
 }
 
 /** The tabs, or a session's screen. The tabs stay mounted behind it, so that Home returns at once. */
-export function MainScreen({ navigation }: NativeStackScreenProps<RootParams, 'Main'>): ReactElement {
+export function MainScreen({ navigation, route }: NativeStackScreenProps<RootParams, 'Main'>): ReactElement {
   const sessionScreen = useSessionScreen();
   const screenKey = sessionScreen?.key ?? null;
   const isCovered = sessionScreen !== null;
-  const showHome = useEffectEvent(() => navigation.popTo('Main', { screen: 'Home' }));
+  // Home stops and restarts its motion after the frame that switches the screens.
+  const wasCovered = useDeferredValue(isCovered);
+  const showHome = useEffectEvent(() => {
+    const isOnHome = navigation.isFocused() && (getFocusedRouteNameFromRoute(route) ?? 'Home') === 'Home';
+    if (!isOnHome) navigation.popTo('Main', { screen: 'Home' });
+  });
 
   useLayoutEffect(blockTouches, [screenKey]);
 
@@ -57,7 +63,7 @@ export function MainScreen({ navigation }: NativeStackScreenProps<RootParams, 'M
   return (
     <>
       <View style={isCovered ? styles.hidden : styles.fill}>
-        <CoveredContext value={isCovered}>
+        <CoveredContext value={wasCovered}>
           <TabNavigator />
         </CoveredContext>
       </View>

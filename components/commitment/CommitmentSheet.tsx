@@ -1,7 +1,8 @@
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Sheet, type SheetControls } from '@/components/ui/Sheet';
+import type { SheetControls } from '@/components/ui/overlays';
+import { Sheet } from '@/components/ui/Sheet';
 
 import { CommitmentForm } from './CommitmentForm';
 

@@ -5,12 +5,13 @@ import { AppText } from '@/components/ui/AppText';
 import { BellSlashIcon } from '@/components/ui/icons';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
+import type { SheetControls } from '@/components/ui/overlays';
 import { SectionNote } from '@/components/ui/Section';
-import { usePendingCommitment } from '@/hooks/useCommitment';
-import { Sheet, type SheetControls } from '@/components/ui/Sheet';
+import { Sheet } from '@/components/ui/Sheet';
 import { MUTE_DAY_COUNTS, type MuteDayCount } from '@/domain/nudges/mute';
 import { addDays } from '@/domain/time/localDate';
 import { useActions, useFormatters, useStoreState } from '@/hooks/useAppStore';
+import { usePendingCommitment } from '@/hooks/useCommitment';
 
 interface MuteSheetProps {
   /** Called when a length is chosen, before the sheet closes. */

@@ -7,7 +7,8 @@ import { Dialog } from '@/components/ui/Dialog';
 import { ArchiveIcon, ArrowCounterClockwiseIcon, PencilSimpleIcon, TrashIcon } from '@/components/ui/icons';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
-import { Sheet, type SheetControls } from '@/components/ui/Sheet';
+import type { SheetControls } from '@/components/ui/overlays';
+import { Sheet } from '@/components/ui/Sheet';
 import type { Goal } from '@/domain/goals/goals';
 import { useActions } from '@/hooks/useAppStore';
 

@@ -5,11 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
-import { Sheet, type SheetControls } from '@/components/ui/Sheet';
+import type { SheetControls } from '@/components/ui/overlays';
+import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { type Goal, searchGoals } from '@/domain/goals/goals';
 import { useActions, useFormatters, useStoreState } from '@/hooks/useAppStore';
 import { useActiveGoal, useUnarchivedGoals } from '@/hooks/useGoals';
+import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { SPACING } from '@/theme/layout';
 
 import { GoalPickerRow } from './GoalPickerRow';
@@ -25,6 +27,7 @@ interface SearchableGoalsProps {
 function SearchableGoals({ goals, renderGoal }: SearchableGoalsProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { windowHeight } = useLayoutMetrics();
   const [query, setQuery] = useState('');
   const matchingGoals = searchGoals(goals, query);
   // A keystroke renders only the rows above the keyboard. The others follow in a deferred render.
@@ -47,7 +50,9 @@ function SearchableGoals({ goals, renderGoal }: SearchableGoalsProps): ReactElem
         initialNumToRender={MAX_SHORT_LIST_LENGTH}
         maxToRenderPerBatch={MAX_SHORT_LIST_LENGTH}
         windowSize={3}
-        contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.md }}
+
+        // The sheet takes the height of this content, and must not shrink while the user types.
+        contentContainerStyle={{ minHeight: windowHeight, paddingBottom: insets.bottom + SPACING.md }}
       />
     </>
   );

@@ -7,7 +7,8 @@ import { CalendarCheckIcon } from '@/components/ui/icons';
 import { ListCard } from '@/components/ui/ListCard';
 import { SwitchRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
-import { Sheet, type SheetControls } from '@/components/ui/Sheet';
+import type { SheetControls } from '@/components/ui/overlays';
+import { Sheet } from '@/components/ui/Sheet';
 import { crossesMidnight, findWindowError, INITIAL_SECOND_WINDOW } from '@/domain/nudges/nudgeWindow';
 import { useActions, useStoreState } from '@/hooks/useAppStore';
 

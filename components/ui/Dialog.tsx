@@ -11,7 +11,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { Card } from './Card';
-import { useOverlay } from './OverlayHost';
+import { useIsUnderSheet, useOverlay } from './overlays';
 import type { TextFieldControls } from './TextField';
 import { TouchGuard } from './TouchGuard';
 
@@ -43,7 +43,7 @@ export function Dialog({
   const insets = useSafeAreaInsets();
   const scrollRef = useRef<ScrollView>(null);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const { isCovered } = useOverlay('dialog');
+  const isCovered = useIsUnderSheet(useOverlay(null));
 
   return (
     <Modal

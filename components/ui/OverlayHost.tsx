@@ -1,53 +1,34 @@
-import { PortalProvider } from '@gorhom/portal';
-import { type ReactElement, type ReactNode, useEffect, useId } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-import { createStore } from 'zustand/vanilla';
 
+import { useHasElapsed } from '@/hooks/useHasElapsed';
+
+import { useSheetOverlays } from './overlays';
+import { SheetFrame } from './SheetFrame';
 import { Toast } from './Toast';
-import { TouchGuard, useTouchGuard } from './TouchGuard';
+import { TouchGuard } from './TouchGuard';
 
-interface Overlay {
-  id: string;
-  kind: 'sheet' | 'dialog';
-}
-
-/** The open overlays, from the lowest to the topmost. */
-const overlayStore = createStore(() => ({ overlays: [] as Overlay[] }));
-
-function hasSheet(overlays: readonly Overlay[]): boolean {
-  return overlays.some(({ kind }) => kind === 'sheet');
-}
-
-/** Registers the calling sheet or dialog. It is covered while a sheet that opened later is open. */
-export function useOverlay(kind: Overlay['kind']): { isCovered: boolean } {
-  const id = useId();
-  useTouchGuard();
-  useEffect(() => {
-    overlayStore.setState(({ overlays }) => ({ overlays: [...overlays, { id, kind }] }));
-    return () =>
-      overlayStore.setState(({ overlays }) => ({
-        overlays: overlays.filter((overlay) => overlay.id !== id),
-      }));
-  }, [id, kind]);
-
-  const isCovered = useStore(overlayStore, ({ overlays }) => {
-    const overlayIndex = overlays.findIndex((overlay) => overlay.id === id);
-    return overlayIndex >= 0 && hasSheet(overlays.slice(overlayIndex + 1));
-  });
-  return { isCovered };
-}
+/** A frame takes longer to mount than most sheets' content, so these are mounted once, after launch. */
+const SPARE_FRAME_COUNT = 2;
+const SPARE_FRAME_DELAY_MS = 300;
 
 /** Draws the sheets, the toast and the touch guard above `children`. They see only the contexts above this. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
-  const isCovered = useStore(overlayStore, ({ overlays }) => hasSheet(overlays));
+  const sheetOverlays = useSheetOverlays();
+  const minFrameCount = useDeferredValue(useHasElapsed(SPARE_FRAME_DELAY_MS) ? SPARE_FRAME_COUNT : 0, 0);
   return (
     <>
-      <PortalProvider>
-        <View aria-hidden={isCovered} collapsable={false} style={styles.fill}>
-          {children}
-        </View>
-      </PortalProvider>
+      <View aria-hidden={sheetOverlays.length > 0} collapsable={false} style={styles.fill}>
+        {children}
+      </View>
+      {Array.from({ length: Math.max(sheetOverlays.length, minFrameCount) }, (_, frameIndex) => (
+        <SheetFrame
+          key={frameIndex}
+          sheetId={sheetOverlays[frameIndex]?.id}
+          sheet={sheetOverlays[frameIndex]?.sheet}
+          isCovered={frameIndex < sheetOverlays.length - 1}
+        />
+      ))}
       <Toast />
       <TouchGuard />
     </>

@@ -20,6 +20,8 @@ import { listDisplaySteps } from './displaySteps';
 import { createNotificationStepLister } from './notificationSteps';
 import type { Step } from './step';
 
+const MAX_START_DELAY_MS = 300;
+
 /** `scheduledNudges` is left out: the synchronization writes it, and must not trigger itself. */
 function selectInputs(state: StoreState): unknown[] {
   return [
@@ -81,7 +83,7 @@ export function createSynchronization(context: StoreContext): () => Promise<void
 
   const synchronize = createSerialTask(async (isSuperseded) => {
     // Planning takes longer than a frame, so the result of the user's tap is drawn first.
-    await new Promise((resolve) => setTimeout(resolve));
+    await new Promise((resolve) => requestIdleCallback(resolve, { timeout: MAX_START_DELAY_MS }));
     const state = getState();
     if (state.loadStatus !== 'ready') return;
     const now = services.clock.getNow();

@@ -18,3 +18,6 @@ jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNode
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+
+// Jest draws no frames, so it is always idle.
+globalThis.requestIdleCallback = (callback) => void Promise.resolve().then(callback);
