@@ -14,11 +14,14 @@ const SPARE_FRAME_DELAY_MS = 300;
 
 /** Draws the sheets, the toast and the touch guard above `children`. They see only the contexts above this. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
-  const sheetOverlays = useSheetOverlays();
+  const openOverlays = useSheetOverlays();
+  // A sheet is removed after the frame that shows the result of its action.
+  const previousOverlays = useDeferredValue(openOverlays);
+  const sheetOverlays = openOverlays.length > 0 ? openOverlays : previousOverlays;
   const minFrameCount = useDeferredValue(useHasElapsed(SPARE_FRAME_DELAY_MS) ? SPARE_FRAME_COUNT : 0, 0);
   return (
     <>
-      <View aria-hidden={sheetOverlays.length > 0} collapsable={false} style={styles.fill}>
+      <View aria-hidden={openOverlays.length > 0} collapsable={false} style={styles.fill}>
         {children}
       </View>
       {Array.from({ length: Math.max(sheetOverlays.length, minFrameCount) }, (_, frameIndex) => (

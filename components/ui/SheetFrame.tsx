@@ -59,7 +59,7 @@ export function SheetFrame({ sheetId, sheet, isCovered }: SheetFrameProps): Reac
       role="dialog"
       aria-label={sheet.label}
       // The library ignores a change of `index` that comes before its own first layout.
-      onLayout={() => sheetRef.current?.snapToIndex(0)}
+      onLayout={() => requestAnimationFrame(() => sheetRef.current?.snapToIndex(0))}
       aria-modal
       onAccessibilityEscape={closeSheet}
       style={[styles.content, sheet.hasList && styles.fill]}

@@ -88,7 +88,7 @@ export const TSUNDERE_NOTIFICATION_LINES: NotificationLines = {
     liveStreak: [
       '{{streak}} days in a row, and today you act like you and the desk have never met?!',
       '{{streak}} days in a row, and you’ve already stopped making an effort? The magazines warned me.',
-      'You admire that {{streak}}-day streak for longer than it takes to add to it! So vain!',
+      'You admire that {{streak}}-day streak for longer than it takes to add to it! Hmph!',
       'Your {{streak}}-day streak proves you can. So today is personal, is it? Hmph.',
       'After {{streak}} days you “need some space” from the streak? It asks for five MINUTES!',
       'For {{streak}} days you let me get used to it. And now you’re “seeing how the day goes”?',
