@@ -1,11 +1,9 @@
 import { getEndOfDate } from '@/domain/time/userDate';
 
-import { useStoreState } from './useAppStore';
+import { useUserCalendar } from './useCalendar';
 
 /** Returns the first instant that no longer counts for today. */
 export function useDayEnd(): Date {
-  const today = useStoreState((state) => state.today);
-  const timeZone = useStoreState((state) => state.timeZone);
-  const dayStartHour = useStoreState((state) => state.settings.dayStartHour);
+  const { today, timeZone, dayStartHour } = useUserCalendar();
   return getEndOfDate(today, timeZone, dayStartHour);
 }

@@ -6,7 +6,6 @@ import { buildRemark, type Remark } from '@/domain/characters/remark';
 import {
   countIdleDays,
   findNeglectedGoal,
-  type GoalCalendar,
   groupDayIndexesByGoalId,
   listLastSevenDates,
   MIN_NEGLECTED_DAYS,
@@ -15,16 +14,10 @@ import type { Goal } from '@/domain/goals/goals';
 import { logError } from '@/services/logError';
 
 import { useActions, useFormatters, useStoreState } from './useAppStore';
+import { useUserCalendar } from './useCalendar';
 import { useScript } from './useCharacter';
 import { useIsPainted } from './useIsPainted';
 import { type SessionsRead, useSessions } from './useSessions';
-
-function useGoalCalendar(): GoalCalendar {
-  const today = useStoreState((state) => state.today);
-  const timeZone = useStoreState((state) => state.timeZone);
-  const dayStartHour = useStoreState((state) => state.settings.dayStartHour);
-  return { today, timeZone, dayStartHour };
-}
 
 /** Returns the character's remark on the goal that has been left longest, or null if none is neglected. */
 export function useNeglectRemark(): Remark | null {
@@ -32,7 +25,7 @@ export function useNeglectRemark(): Remark | null {
   const { formatNumber } = useFormatters();
   const goals = useStoreState((state) => state.goalList.goals);
   const statistics = useStoreState((state) => state.statistics);
-  const neglected = findNeglectedGoal(goals, statistics, useGoalCalendar());
+  const neglected = findNeglectedGoal(goals, statistics, useUserCalendar());
   if (neglected === null) return null;
   return buildRemark(script, 'neglectedGoal', {
     goal: neglected.goal.title,
@@ -50,7 +43,7 @@ export function useDescribeGoal(): (goal: Goal) => GoalDescription {
   const { t } = useTranslation();
   const { formatDuration, formatNumber } = useFormatters();
   const statistics = useStoreState((state) => state.statistics);
-  const calendar = useGoalCalendar();
+  const calendar = useUserCalendar();
 
   function describeLastSession(idleDays: number): string {
     if (idleDays === 0) return t('goals.workedToday');

@@ -5,6 +5,7 @@ import { MS_PER_MINUTE } from '@/domain/time/localDate';
 import { getEndOfDate } from '@/domain/time/userDate';
 
 import { useStoreState } from './useAppStore';
+import { useUserCalendar } from './useCalendar';
 
 export function useFocusedDayCount(): number {
   return countFocusedDays(useStoreState((state) => state.statistics.dayStats));
@@ -22,9 +23,7 @@ export function useTodayMinutes(): number {
 
 /** Returns the minutes left to keep a streak that is at risk, or null if none is. */
 export function useMinutesAtRisk(): number | null {
-  const today = useStoreState((state) => state.today);
-  const timeZone = useStoreState((state) => state.timeZone);
-  const dayStartHour = useStoreState((state) => state.settings.dayStartHour);
+  const { today, timeZone, dayStartHour } = useUserCalendar();
   const isTodayUnfocused = useTodayMinutes() === 0;
   const canBeLost = useCurrentStreak() >= MIN_LIVE_STREAK && isTodayUnfocused;
   const riskStart = getRiskStart(today, timeZone, dayStartHour);

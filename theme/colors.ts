@@ -21,7 +21,8 @@ export interface Palette {
   primary: string;
   primarySurface: string;
   onPrimary: string;
-  primaryGradient: Gradient;
+  /** For text on a character's wall, where `primary` can be under 4.5:1. */
+  strongPrimary: string;
   accent: string;
   /** Never behind white text. */
   gold: string;
@@ -66,7 +67,7 @@ export const LIGHT_PALETTE: Palette = {
   primary: '#0E747E',
   primarySurface: '#E3F3F4',
   onPrimary: '#FFFFFF',
-  primaryGradient: ['#0B6470', '#0F7B85'],
+  strongPrimary: '#0B6470',
   warning: '#8A4B08',
   warningSurface: '#FBEFD6',
   error: '#B3263E',
@@ -107,7 +108,7 @@ export const DARK_PALETTE: Palette = {
   primary: '#4CC7D1',
   primarySurface: '#0E2D32',
   onPrimary: '#06262A',
-  primaryGradient: ['#34B4BF', '#6AD6DE'],
+  strongPrimary: '#34B4BF',
   warning: '#F2B23D',
   warningSurface: '#382B12',
   error: '#F58A9B',
@@ -157,7 +158,6 @@ export const RANK_GLYPH_COLOR = '#1D2330';
 export const BRAND_COLORS = {
   teal: '#0B6470',
   deepTeal: '#06363C',
-  aqua: '#34C4D0',
   highlight: '#FFD98A',
   confetti: ['#F2B23D', '#F25C8F', '#8BE8EE', '#FFFFFF'],
 } as const;
@@ -168,5 +168,4 @@ export const BRAND_PALETTE: Palette = {
   secondaryText: '#DCECEE',
   mutedText: '#C3C8CC',
   warning: BRAND_COLORS.highlight,
-  gridLevels: { ...DARK_PALETTE.gridLevels, 0: '#FFFFFF14', 1: '#14606A', 2: '#198995' },
 };

@@ -24,8 +24,7 @@ export function getWidgetColors(
 ): WidgetColors {
   const statusColors: Partial<Record<WidgetStatus, string>> = {
     atRisk: palette.error,
-    // `primary` has less than 4.5:1 contrast on three of the light character surfaces.
-    done: palette.primaryGradient[0],
+    done: palette.strongPrimary,
   };
   // The palette holds only hex colors, but types them as `string`.
   return {

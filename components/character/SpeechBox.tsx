@@ -18,9 +18,6 @@ const BOX_HEIGHT = 74;
 const SCENE_OVERLAP = SPACING.lg;
 const TAG_HEIGHT = 24;
 
-/** What the speech box adds to the height of the scene above it. */
-export const SPEECH_HEIGHT = BOX_HEIGHT - SCENE_OVERLAP;
-
 interface SpeechBoxProps {
   characterId: CharacterId;
   line: string;

@@ -2,16 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CellCheck } from '@/components/grid/CellCheck';
 import { AppText } from '@/components/ui/AppText';
 import { Entrance } from '@/components/ui/Entrance';
-import { Icon } from '@/components/ui/Icon';
-import { CheckIcon } from '@/components/ui/icons';
 import { getGridLevel } from '@/domain/progress/grid';
 import { getMinutesOnDate } from '@/domain/progress/statistics';
 import { DAYS_PER_WEEK, getWeekStart, listDates, type LocalDate } from '@/domain/time/localDate';
 import { useFormatters, useStoreState } from '@/hooks/useAppStore';
 import { usePalette } from '@/hooks/usePalette';
-import { ICON_SIZE, SPACING } from '@/theme/layout';
+import { SPACING } from '@/theme/layout';
 
 const MAX_CELL_SIZE = 44;
 
@@ -35,7 +34,7 @@ export function WeekStrip({ creditedDate, isCreditShown }: WeekStripProps): Reac
     const level = getGridLevel(getMinutesOnDate(dayStats, date));
     if (level === 0) return null;
     const style = [styles.fill, { backgroundColor: palette.gridLevels[level] }];
-    const check = <Icon glyph={CheckIcon} color={level > 2 ? 'onPrimary' : 'text'} size={ICON_SIZE.sm} />;
+    const check = <CellCheck level={level} />;
     if (date !== creditedDate) return <View style={style}>{check}</View>;
     return isCreditShown ? (
       <Entrance effect="pop" style={style}>

@@ -1,10 +1,11 @@
 import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type Point, PointTarget } from '@/components/ui/PointTarget';
+import { PointTarget } from '@/components/ui/PointTarget';
 import { type GridMonth, listWeekDates } from '@/domain/progress/grid';
 import { DAYS_PER_WEEK, type LocalDate } from '@/domain/time/localDate';
 import { useStoreState } from '@/hooks/useAppStore';
+import type { Point } from '@/theme/art';
 
 import { CELL_GAP } from './cellGeometry';
 import { CellOutline } from './CellOutline';

@@ -7,7 +7,7 @@ import { RecentGrid } from '@/components/grid/RecentGrid';
 import { RankProgress } from '@/components/rank/RankProgress';
 import { Card } from '@/components/ui/Card';
 import { PressTarget } from '@/components/ui/PressTarget';
-import { listRecentWeekStarts, listWeekDates, RECENT_WEEK_COUNT } from '@/domain/progress/grid';
+import { listRecentDates, RECENT_WEEK_COUNT } from '@/domain/progress/grid';
 import type { LocalDate } from '@/domain/time/localDate';
 import { useFormatters, useStoreState } from '@/hooks/useAppStore';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
@@ -32,9 +32,7 @@ function useRecentSummary(): string {
   const today = useStoreState((state) => state.today);
   const dayStats = useStoreState((state) => state.statistics.dayStats);
   const firstWeekday = useStoreState((state) => state.regionalSettings.firstWeekday);
-  const recentDayStats = listRecentWeekStarts(today, firstWeekday, RECENT_WEEK_COUNT)
-    .flatMap((weekStart) => listWeekDates(weekStart, today))
-    .flatMap((date) => dayStats[date] ?? []);
+  const recentDayStats = listRecentDates(today, firstWeekday).flatMap((date) => dayStats[date] ?? []);
   const totalMinutes = recentDayStats.reduce((sum, dayStat) => sum + dayStat.minutes, 0);
   return t('home.recentWeeksSummary', {
     focusedDays: formatCount(recentDayStats.length, 'focusedDays'),

@@ -9,7 +9,7 @@ import { BADGE_FRAME, BADGE_HEXAGON_HEIGHT } from '@/theme/art';
 import { BADGES } from '@/theme/generated/badges';
 
 /** The width of every badge's box divided by `size`. It includes the wings. */
-export const RANK_BADGE_ASPECT_RATIO = BADGE_FRAME.width / BADGE_HEXAGON_HEIGHT;
+const RANK_BADGE_ASPECT_RATIO = BADGE_FRAME.width / BADGE_HEXAGON_HEIGHT;
 
 interface RankBadgeProps {
   rankId: RankId;

@@ -1,6 +1,7 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useHasElapsed } from '@/hooks/useHasElapsed';
 import type { Layer } from '@/theme/art';
 
 import { LayerImage } from './LayerImage';
@@ -17,12 +18,7 @@ interface BlinkProps {
 
 /** Shows `closedEyes` briefly, every few seconds. */
 export function Blink({ closedEyes, viewport }: BlinkProps): ReactElement | null {
-  const [hasStarted, setHasStarted] = useState(false);
-
-  useEffect(() => {
-    const timeout = setTimeout(() => setHasStarted(true), MOUNT_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, []);
+  const hasStarted = useHasElapsed(MOUNT_DELAY_MS);
 
   if (!hasStarted) return null;
   return <LayerImage layer={closedEyes} viewport={viewport} style={[styles.hidden, sceneAnimations.blink]} />;

@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CellCheck } from '@/components/grid/CellCheck';
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
 import {
   CalendarCheckIcon,
   CheckCircleIcon,
-  CheckIcon,
   FlagIcon,
   HandshakeIcon,
   TimerIcon,
@@ -19,7 +18,7 @@ import { DAYS_PER_WEEK } from '@/domain/time/localDate';
 import { useFormatters } from '@/hooks/useAppStore';
 import { usePalette } from '@/hooks/usePalette';
 import { useFormatWeek } from '@/hooks/useWeeks';
-import { ICON_SIZE, SPACING } from '@/theme/layout';
+import { SPACING } from '@/theme/layout';
 
 import { CardFrame, type ShareCardProps } from './CardFrame';
 
@@ -67,7 +66,7 @@ function ReviewDay({ date, minutes }: WeeklyReview['days'][number]): ReactElemen
   return (
     <View style={styles.day}>
       <View style={[styles.cell, { backgroundColor: palette.gridLevels[level] }]}>
-        {level > 0 && <Icon glyph={CheckIcon} color={level > 2 ? 'onPrimary' : 'text'} size={ICON_SIZE.sm} />}
+        {level > 0 && <CellCheck level={level} />}
       </View>
       <AppText variant="caption" color="mutedText" allowFontScaling={false} isCentered>
         {formatDate(date, 'weekday')}

@@ -1,13 +1,10 @@
 import { type ReactElement, useRef } from 'react';
 import { type GestureResponderEvent, Pressable, StyleSheet } from 'react-native';
 
+import type { Point } from '@/theme/art';
+
 /** A touch that becomes a scroll within this time shows no press. */
 const PRESS_DELAY_MS = 80;
-
-export interface Point {
-  x: number;
-  y: number;
-}
 
 interface PointTargetProps {
   testID: string;

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 
 /** The taps of a double tap are up to 400 ms apart, and the guard must still be there for the second. */
-export const TOUCH_GUARD_MS = 450;
+const TOUCH_GUARD_MS = 450;
 
 const guardStore = createStore(() => ({ isActive: false }));
 let releaseTimeout: ReturnType<typeof setTimeout> | undefined;
