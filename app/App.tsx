@@ -8,6 +8,8 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { Toast } from '@/components/ui/Toast';
+import { TouchGuard } from '@/components/ui/TouchGuard';
 import { AppStoreContext } from '@/hooks/useAppStore';
 import { PaletteContext } from '@/hooks/usePalette';
 import { i18n } from '@/locales/i18n';
@@ -43,6 +45,8 @@ export function App({ services }: { services: Services }): ReactElement {
               <StatusBar style="auto" />
               <KeyboardProvider>
                 <AppContent />
+                <Toast />
+                <TouchGuard />
               </KeyboardProvider>
             </AppStoreContext>
           </PaletteContext>

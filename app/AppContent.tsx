@@ -26,18 +26,15 @@ export function AppContent(): ReactElement | null {
 
   if (isLoading) return null;
 
+  if (loadStatus !== 'ready') return <LoadErrorScreen failure={loadStatus} />;
   return (
-    <OverlayHost>
-      {loadStatus === 'ready' ? (
-        <ErrorBoundary FallbackComponent={CrashScreen} onReset={closeSheet}>
-          <StorageNotices>
-            <RootNavigator />
-          </StorageNotices>
-          <RootSheets />
-        </ErrorBoundary>
-      ) : (
-        <LoadErrorScreen failure={loadStatus} />
-      )}
-    </OverlayHost>
+    <ErrorBoundary FallbackComponent={CrashScreen} onReset={closeSheet}>
+      <OverlayHost>
+        <StorageNotices>
+          <RootNavigator />
+        </StorageNotices>
+        <RootSheets />
+      </OverlayHost>
+    </ErrorBoundary>
   );
 }

@@ -11,7 +11,8 @@ export function useCharacterLine({ texts, values = {}, occasion }: Remark): {
   showNextLine(): void;
 } {
   const { markLineShown } = useActions();
-  const seed = useStoreState((state) => state.settings.nudgeSeed);
+  // Home shares lines with the nudges, so it goes through them in another order.
+  const seed = useStoreState((state) => `${state.settings.nudgeSeed} app`);
   const shownLineIds = useStoreState((state) => state.shownLineIds);
   const usableTexts = texts.filter((text) => canFillLine(text, values));
   const chooseLine = (): { text: string; occasion: Remark['occasion'] } => ({

@@ -9,7 +9,7 @@ import { useBrokenCommitmentTime, useMuteEndDate, usePendingCommitment } from '.
 import { useActiveGoal } from './useGoals';
 import { useCurrentStreak, useMinutesAtRisk } from './useProgress';
 
-/** Returns what the character says on Home. The line changes each hour. */
+/** Returns what the character says on Home. The line changes each hour and after each session. */
 export function useHomeRemark(): Remark {
   const script = useScript();
   const { formatNumber } = useFormatters();
@@ -38,5 +38,5 @@ export function useHomeRemark(): Remark {
     return { mood: 'nagging', texts: [...script.moments.goalPending, ...texts] };
   }
 
-  return { ...chooseRemark(), values, occasion: `${today} ${hour}` };
+  return { ...chooseRemark(), values, occasion: `${today} ${hour} ${dayStats[today]?.sessions}` };
 }

@@ -31,7 +31,7 @@ interface UiState {
   openSheet: 'setup' | 'commitment' | null;
   /** The title typed in the setup sheet. It outlives the sheet, so a swipe loses no text. */
   goalTitleDraft: string;
-  /** The date of a session that Home has not animated yet. */
+  /** The date of the session just dismissed. Its cell pops into Home's grid. */
   newlyCreditedDate: LocalDate | null;
 }
 

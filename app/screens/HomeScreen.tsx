@@ -1,5 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -33,7 +33,7 @@ const ROW_HEIGHT = 58;
 
 export function HomeScreen({ navigation }: BottomTabScreenProps<TabParams, 'Home'>): ReactElement {
   const { t } = useTranslation();
-  const { clearNewlyCreditedDate, startShortestTimer } = useActions();
+  const { startShortestTimer } = useActions();
   const insets = useSafeAreaInsets();
   const { wall } = useCharacterColors();
   const remark = useHomeRemark();
@@ -44,9 +44,7 @@ export function HomeScreen({ navigation }: BottomTabScreenProps<TabParams, 'Home
     insets.top,
   );
   const goalTitle = useActiveGoal()?.title ?? null;
-  // Home mounts anew after each session. It animates a new credit once.
-  const [highlightedDate] = useState(useStoreState((state) => state.newlyCreditedDate));
-  useEffect(clearNewlyCreditedDate, [clearNewlyCreditedDate]);
+  const highlightedDate = useStoreState((state) => state.newlyCreditedDate);
 
   function showStats(): void {
     blockTouches();

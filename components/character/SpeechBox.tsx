@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Tag } from '@/components/ui/Tag';
 import type { CharacterId } from '@/domain/characters/characters';
+import { CoveredContext } from '@/hooks/useIsInView';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { usePalette } from '@/hooks/usePalette';
 import { BORDER_WIDTH, SPACING } from '@/theme/layout';
@@ -29,6 +30,8 @@ interface SpeechBoxProps {
 export function SpeechBox({ characterId, line, fixedWidth }: SpeechBoxProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
+  const isCovered = use(CoveredContext);
+  const testID = hasFixedSize ? 'card-line' : 'character-line';
   const { fontScale } = useWindowDimensions();
   const { contentWidth } = useLayoutMetrics();
   const hasFixedSize = fixedWidth !== undefined;
@@ -47,7 +50,7 @@ export function SpeechBox({ characterId, line, fixedWidth }: SpeechBoxProps): Re
       </View>
       <Card style={[styles.box, hasFixedSize && styles.fixedBox]}>
         <AppText
-          testID={hasFixedSize ? 'card-line' : 'character-line'}
+          testID={isCovered ? undefined : testID}
           allowFontScaling={!hasFixedSize}
           variant={variant}
           isCentered

@@ -5,14 +5,12 @@ import { useHasElapsed } from '@/hooks/useHasElapsed';
 
 import { useSheetOverlays } from './overlays';
 import { SheetFrame } from './SheetFrame';
-import { Toast } from './Toast';
-import { TouchGuard } from './TouchGuard';
 
 /** A frame takes longer to mount than most sheets' content, so these are mounted once, after launch. */
 const SPARE_FRAME_COUNT = 2;
 const SPARE_FRAME_DELAY_MS = 300;
 
-/** Draws the sheets, the toast and the touch guard above `children`. They see only the contexts above this. */
+/** Draws the sheets above `children`. They see only the contexts above this. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const openOverlays = useSheetOverlays();
   // A sheet is removed after the frame that shows the result of its action.
@@ -32,8 +30,6 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
           isCovered={frameIndex < sheetOverlays.length - 1}
         />
       ))}
-      <Toast />
-      <TouchGuard />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import type { Mood } from '../characters/characters';
-import { fillLine, findLeastRecentLine, getLineId, type LineValues } from '../characters/lines';
+import { fillLine, getLineId, type LineValues } from '../characters/lines';
 import type { CharacterScript } from '../characters/script';
+import { countSessions, type DayStats } from '../progress/statistics';
 import { projectCompletedSession, recordCompletedSession } from '../sessions/finishSession';
 import type { Interval } from '../sessions/session';
 import { findActiveInterval } from '../sessions/timer';
@@ -58,15 +59,22 @@ export function getAlertId(interval: Interval): string {
 }
 
 /** The alert stays in the plan after `endAt`, so a late delivery is not cancelled. */
-function planAlerts(interval: Interval | null, script: CharacterScript): PlannedNotification[] {
+function planAlerts(
+  interval: Interval | null,
+  script: CharacterScript,
+  dayStats: DayStats,
+): PlannedNotification[] {
   if (interval === null || interval.status === 'paused') return [];
   const isBreak = interval.status === 'break';
+  const texts = isBreak ? script.breakAlerts : script.completionAlerts;
+  // Each completed session moves both lists on by one line.
+  const body = texts[countSessions(dayStats) % texts.length] ?? '';
   return [
     {
       id: getAlertId(interval),
       kind: getAlertKind(interval),
       fireAt: interval.endAt,
-      body: findLeastRecentLine(isBreak ? script.breakAlerts : script.completionAlerts, [], interval.id),
+      body,
       mood: isBreak ? 'nagging' : 'proud',
     },
   ];
@@ -86,9 +94,11 @@ export function planNotifications(
   const sentNudges = listSentNudges(userData.scheduledNudges, now);
   if (!userData.settings.onboarded) return { notifications: [], scheduledNudges: sentNudges };
 
-  const notifications = planAlerts(findActiveInterval(userData.timer), script).filter(({ kind }) =>
-    allowedKinds.includes(kind),
-  );
+  const notifications = planAlerts(
+    findActiveInterval(userData.timer),
+    script,
+    userData.statistics.dayStats,
+  ).filter(({ kind }) => allowedKinds.includes(kind));
   const scheduledNudges = [...sentNudges];
   const isSessionPaused = userData.timer.activeSession?.status === 'paused';
   const slots = allowedKinds.includes('nudge') ? planNudgeSlots(userData, now, timeZone) : [];

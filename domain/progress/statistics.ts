@@ -71,3 +71,7 @@ export function listMonths(dates: readonly LocalDate[]): LocalMonth[] {
 export function sumMinutes({ minutesByGoalId }: Statistics): number {
   return Object.values(minutesByGoalId).reduce((sum, minutes) => sum + minutes, 0);
 }
+
+export function countSessions(dayStats: DayStats): number {
+  return Object.values(dayStats).reduce((sum, dayStat) => sum + dayStat.sessions, 0);
+}

@@ -2,6 +2,7 @@ import { findUncelebratedRankIndex } from '@/domain/progress/progress';
 import { countFocusedDays, getCurrentStreak } from '@/domain/progress/streak';
 import { formatCountdown } from '@/domain/sessions/countdown';
 import { getRemainingMs } from '@/domain/sessions/session';
+import { CHARACTER_SCRIPTS } from '@/locales/characters';
 import { buildGoal, buildStreakSessions, GOAL_ID } from '@/test/support/builders';
 import { configureDeviceTests, launchOnboardedDevice, type TestDevice } from '@/test/support/testDevice';
 
@@ -210,4 +211,17 @@ it.each([
   await device.resumeAt(`2027-02-10 ${time}`);
 
   expect(device.services.feedback.soundCount).toBe(expectedCount);
+});
+
+it('uses every completion alert before one repeats', async () => {
+  const device = await launchOnboardedDevice();
+  const { completionAlerts } = CHARACTER_SCRIPTS.default;
+  const bodies = [];
+
+  while (bodies.length < completionAlerts.length) {
+    await device.completeTimer(5);
+    bodies.push(device.services.notifier.delivered.findLast(({ kind }) => kind === 'completion')?.body);
+  }
+
+  expect(new Set(bodies)).toEqual(new Set(completionAlerts));
 });

@@ -34,7 +34,6 @@ export interface SessionActions {
   giveUpTimer(): void;
   dismissCompletion(): void;
   dismissCelebration(rankIndex: number): void;
-  clearNewlyCreditedDate(): void;
 }
 
 export function createSessionActions(context: StoreContext): SessionActions {
@@ -53,7 +52,11 @@ export function createSessionActions(context: StoreContext): SessionActions {
   function startSession(goalId: string, plannedMin: number): void {
     runSession(createSession({ id: randomUUID(), goalId, plannedMin }, getState().now));
     updateTimer({ pendingCompletion: null, activeBreak: null });
-    setState(({ goalList }) => ({ goalList: selectGoal(goalList, goalId), openSheet: null }));
+    setState(({ goalList }) => ({
+      goalList: selectGoal(goalList, goalId),
+      openSheet: null,
+      newlyCreditedDate: null,
+    }));
     services.feedback.playHaptic('start');
   }
 
@@ -121,6 +124,5 @@ export function createSessionActions(context: StoreContext): SessionActions {
         setState({ progress: { ...progress, celebratedRankIndex: rankIndex } });
       }
     },
-    clearNewlyCreditedDate: () => setState({ newlyCreditedDate: null }),
   };
 }

@@ -8,12 +8,13 @@ import {
   advanceTime,
   configureAppTests,
   launchIntoCelebration,
+  launchOnboardedApp,
   launchWithRunningTimer,
   relaunchApp,
   resumeApp,
 } from './renderedApp';
-import { getButton, getCharacterLine, getHeading, listAnnouncements } from './screenQueries';
-import { pressButton } from './userActions';
+import { getButton, getCharacterLine, getHeading, getTab, listAnnouncements } from './screenQueries';
+import { completeSession, openTab, pressButton } from './userActions';
 
 configureAppTests();
 
@@ -93,7 +94,7 @@ describe.each([
   { rankIndex: 1, earlierDayCount: 2 },
   { rankIndex: 6, earlierDayCount: 99 },
 ])('the prop of rank $rankIndex', ({ rankIndex, earlierDayCount }) => {
-  const getSceneProps = () => screen.UNSAFE_getByType(CharacterScene).props;
+  const getSceneProps = () => screen.UNSAFE_getAllByType(CharacterScene).at(-1)!.props;
 
   beforeEach(async () => {
     const sessions = buildStreakSessions('2027-02-09', earlierDayCount);
@@ -118,4 +119,14 @@ describe.each([
 
     expect(getSceneProps().rankIndex).toBe(rankIndex);
   });
+});
+
+it('returns to Home after a session that started on another tab', async () => {
+  const device = await launchOnboardedApp();
+  await openTab('Stats');
+  await completeSession(device);
+
+  await pressButton('Continue');
+
+  expect(getTab('Home')).toBeSelected();
 });

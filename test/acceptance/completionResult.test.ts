@@ -44,11 +44,11 @@ describe("a date's first session", () => {
 
   it('advances the rank bar', async () => {
     await showCompletion(STREAK_SESSIONS);
-    expect(screen.UNSAFE_getByType(ProgressBar).props.fraction).toBe(3 / 7);
+    expect(screen.UNSAFE_getAllByType(ProgressBar).at(-1)!.props.fraction).toBe(3 / 7);
 
     await waitForCountUp();
 
-    expect(screen.UNSAFE_getByType(ProgressBar).props.fraction).toBe(4 / 7);
+    expect(screen.UNSAFE_getAllByType(ProgressBar).at(-1)!.props.fraction).toBe(4 / 7);
   });
 });
 

@@ -103,6 +103,12 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
   'error-newer-format': defineState(TYPICAL, [relaunchWithValue('ahem:settings', '{"formatVersion":3}')]),
   'error-recovered': defineState(TYPICAL, [relaunchWithValue('ahem:statistics', '{')]),
   'error-write': defineState(TYPICAL, [enableFailure('storageWrite'), startSession]),
+  'error-crash-in-sheet': defineState(TYPICAL, [
+    ...toNudgeHours,
+    enableFailure('render'),
+    tapButton(/^From,/),
+    waitForText('Back to Ahem'),
+  ]),
   'error-crash': defineState('first-launch', [
     ...toScheduleStep,
     enableFailure('render'),
