@@ -31,13 +31,14 @@ export function SpeechBox({ characterId, line, fixedWidth }: SpeechBoxProps): Re
   const { t } = useTranslation();
   const palette = usePalette();
   const isCovered = use(CoveredContext);
-  const testID = hasFixedSize ? 'card-line' : 'character-line';
+
   const { fontScale } = useWindowDimensions();
   const { contentWidth } = useLayoutMetrics();
   const hasFixedSize = fixedWidth !== undefined;
   const maxTextWidth = (fixedWidth ?? contentWidth) - 2 * (SPACING.md + BORDER_WIDTH);
   const variant = hasFixedSize ? 'smallHeading' : getSpeechVariant(line, maxTextWidth);
   const fontSize = TEXT_STYLES[variant].fontSize * (hasFixedSize ? 1 : fontScale);
+  const testID = hasFixedSize ? 'card-line' : 'character-line';
   return (
     <View style={styles.container}>
       <View style={styles.nameTag}>

@@ -4,6 +4,7 @@ import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useCloseWhenCovered } from '@/hooks/useIsInView';
 import { usePalette } from '@/hooks/usePalette';
 import { RADIUS, SCREEN_PADDING, SPACING } from '@/theme/layout';
 
@@ -44,6 +45,7 @@ export function Dialog({
   const scrollRef = useRef<ScrollView>(null);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const isCovered = useIsUnderSheet(useOverlay(null));
+  useCloseWhenCovered(onCancel);
 
   return (
     <Modal
