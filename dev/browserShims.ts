@@ -17,8 +17,10 @@ export function installBrowserShims({ fontScale = 1, screenReader }: PreviewOpti
     openSettings: async () => console.info('A phone would open the system settings.'),
   });
   // The browser's Switch ignores `thumbColor` while it is on, and its inputs draw a second focus ring.
+  // An SVG also lacks a view's layout defaults.
   const styleRules =
-    'div:has(+ input[role=switch]) { background-color: white !important } input { outline: none }';
+    'div:has(+ input[role=switch]) { background-color: white !important } input { outline: none } ' +
+    'svg { position: relative; flex-shrink: 0 }';
   document.head.append(Object.assign(document.createElement('style'), { textContent: styleRules }));
 
   // Layouts that depend on the text size read this. The screenshot test enlarges the text itself.

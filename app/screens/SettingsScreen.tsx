@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
@@ -22,6 +22,8 @@ import { SPACING } from '@/theme/layout';
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const [isConfirmingErase, setIsConfirmingErase] = useState(false);
+  // The sections below the fold mount after the first frame.
+  const isFirstFrameDone = useDeferredValue(true, false);
   const { name = '', version = '' } = Constants.expoConfig ?? {};
 
   return (
@@ -29,23 +31,27 @@ export function SettingsScreen(): ReactElement {
       <CharacterSection />
       <NudgeSection />
       <NotificationSection />
-      <SessionSection />
-      <AppearanceSection />
-      <WidgetSection />
-      <Section title={t('settings.dataHeading')}>
-        <ListCard>
-          <ListRow
-            glyph={TrashIcon}
-            label={t('erase.title')}
-            isDestructive
-            onPress={() => setIsConfirmingErase(true)}
-          />
-        </ListCard>
-        <SectionNote text={t('settings.dataNote', { context: Platform.OS })} />
-      </Section>
-      <AppText variant="caption" color="mutedText" isCentered style={styles.version}>
-        {t('settings.version', { name, version })}
-      </AppText>
+      {isFirstFrameDone && (
+        <>
+          <SessionSection />
+          <AppearanceSection />
+          <WidgetSection />
+          <Section title={t('settings.dataHeading')}>
+            <ListCard>
+              <ListRow
+                glyph={TrashIcon}
+                label={t('erase.title')}
+                isDestructive
+                onPress={() => setIsConfirmingErase(true)}
+              />
+            </ListCard>
+            <SectionNote text={t('settings.dataNote', { context: Platform.OS })} />
+          </Section>
+          <AppText variant="caption" color="mutedText" isCentered style={styles.version}>
+            {t('settings.version', { name, version })}
+          </AppText>
+        </>
+      )}{' '}
       {isConfirmingErase && <EraseDialog onClose={() => setIsConfirmingErase(false)} />}
     </Screen>
   );

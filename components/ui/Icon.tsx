@@ -1,6 +1,5 @@
 import type { Icon as PhosphorIcon } from 'phosphor-react-native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
 import type { ColorName } from '@/theme/colors';
@@ -24,9 +23,5 @@ export function Icon({
   isFilled,
 }: IconProps): ReactElement {
   const palette = usePalette();
-  return (
-    <View aria-hidden>
-      <GlyphComponent size={size} color={palette[color]} weight={isFilled ? 'fill' : 'bold'} />
-    </View>
-  );
+  return <GlyphComponent size={size} color={palette[color]} weight={isFilled ? 'fill' : 'bold'} />;
 }
