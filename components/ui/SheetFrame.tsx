@@ -62,7 +62,7 @@ export function SheetFrame({ sheetId, sheet, isCovered }: SheetFrameProps): Reac
       onLayout={() => requestAnimationFrame(() => sheetRef.current?.snapToIndex(0))}
       aria-modal
       onAccessibilityEscape={closeSheet}
-      style={[styles.content, sheet.hasList && styles.fill]}
+      style={[styles.content, sheet.hasList ? styles.fill : { marginBottom: insets.bottom }]}
     >
       {sheet.children}
     </View>
@@ -95,7 +95,7 @@ export function SheetFrame({ sheetId, sheet, isCovered }: SheetFrameProps): Reac
           ) : (
             <BottomSheetScrollView
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.md }}
+              contentContainerStyle={styles.scrollContent}
             >
               {content}
             </BottomSheetScrollView>
@@ -117,6 +117,7 @@ const styles = StyleSheet.create({
     opacity: 0.5,
   },
   content: { gap: SPACING.md, paddingHorizontal: SCREEN_PADDING },
+  scrollContent: { paddingBottom: SPACING.md },
   fill: { flex: 1 },
   // Off screen, where it keeps its measurements and takes no touch.
   closed: { transform: [{ translateX: '-100%' }] },
