@@ -1,4 +1,5 @@
 import type { WidgetSnapshot } from '@/domain/progress/widgetTimeline';
+import { MS_PER_SECOND } from '@/domain/time/localDate';
 import { getLocalTime } from '@/domain/time/timeZone';
 import type { NotificationRequest } from '@/services/notifier/notifier';
 import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
@@ -55,8 +56,8 @@ export function createDevControls(services: DevServices): DevControls {
       }),
     setFailure,
     async listPendingNotifications() {
-      // The fakes resolve at once, so a synchronization in progress ends before the next task.
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      // A synchronization starts in an earlier idle callback, and on the fakes it ends before the next task.
+      await new Promise((resolve) => requestIdleCallback(resolve, { timeout: MS_PER_SECOND }));
       const requests = await notifier.listPending();
       return requests
         .filter((request) => new Date(request.fireAt) > clock.getNow())

@@ -20,7 +20,7 @@ import { listDisplaySteps } from './displaySteps';
 import { createNotificationStepLister } from './notificationSteps';
 import type { Step } from './step';
 
-const MAX_START_DELAY_MS = 300;
+const MAX_START_DELAY_MS = 100;
 
 /** `scheduledNudges` is left out: the synchronization writes it, and must not trigger itself. */
 function selectInputs(state: StoreState): unknown[] {
