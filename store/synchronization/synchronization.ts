@@ -20,7 +20,8 @@ import { listDisplaySteps } from './displaySteps';
 import { createNotificationStepLister } from './notificationSteps';
 import type { Step } from './step';
 
-const MAX_START_DELAY_MS = 100;
+/** Long enough to yield to the current frame, and no longer, because the alert is urgent. */
+const MAX_START_DELAY_MS = 1;
 
 /** `scheduledNudges` is left out: the synchronization writes it, and must not trigger itself. */
 function selectInputs(state: StoreState): unknown[] {
