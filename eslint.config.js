@@ -48,6 +48,13 @@ const APIS_MISSING_IN_HERMES = [
   { object: 'crypto', property: 'randomUUID' },
 ].map((entry) => ({ ...entry, message: 'Hermes does not implement this API.' }));
 
+const TEXT_OUTSIDE_APP_TEXT = ['JSXExpressionContainer > Literal', 'JSXText[value=/\\S|^ +$/]'].map(
+  (text) => ({
+    selector: `:matches(JSXElement[openingElement.name.name!='AppText'], JSXFragment) > ${text}`,
+    message: 'React Native rejects a string, even a space, outside a text component.',
+  }),
+);
+
 module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'output/', 'ios/', 'android/'] },
   expoConfig,
@@ -74,6 +81,7 @@ module.exports = defineConfig([
       ],
       'no-restricted-globals': ['error', { name: '__DEV__', message: 'Development code belongs in dev/.' }],
       'no-restricted-imports': ['error', { paths: [...BARREL_IMPORTS, ...RAW_CONTROL_IMPORTS] }],
+      'no-restricted-syntax': ['error', ...TEXT_OUTSIDE_APP_TEXT],
       'no-restricted-properties': ['error', ...APIS_MISSING_IN_HERMES],
     },
   },

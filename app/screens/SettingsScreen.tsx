@@ -51,7 +51,7 @@ export function SettingsScreen(): ReactElement {
             {t('settings.version', { name, version })}
           </AppText>
         </>
-      )}{' '}
+      )}
       {isConfirmingErase && <EraseDialog onClose={() => setIsConfirmingErase(false)} />}
     </Screen>
   );
