@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
 import { type ReactElement, useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { Appearance, StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -11,6 +11,7 @@ import { useStore } from 'zustand';
 import { Toast } from '@/components/ui/Toast';
 import { TouchGuard } from '@/components/ui/TouchGuard';
 import { AppStoreContext } from '@/hooks/useAppStore';
+import { getLayoutMetrics, LayoutMetricsContext } from '@/hooks/useLayoutMetrics';
 import { PaletteContext } from '@/hooks/usePalette';
 import { i18n } from '@/locales/i18n';
 import type { Services } from '@/services/services';
@@ -23,6 +24,7 @@ export function App({ services }: { services: Services }): ReactElement {
   const [store] = useState(() => createAppStore(services));
   const appearance = useStore(store.state, (state) => state.settings.appearance);
   const systemScheme = useColorScheme();
+  const layoutMetrics = getLayoutMetrics(useWindowDimensions());
   const palette =
     (appearance === 'system' ? systemScheme : appearance) === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;
 
@@ -41,14 +43,16 @@ export function App({ services }: { services: Services }): ReactElement {
       <SafeAreaProvider>
         <I18nextProvider i18n={i18n}>
           <PaletteContext value={palette}>
-            <AppStoreContext value={store}>
-              <StatusBar style="auto" />
-              <KeyboardProvider>
-                <AppContent />
-                <Toast />
-                <TouchGuard />
-              </KeyboardProvider>
-            </AppStoreContext>
+            <LayoutMetricsContext value={layoutMetrics}>
+              <AppStoreContext value={store}>
+                <StatusBar style="auto" />
+                <KeyboardProvider>
+                  <AppContent />
+                  <Toast />
+                  <TouchGuard />
+                </KeyboardProvider>
+              </AppStoreContext>
+            </LayoutMetricsContext>
           </PaletteContext>
         </I18nextProvider>
       </SafeAreaProvider>

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
 import { GradientFill } from '@/components/ui/GradientFill';
+import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { BRAND_COLORS } from '@/theme/colors';
 
 const RAY_COUNT = 14;
@@ -20,7 +21,7 @@ const RAYS_PATH = Array.from({ length: RAY_COUNT }, (_, rayIndex) => {
 
 /** Slowly turning rays on deep teal, from a point `centerY` below the top of the screen. */
 export function Sunburst({ centerY }: { centerY: number }): ReactElement {
-  const { width, height } = useWindowDimensions();
+  const { windowWidth: width, windowHeight: height } = useLayoutMetrics();
   const isMotionReduced = useReducedMotion();
   const frame = {
     top: centerY - CANVAS_SIZE / 2,

@@ -1,6 +1,6 @@
 import { type ReactElement, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -31,9 +31,7 @@ export function SpeechBox({ characterId, line, fixedWidth }: SpeechBoxProps): Re
   const { t } = useTranslation();
   const palette = usePalette();
   const isCovered = use(CoveredContext);
-
-  const { fontScale } = useWindowDimensions();
-  const { contentWidth } = useLayoutMetrics();
+  const { contentWidth, fontScale } = useLayoutMetrics();
   const hasFixedSize = fixedWidth !== undefined;
   const maxTextWidth = (fixedWidth ?? contentWidth) - 2 * (SPACING.md + BORDER_WIDTH);
   const variant = hasFixedSize ? 'smallHeading' : getSpeechVariant(line, maxTextWidth);

@@ -1,5 +1,6 @@
-import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 
 const MIN_VISIBLE_HEIGHT = 130;
 const MAX_HEIGHT = 340;
@@ -12,7 +13,7 @@ const UNCROPPED_HEIGHT_RATIO = 240 / 320;
  * bar covers the scene's top `topInset`.
  */
 export function useSceneHeight(reservedHeight: number, topInset = 0): number {
-  const { width, height } = useWindowDimensions();
+  const { windowWidth: width, windowHeight: height } = useLayoutMetrics();
   const freeHeight = height - useSafeAreaInsets().bottom - reservedHeight;
   const fullHeight = Math.min(
     Math.max(width * UNCROPPED_HEIGHT_RATIO, width * CROPPED_HEIGHT_RATIO + topInset),

@@ -25,8 +25,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
       {Array.from({ length: Math.max(sheetOverlays.length, minFrameCount) }, (_, frameIndex) => (
         <SheetFrame
           key={frameIndex}
-          sheetId={sheetOverlays[frameIndex]?.id}
-          sheet={sheetOverlays[frameIndex]?.sheet}
+          overlay={sheetOverlays[frameIndex]}
           isCovered={frameIndex < sheetOverlays.length - 1}
         />
       ))}

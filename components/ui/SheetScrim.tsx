@@ -1,17 +1,20 @@
 import { type BottomSheetBackdropProps, useBottomSheet } from '@gorhom/bottom-sheet';
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { usePalette } from '@/hooks/usePalette';
 
-/** Unmounts with its sheet. The library's own backdrop can swallow the first tap after closing. */
-export function SheetScrim({ animatedIndex }: BottomSheetBackdropProps): ReactElement {
+import { OverlayContext } from './overlays';
+
+/** Draws nothing in a closed frame. The library's own backdrop can swallow the first tap after closing. */
+export function SheetScrim({ animatedIndex }: BottomSheetBackdropProps): ReactElement | null {
   const { t } = useTranslation();
   const palette = usePalette();
   const { close } = useBottomSheet();
   const fadeStyle = useAnimatedStyle(() => ({ opacity: Math.min(animatedIndex.get() + 1, 1) }));
+  if (use(OverlayContext) === undefined) return null;
   return (
     <Pressable
       role="button"

@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useId, useLayoutEffect } from 'react';
+import { createContext, type ReactNode, type Ref, useId, useLayoutEffect } from 'react';
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 
@@ -20,10 +20,13 @@ export interface SheetControls {
 }
 
 /** `sheet` is null for a dialog, which draws itself. */
-interface Overlay {
+export interface Overlay {
   id: string;
   sheet: SheetContent | null;
 }
+
+/** The overlay that the surrounding `SheetFrame` shows, if any. */
+export const OverlayContext = createContext<Overlay | undefined>(undefined);
 
 /** The open overlays, from the lowest to the topmost. */
 const overlayStore = createStore(() => ({ overlays: [] as Overlay[] }));
