@@ -7,6 +7,7 @@ import { useFormatters, useStoreState } from '@/hooks/useAppStore';
 import { TEXT_STYLES } from '@/theme/typography';
 
 import { CELL_GAP } from './cellGeometry';
+import { MONTH_LABEL_HEIGHT } from './MonthLabels';
 
 export const WEEKDAY_LABEL_WIDTH = 36;
 
@@ -40,6 +41,6 @@ export function WeekdayLabels({ cellSize }: { cellSize: number }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  column: { width: WEEKDAY_LABEL_WIDTH },
+  column: { width: WEEKDAY_LABEL_WIDTH, marginTop: MONTH_LABEL_HEIGHT },
   label: { position: 'absolute' },
 });

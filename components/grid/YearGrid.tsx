@@ -122,9 +122,7 @@ export function YearGrid({
   const selectedMonth = getMonth(getWeekStart(selectedDate, firstWeekday));
   return (
     <View style={styles.grid}>
-      <View style={styles.weekdayLabels}>
-        <WeekdayLabels cellSize={columnWidth - CELL_GAP} />
-      </View>
+      <WeekdayLabels cellSize={columnWidth - CELL_GAP} />
       <ScrollView
         ref={scrollViewRef}
         testID="year-grid"
@@ -170,7 +168,7 @@ export function YearGrid({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', justifyContent: 'space-between' },
-  weekdayLabels: { paddingTop: MONTH_LABEL_HEIGHT },
+
   // Wider than its cells by one gap on each side, for the outline of a selected cell.
   scrollView: { flexGrow: 0, marginHorizontal: -CELL_GAP },
 });

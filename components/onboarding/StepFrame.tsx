@@ -120,7 +120,7 @@ export function StepFrame({
   );
 
   return (
-    <Screen hero={{ color: wall, content }} footer={footer} contentStyle={styles.content}>
+    <Screen hero={{ color: wall, content }} footer={footer} hasTextField contentStyle={styles.content}>
       {children}
     </Screen>
   );

@@ -1,9 +1,12 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { useFormatters } from '@/hooks/useAppStore';
 import { CARD_PADDING, SPACING } from '@/theme/layout';
+
+/** As many as fill a phone. */
+const INITIAL_CHIP_COUNT = 5;
 
 interface YearChipsProps {
   firstYear: number;
@@ -14,7 +17,9 @@ interface YearChipsProps {
 
 export function YearChips({ firstYear, lastYear, selectedYear, onSelect }: YearChipsProps): ReactElement {
   const { formatDate } = useFormatters();
-  const years = Array.from({ length: lastYear - firstYear + 1 }, (_, yearIndex) => lastYear - yearIndex);
+  const yearCount = lastYear - firstYear + 1;
+  const chipCount = useDeferredValue(yearCount, Math.min(yearCount, INITIAL_CHIP_COUNT));
+  const years = Array.from({ length: chipCount }, (_, yearIndex) => lastYear - yearIndex);
   return (
     <ScrollView
       horizontal

@@ -16,8 +16,10 @@ interface ScreenProps {
   hero?: { color: string; content: ReactNode };
   /** Pinned above the content. */
   header?: ReactNode;
-  /** Pinned below the content, and above the keyboard. */
+  /** Pinned below the content. */
   footer?: ReactNode;
+  /** Keeps the content and the footer above the keyboard. */
+  hasTextField?: boolean;
   /** False when `children` is a list that scrolls by itself. */
   isScrollable?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
@@ -26,13 +28,43 @@ interface ScreenProps {
 
 /** The frame of every screen: background, safe area, width limit, scrolling and keyboard avoidance. */
 export function Screen(props: ScreenProps): ReactElement {
-  const { backdrop, hero, header, footer, isScrollable = true, contentStyle, children } = props;
+  const { backdrop, hero, header, footer, hasTextField, isScrollable = true, contentStyle, children } = props;
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
 
   const [isScrolled, setIsScrolled] = useState(false);
   const padding = { paddingTop: hero ? 0 : insets.top, paddingBottom: hasTabBar ? 0 : insets.bottom };
+
+  const body = (
+    <>
+      {header !== undefined && <View style={[styles.column, styles.header]}>{header}</View>}
+      <View style={styles.fill}>
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            onScroll={hero && ((event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0))}
+            scrollEventThrottle={32}
+            contentContainerStyle={styles.scrollContent}
+          >
+            {hero?.content}
+            {children !== undefined && <View style={[SCREEN_CONTENT_STYLE, contentStyle]}>{children}</View>}
+          </ScrollView>
+        ) : (
+          children
+        )}
+        {backdrop === undefined && !hero && <EdgeFade edge="top" />}
+        {hero && isScrolled && (
+          <View
+            testID="status-bar-cover"
+            style={[styles.statusBarCover, { height: insets.top, backgroundColor: hero.color }]}
+          />
+        )}
+        {backdrop === undefined && footer !== undefined && <EdgeFade edge="bottom" />}
+      </View>
+      {footer !== undefined && <View style={[styles.column, styles.footer]}>{footer}</View>}
+    </>
+  );
 
   return (
     <View style={[styles.screen, padding, { backgroundColor: palette.background }]}>
@@ -41,34 +73,13 @@ export function Screen(props: ScreenProps): ReactElement {
           {backdrop}
         </View>
       )}
-
-      <KeyboardAvoidingView behavior="padding" enabled={!hasTabBar} automaticOffset style={styles.fill}>
-        {header !== undefined && <View style={[styles.column, styles.header]}>{header}</View>}
-        <View style={styles.fill}>
-          {isScrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              onScroll={hero && ((event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0))}
-              scrollEventThrottle={32}
-              contentContainerStyle={styles.scrollContent}
-            >
-              {hero?.content}
-              {children !== undefined && <View style={[SCREEN_CONTENT_STYLE, contentStyle]}>{children}</View>}
-            </ScrollView>
-          ) : (
-            children
-          )}
-          {backdrop === undefined && !hero && <EdgeFade edge="top" />}
-          {hero && isScrolled && (
-            <View
-              testID="status-bar-cover"
-              style={[styles.statusBarCover, { height: insets.top, backgroundColor: hero.color }]}
-            />
-          )}
-          {backdrop === undefined && footer !== undefined && <EdgeFade edge="bottom" />}
-        </View>
-        {footer !== undefined && <View style={[styles.column, styles.footer]}>{footer}</View>}
-      </KeyboardAvoidingView>
+      {hasTextField ? (
+        <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
+          {body}
+        </KeyboardAvoidingView>
+      ) : (
+        body
+      )}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/layout';
@@ -17,14 +17,22 @@ interface TagProps {
 /** A short label in a pill. It is not a control. */
 export function Tag({ text, color, backgroundColor, hasFixedSize }: TagProps): ReactElement {
   return (
-    <View style={[styles.tag, { backgroundColor }]}>
-      <AppText variant="tag" color={color} allowFontScaling={!hasFixedSize}>
-        {text}
-      </AppText>
-    </View>
+    <AppText
+      variant="tag"
+      color={color}
+      allowFontScaling={!hasFixedSize}
+      style={[styles.tag, { backgroundColor }]}
+    >
+      {text}
+    </AppText>
   );
 }
 
 const styles = StyleSheet.create({
-  tag: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs, borderRadius: RADIUS.pill },
+  tag: {
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.pill,
+    overflow: 'hidden',
+  },
 });
