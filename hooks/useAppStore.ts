@@ -8,7 +8,7 @@ import type { StoreState } from '@/store/storeState';
 
 export const AppStoreContext = createContext<AppStore | null>(null);
 
-function useAppStore(): AppStore {
+export function useAppStore(): AppStore {
   const store = use(AppStoreContext);
   if (store === null) throw new Error('useAppStore must be called inside AppStoreContext');
   return store;
@@ -31,7 +31,7 @@ export function useFormatters(): Formatters {
   return useStoreState((state) => state.formatters);
 }
 
-/** Returns a function that reads the current state, for an event handler that has awaited an action. */
+/** Returns a function that reads the current state, whose changes do not render the caller. */
 export function useStateReader(): () => StoreState {
   return useAppStore().state.getState;
 }

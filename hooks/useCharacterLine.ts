@@ -1,9 +1,10 @@
-import { useEffect, useState } from 'react';
+import { use, useEffect, useState } from 'react';
 
 import { canFillLine, fillLine, findLeastRecentLine } from '@/domain/characters/lines';
 import type { Remark } from '@/domain/characters/remark';
 
-import { useActions, useStoreState } from './useAppStore';
+import { useActions, useStateReader, useStoreState } from './useAppStore';
+import { CoveredContext } from './useIsInView';
 
 /** Returns the remark's least recently shown line, and keeps it for as long as the remark allows. */
 export function useCharacterLine({ texts, values = {}, occasion }: Remark): {
@@ -13,10 +14,11 @@ export function useCharacterLine({ texts, values = {}, occasion }: Remark): {
   const { markLineShown } = useActions();
   // Home shares lines with the nudges, so it goes through them in another order.
   const seed = useStoreState((state) => `${state.settings.nudgeSeed} app`);
-  const shownLineIds = useStoreState((state) => state.shownLineIds);
+  const readState = useStateReader();
+  const isCovered = use(CoveredContext);
   const usableTexts = texts.filter((text) => canFillLine(text, values));
   const chooseLine = (): { text: string; occasion: Remark['occasion'] } => ({
-    text: findLeastRecentLine(usableTexts, shownLineIds, seed),
+    text: findLeastRecentLine(usableTexts, readState().shownLineIds, seed),
     occasion,
   });
 
@@ -25,7 +27,9 @@ export function useCharacterLine({ texts, values = {}, occasion }: Remark): {
   // `values` may no longer fill the outdated line.
   const choice = isOutdated ? chooseLine() : previousChoice;
   if (isOutdated) setChoice(choice);
-  useEffect(() => markLineShown(choice.text), [choice, markLineShown]);
+  useEffect(() => {
+    if (!isCovered) markLineShown(choice.text);
+  }, [choice, isCovered, markLineShown]);
 
   return { line: fillLine(choice.text, values), showNextLine: () => setChoice(chooseLine()) };
 }

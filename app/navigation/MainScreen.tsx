@@ -6,7 +6,8 @@ import { Linking, StyleSheet, View } from 'react-native';
 import { Entrance } from '@/components/ui/Entrance';
 import { blockTouches } from '@/components/ui/TouchGuard';
 import { findUncelebratedRankIndex } from '@/domain/progress/progress';
-import { useStoreState } from '@/hooks/useAppStore';
+import { AppStoreContext, useStoreState } from '@/hooks/useAppStore';
+import { useDeferredStore } from '@/hooks/useDeferredStore';
 import { CoveredContext } from '@/hooks/useIsInView';
 
 import { BreakScreen } from '../screens/BreakScreen';
@@ -43,6 +44,9 @@ export function MainScreen({ navigation, route }: NativeStackScreenProps<RootPar
   const isCovered = sessionScreen !== null;
   // Home stops and restarts its motion after the frame that switches the screens.
   const wasCovered = useDeferredValue(isCovered);
+  // Hidden tabs must not delay a session's screen, at a launch or at a change of the state.
+  const areTabsMounted = useDeferredValue(true, !isCovered);
+  const tabStore = useDeferredStore(isCovered);
   const showHome = useEffectEvent(() => {
     const isOnHome = navigation.isFocused() && (getFocusedRouteNameFromRoute(route) ?? 'Home') === 'Home';
     if (!isOnHome) navigation.popTo('Main', { screen: 'Home' });
@@ -63,9 +67,9 @@ export function MainScreen({ navigation, route }: NativeStackScreenProps<RootPar
   return (
     <>
       <View style={isCovered ? styles.hidden : styles.fill}>
-        <CoveredContext value={wasCovered}>
-          <TabNavigator />
-        </CoveredContext>
+        <AppStoreContext value={tabStore}>
+          <CoveredContext value={wasCovered}>{areTabsMounted && <TabNavigator />}</CoveredContext>
+        </AppStoreContext>
       </View>
       {isCovered && (
         <Entrance key={screenKey} effect="fade" style={styles.fill}>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -42,6 +42,8 @@ export function CompletionScreen({ session }: { session: FinishedSession }): Rea
   const canContinue = useStoreState(
     ({ progress, now }) => findUncelebratedRankIndex(progress) === null && canContinueAfter(session, now),
   );
+  // The credit shows sooner when the card fades in after the first frame.
+  const isFirstFrameDone = useDeferredValue(true, false);
   const goalTitle = useGoalTitle(session.goalId);
   const minutes = formatCount(session.creditedMin, 'minutes');
   useAndroidBack(dismissCompletion);
@@ -85,7 +87,11 @@ export function CompletionScreen({ session }: { session: FinishedSession }): Rea
           {goalTitle ?? t('goals.deleted')} · {creditText}
         </AppText>
       </View>
-      <StreakCard creditedDate={session.localDate} isNewBestStreak={isNewBestStreak} />
+      {isFirstFrameDone && (
+        <Entrance effect="fade">
+          <StreakCard creditedDate={session.localDate} isNewBestStreak={isNewBestStreak} />
+        </Entrance>
+      )}
       {isLargeText && continuationButtons}
     </Screen>
   );

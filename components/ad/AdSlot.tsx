@@ -1,17 +1,22 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, use, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { useServices } from '@/hooks/useAppStore';
+import { CoveredContext } from '@/hooks/useIsInView';
 import { usePalette } from '@/hooks/usePalette';
 import { AD_HEIGHT, RADIUS, SPACING } from '@/theme/layout';
 
-/** Takes no space until the banner has loaded, and none if it fails. A failed banner is retried on resume. */
+/**
+ * Takes no space until the banner has loaded, and none if it fails. A failed banner is retried on resume. None
+ * is requested behind a session's screen.
+ */
 export function AdSlot(): ReactElement | null {
   const { t } = useTranslation();
   const palette = usePalette();
   const { AdBanner, lifecycle } = useServices();
+  const isCovered = use(CoveredContext);
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
 
   useEffect(() => {
@@ -19,7 +24,7 @@ export function AdSlot(): ReactElement | null {
     return lifecycle.subscribe(() => lifecycle.isForeground() && setStatus('loading'));
   }, [status, lifecycle]);
 
-  if (status === 'failed') return null;
+  if (status === 'failed' || (status === 'loading' && isCovered)) return null;
 
   // A view with `display: 'none'` would not load its image.
   return (
