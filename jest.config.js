@@ -16,13 +16,14 @@ function createPlatformProject(platform, otherPlatform) {
         'babel-jest',
         { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
       ],
+      '\\.mjs$': 'babel-jest',
     },
     moduleNameMapper: {
       ...PATH_ALIAS,
       '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
     },
     transformIgnorePatterns: [
-      '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|phosphor-react-native|react-error-boundary|p-timeout))',
+      '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@badrap|@gorhom|phosphor-react-native|react-error-boundary|p-timeout))',
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],

@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 const DEFAULT_TIMEOUT_MS = 5000;
 export const MAX_RESPONSE_BYTES = 16_000;
@@ -16,22 +16,23 @@ export type AdFailureReason =
 export type AdResult = { status: 'loaded'; ad: Ad } | { status: 'failed'; reason: AdFailureReason };
 
 // The result is the URL as it was parsed, so the app opens exactly what was validated.
-const httpsUrlSchema = v.pipe(
-  v.string(),
-  v.url(),
-  v.transform((url) => new URL(url).href),
-  v.startsWith('https://'),
-);
+const httpsUrlSchema = v
+  .string()
+  .map((url) => new URL(url).href)
+  .assert((url) => url.startsWith('https://'));
 
 const adSchema = v.object({
   imageUrl: httpsUrlSchema,
   targetUrl: httpsUrlSchema,
-  altText: v.pipe(v.string(), v.trim(), v.minLength(1), v.maxLength(MAX_ALT_TEXT_LENGTH)),
+  altText: v
+    .string()
+    .map((text) => text.trim())
+    .assert((text) => text !== '' && text.length <= MAX_ALT_TEXT_LENGTH),
 });
 
 function parseResponse(responseText: string): AdResult {
   try {
-    return { status: 'loaded', ad: v.parse(adSchema, JSON.parse(responseText)) };
+    return { status: 'loaded', ad: adSchema.parse(JSON.parse(responseText), { mode: 'strip' }) };
   } catch {
     return { status: 'failed', reason: 'invalidResponse' };
   }

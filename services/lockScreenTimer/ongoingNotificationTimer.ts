@@ -1,4 +1,4 @@
-import * as Notifications from 'expo-notifications';
+import { getAllScheduledNotificationsAsync, scheduleNotificationAsync } from 'expo-notifications';
 
 import { getAlertId } from '@/domain/nudges/notificationPlan';
 import { getRemainingMinutes, getRemainingMs, type Interval } from '@/domain/sessions/session';
@@ -44,7 +44,7 @@ async function canShowTimer({ interval, now }: LockScreenTimerState): Promise<bo
   if ((await getPermission()) !== 'granted') return false;
   if (interval.status === 'paused') return true;
   if (getRemainingMs(interval, now) < MIN_REMAINING_MS) return false;
-  const scheduledRequests = await Notifications.getAllScheduledNotificationsAsync();
+  const scheduledRequests = await getAllScheduledNotificationsAsync();
   return scheduledRequests.some(({ identifier }) => identifier === getAlertId(interval));
 }
 
@@ -68,7 +68,7 @@ export function createOngoingNotificationTimer(): LockScreenTimer {
         autoDismiss: false,
         data: { kind: TIMER_KIND, ...buildCountdownData(interval) },
       };
-      await Notifications.scheduleNotificationAsync({
+      await scheduleNotificationAsync({
         identifier,
         content: await addPortrait(content, {
           id: identifier,

@@ -1,4 +1,8 @@
-import * as Notifications from 'expo-notifications';
+import {
+  AndroidImportance,
+  getNotificationChannelsAsync,
+  setNotificationChannelAsync,
+} from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { NOTIFICATION_KINDS, type NotificationKind } from '@/domain/nudges/notificationPlan';
@@ -26,10 +30,10 @@ export function getChannelId(kind: NotificationKind, sound: boolean): string {
 }
 
 async function createAlertChannel(kind: NotificationKind, sound: boolean): Promise<void> {
-  await Notifications.setNotificationChannelAsync(getChannelId(kind, sound), {
+  await setNotificationChannelAsync(getChannelId(kind, sound), {
     name: i18n.t(`notifications.channels.${kind}.${sound ? 'name' : 'silentName'}`),
     description: i18n.t(`notifications.channels.${kind}.description`),
-    importance: Notifications.AndroidImportance.HIGH,
+    importance: AndroidImportance.HIGH,
     // An omitted `sound` selects the system default; only null is silent.
     sound: sound ? SOUND_FILES[kind] : null,
     enableVibrate: true,
@@ -44,11 +48,11 @@ export async function createAlertChannels(): Promise<void> {
 }
 
 export async function createTimerChannel(): Promise<void> {
-  await Notifications.setNotificationChannelAsync(TIMER_CHANNEL_ID, {
+  await setNotificationChannelAsync(TIMER_CHANNEL_ID, {
     name: i18n.t('notifications.channels.timer.name'),
     description: i18n.t('notifications.channels.timer.description'),
     // A lock screen may hide the notifications of a channel below DEFAULT.
-    importance: Notifications.AndroidImportance.DEFAULT,
+    importance: AndroidImportance.DEFAULT,
     sound: null,
     enableVibrate: false,
     showBadge: false,
@@ -58,8 +62,8 @@ export async function createTimerChannel(): Promise<void> {
 /** A kind is blocked if either of its channels is, so the Sound setting cannot bypass a block. */
 export async function listBlockedKinds(): Promise<NotificationKind[]> {
   if (Platform.OS !== 'android') return [];
-  const blockedIds = (await Notifications.getNotificationChannelsAsync())
-    .filter((channel) => channel.importance === Notifications.AndroidImportance.NONE)
+  const blockedIds = (await getNotificationChannelsAsync())
+    .filter((channel) => channel.importance === AndroidImportance.NONE)
     .map((channel) => channel.id);
   return NOTIFICATION_KINDS.filter((kind) =>
     [true, false].some((sound) => blockedIds.includes(getChannelId(kind, sound))),

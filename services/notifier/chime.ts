@@ -1,4 +1,4 @@
-import * as Notifications from 'expo-notifications';
+import { getNotificationChannelAsync, scheduleNotificationAsync } from 'expo-notifications';
 
 import { createAlertChannels, getChannelId, SOUND_FILES } from './channels';
 
@@ -10,8 +10,8 @@ export async function playNotificationChime(): Promise<void> {
   const channelId = getChannelId('completion', true);
   await createAlertChannels();
   // For a channel whose sound the user has removed, the library would play the system's default sound.
-  if ((await Notifications.getNotificationChannelAsync(channelId))?.sound === null) return;
-  await Notifications.scheduleNotificationAsync({
+  if ((await getNotificationChannelAsync(channelId))?.sound === null) return;
+  await scheduleNotificationAsync({
     identifier: CHIME_IDENTIFIER,
     // With no title or body, the library drops it if the app has left the foreground.
     content: { sound: SOUND_FILES.completion },

@@ -1,25 +1,34 @@
-import * as Notifications from 'expo-notifications';
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
+import type * as Notifications from 'expo-notifications';
 
 import { CHARACTER_IDS, MOODS } from '@/domain/characters/characters';
 import { NOTIFICATION_KINDS, type NotificationKind } from '@/domain/nudges/notificationPlan';
 
+import { createEnumSchema } from '../enumSchema';
 import { SOUND_FILES, VIBRATION_PATTERNS } from './channels';
 import type { NotificationRequest } from './notifier';
 import { NUDGE_CATEGORY_ID, PAUSED_NUDGE_CATEGORY_ID } from './nudgeActions';
 
-/** Loose, so that the optional fields of a request survive too. */
-const requestSchema = v.looseObject({
-  id: v.string(),
-  kind: v.picklist(NOTIFICATION_KINDS),
-  fireAt: v.string(),
-  title: v.string(),
-  body: v.string(),
-  // A request that was scheduled before an app update can lack these, and must be listed to be cancelled.
-  characterId: v.fallback(v.picklist(CHARACTER_IDS), 'default'),
-  mood: v.fallback(v.picklist(MOODS), 'nagging'),
-  sound: v.boolean(),
-});
+/** `rest` keeps the optional fields of a request. */
+const requestSchema = v
+  .object({
+    id: v.string(),
+    kind: createEnumSchema(NOTIFICATION_KINDS),
+    fireAt: v.string(),
+    title: v.string(),
+    body: v.string(),
+    // A request that was scheduled before an app update can lack these, and must be listed to be cancelled.
+    characterId: v
+      .unknown()
+      .optional()
+      .map((value) => CHARACTER_IDS.find((id) => id === value) ?? 'default'),
+    mood: v
+      .unknown()
+      .optional()
+      .map((value) => MOODS.find((mood) => mood === value) ?? 'nagging'),
+    sound: v.boolean(),
+  })
+  .rest(v.unknown());
 
 const KIND_CONTENT: Record<NotificationKind, Notifications.NotificationContentInput> = {
   nudge: { categoryIdentifier: NUDGE_CATEGORY_ID },
@@ -48,8 +57,8 @@ export function buildContent(
 /** Returns the request that `buildContent` received, or undefined if it had no `fireAt`. */
 export function readRequest({ content }: Notifications.NotificationRequest): NotificationRequest | undefined {
   const { largeIconName, ...requestData } = content.data ?? {};
-  const result = v.safeParse(requestSchema, requestData);
-  return result.success ? result.output : undefined;
+  const result = requestSchema.try(requestData);
+  return result.ok ? result.value : undefined;
 }
 
 /** Returns undefined for a notification that `buildContent` did not build, such as the ongoing timer. */

@@ -1,4 +1,4 @@
-import * as Notifications from 'expo-notifications';
+import { dismissNotificationAsync, getPresentedNotificationsAsync } from 'expo-notifications';
 
 import type { NotificationKind } from '@/domain/nudges/notificationPlan';
 
@@ -13,10 +13,10 @@ export async function dismissDelivered(
   kind: NotificationKind | typeof TIMER_KIND,
   { exceptIdentifier }: { exceptIdentifier?: string } = {},
 ): Promise<void> {
-  const notifications = await Notifications.getPresentedNotificationsAsync();
+  const notifications = await getPresentedNotificationsAsync();
   await Promise.all(
     notifications
       .filter(({ request }) => request.content.data?.kind === kind && request.identifier !== exceptIdentifier)
-      .map(({ request }) => Notifications.dismissNotificationAsync(request.identifier)),
+      .map(({ request }) => dismissNotificationAsync(request.identifier)),
   );
 }

@@ -1,4 +1,13 @@
-import * as Notifications from 'expo-notifications';
+import {
+  cancelAllScheduledNotificationsAsync,
+  cancelScheduledNotificationAsync,
+  dismissAllNotificationsAsync,
+  getAllScheduledNotificationsAsync,
+  type Notification,
+  type NotificationBehavior,
+  scheduleNotificationAsync,
+  setNotificationHandler,
+} from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
 import { deviceLifecycle } from '../lifecycle/deviceLifecycle';
@@ -14,9 +23,7 @@ import { addPortrait } from './portrait';
 import { subscribeToResponses } from './responses';
 import { buildTrigger } from './trigger';
 
-async function getForegroundBehavior(
-  notification: Notifications.Notification,
-): Promise<Notifications.NotificationBehavior> {
+async function getForegroundBehavior(notification: Notification): Promise<NotificationBehavior> {
   // The completion screen replaces the alert. iOS also calls this handler while the app is inactive, for
   // example under Control Center, where that screen does not appear.
   const isSuppressed = readKind(notification) === 'completion' && deviceLifecycle.isForeground();
@@ -41,7 +48,7 @@ export function createExpoNotifier(): Notifier {
     isConfigured = true;
   }
 
-  Notifications.setNotificationHandler({
+  setNotificationHandler({
     handleNotification: getForegroundBehavior,
     handleError: (identifier, error) => logError(`Presenting notification ${identifier}`, error),
   });
@@ -61,7 +68,7 @@ export function createExpoNotifier(): Notifier {
       const content = await addPortrait(buildContent(request), request);
       // iOS rejects a past date. Android drops it together with the pending request of the same id.
       if (Date.parse(request.fireAt) <= Date.now()) return;
-      await Notifications.scheduleNotificationAsync({
+      await scheduleNotificationAsync({
         identifier: request.id,
         content,
         trigger: buildTrigger(request, Platform.OS),
@@ -70,20 +77,20 @@ export function createExpoNotifier(): Notifier {
     async present(request) {
       if ((await getPermission()) !== 'granted') return;
       await ensureConfigured();
-      await Notifications.scheduleNotificationAsync({
+      await scheduleNotificationAsync({
         identifier: request.id,
         content: await addPortrait(buildContent(request), request),
         // A trigger with only a channel is immediate on both platforms.
         trigger: { channelId: getChannelId(request.kind, request.sound) },
       });
     },
-    cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+    cancel: (id) => cancelScheduledNotificationAsync(id),
     async cancelAll() {
-      await Notifications.cancelAllScheduledNotificationsAsync();
-      await Notifications.dismissAllNotificationsAsync();
+      await cancelAllScheduledNotificationsAsync();
+      await dismissAllNotificationsAsync();
     },
     async listPending() {
-      const scheduledRequests = await Notifications.getAllScheduledNotificationsAsync();
+      const scheduledRequests = await getAllScheduledNotificationsAsync();
       return scheduledRequests.map(readRequest).filter((request) => request !== undefined);
     },
     dismissDelivered,

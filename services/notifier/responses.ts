@@ -1,4 +1,10 @@
-import * as Notifications from 'expo-notifications';
+import {
+  addNotificationResponseReceivedListener,
+  clearLastNotificationResponse,
+  dismissNotificationAsync,
+  getLastNotificationResponse,
+  type NotificationResponse as ExpoResponse,
+} from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { MS_PER_SECOND } from '@/domain/time/localDate';
@@ -9,8 +15,8 @@ import type { NotificationResponse } from './notifier';
 import { ACTION_IDS } from './nudgeActions';
 
 export function subscribeToResponses(listener: (response: NotificationResponse) => void): () => void {
-  function handleResponse({ notification, actionIdentifier }: Notifications.NotificationResponse): void {
-    Notifications.clearLastNotificationResponse();
+  function handleResponse({ notification, actionIdentifier }: ExpoResponse): void {
+    clearLastNotificationResponse();
     const kind = readKind(notification);
     if (!kind) return;
 
@@ -18,7 +24,7 @@ export function subscribeToResponses(listener: (response: NotificationResponse) 
     const action = ACTION_IDS.find((actionId) => actionId === actionIdentifier) ?? 'open';
     if (action !== 'open') {
       // Android keeps a notification after a tap on one of its buttons.
-      Notifications.dismissNotificationAsync(identifier).catch((error: unknown) =>
+      dismissNotificationAsync(identifier).catch((error: unknown) =>
         logError(`Dismissing notification ${identifier}`, error),
       );
     }
@@ -30,8 +36,8 @@ export function subscribeToResponses(listener: (response: NotificationResponse) 
     listener({ id: `${identifier}@${notification.date}`, kind, deliveredAt, action });
   }
 
-  const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
-  const launchResponse = Notifications.getLastNotificationResponse();
+  const subscription = addNotificationResponseReceivedListener(handleResponse);
+  const launchResponse = getLastNotificationResponse();
   if (launchResponse) handleResponse(launchResponse);
   return () => subscription.remove();
 }

@@ -1,9 +1,7 @@
-import * as v from 'valibot';
-
 import { STATISTICS_RECORD } from '../persistence/recordDefinitions';
 
 function isAccepted(dayStats: unknown) {
-  return v.is(STATISTICS_RECORD.schema, { ...STATISTICS_RECORD.defaultData, dayStats });
+  return STATISTICS_RECORD.schema.try({ ...STATISTICS_RECORD.defaultData, dayStats }).ok;
 }
 
 it.each([{}, { '2028-02-29': { minutes: 25, sessions: 1 } }])('accepts the day statistics %j', (dayStats) => {

@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { CHARACTER_IDS } from '@/domain/characters/characters';
 import { GOAL_COLOR_COUNT, type GoalList } from '@/domain/goals/goals';
@@ -11,6 +11,7 @@ import { DAYS_PER_WEEK, type LocalMonth } from '@/domain/time/localDate';
 import { TIME_OF_DAY_PATTERN } from '@/domain/time/timeOfDay';
 import { DAY_START_HOURS } from '@/domain/time/userDate';
 import { type FocusData, INITIAL_USER_DATA, selectFocusData, type UserData } from '@/domain/userData';
+import { createEnumSchema } from '@/services/enumSchema';
 
 import { isObject } from './json';
 
@@ -23,7 +24,9 @@ export type RecordName = 'settings' | 'goals' | 'focus' | 'statistics' | 'nudges
 export interface RecordDefinition<Data> {
   name: RecordName;
   key: string;
-  schema: v.GenericSchema<unknown, Data>;
+  schema: v.Type<Data>;
+  /** Returns the fields that are valid alone and not together. A repair resets them all. */
+  listConflictingFields?(data: Data): string[];
   /** The value of a missing key, and the source of replacements for invalid fields. */
   defaultData: Data;
 }
@@ -40,12 +43,16 @@ function isInstant(text: string): boolean {
   return new Date(text).toJSON() === text;
 }
 
-const countSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
-const instantSchema = v.pipe(v.string(), v.check(isInstant));
-const localDateSchema = v.pipe(v.string(), v.check(isLocalDate));
-const timeOfDaySchema = v.pipe(v.string(), v.regex(TIME_OF_DAY_PATTERN));
-const durationSchema = v.pipe(v.number(), v.check(isValidDuration));
-const rankIndexSchema = v.pipe(countSchema, v.maxValue(TOP_RANK_INDEX));
+function isCount(value: unknown): boolean {
+  return Number.isSafeInteger(value) && Number(value) >= 0;
+}
+
+const countSchema = v.number().assert(isCount);
+const instantSchema = v.string().assert(isInstant);
+const localDateSchema = v.string().assert(isLocalDate);
+const timeOfDaySchema = v.string().assert((text) => TIME_OF_DAY_PATTERN.test(text));
+const durationSchema = v.number().assert(isValidDuration);
+const rankIndexSchema = countSchema.assert((rankIndex) => rankIndex <= TOP_RANK_INDEX);
 
 const sessionFields = {
   id: v.string(),
@@ -57,10 +64,10 @@ const sessionFields = {
   creditedMin: countSchema,
 };
 
-const activeSessionSchema = v.union([
+const activeSessionSchema = v.union(
   v.object({ ...sessionFields, status: v.literal('running'), pausedAt: v.null(), localDate: v.null() }),
   v.object({ ...sessionFields, status: v.literal('paused'), pausedAt: instantSchema, localDate: v.null() }),
-]);
+);
 
 const breakSchema = v.object({
   id: v.string(),
@@ -72,7 +79,7 @@ const breakSchema = v.object({
 
 const finishedSessionSchema = v.object({
   ...sessionFields,
-  status: v.picklist(['completed', 'abandoned']),
+  status: createEnumSchema(['completed', 'abandoned']),
   pausedAt: v.null(),
   localDate: localDateSchema,
 });
@@ -81,14 +88,13 @@ function isValidWindow(window: NudgeWindow): boolean {
   return findWindowError(window) === null;
 }
 
-const secondWindowSchema = v.pipe(
-  v.object({
-    weekdays: v.array(v.pipe(countSchema, v.maxValue(DAYS_PER_WEEK - 1))),
+const secondWindowSchema = v
+  .object({
+    weekdays: v.array(countSchema.assert((weekday) => weekday < DAYS_PER_WEEK)),
     windowStart: timeOfDaySchema,
     windowEnd: timeOfDaySchema,
-  }),
-  v.check((window) => isValidWindow(window)),
-);
+  })
+  .check(isValidWindow);
 
 const commitmentFields = { dueAt: instantSchema, date: localDateSchema };
 
@@ -96,32 +102,22 @@ export const SETTINGS_RECORD: RecordDefinition<Settings> = {
   name: 'settings',
   key: `${KEY_PREFIX}settings`,
   defaultData: INITIAL_USER_DATA.settings,
-  schema: v.pipe(
-    v.object({
-      characterId: v.picklist(CHARACTER_IDS),
-      frequency: v.picklist(FREQUENCIES),
-      windowStart: timeOfDaySchema,
-      windowEnd: timeOfDaySchema,
-      secondWindow: v.nullable(secondWindowSchema),
-      muteEndDate: v.nullable(localDateSchema),
-      sound: v.boolean(),
-      keepScreenOn: v.boolean(),
-      appearance: v.picklist(APPEARANCES),
-      dayStartHour: v.picklist(DAY_START_HOURS),
-      onboarded: v.boolean(),
-      onboardedAt: v.nullable(instantSchema),
-      nudgeSeed: v.string(),
-    }),
-    // A repair resets the fields that the issues name, and a window is valid only as a pair.
-    v.forward(
-      v.check((settings) => isValidWindow(settings)),
-      ['windowStart'],
-    ),
-    v.forward(
-      v.check((settings) => isValidWindow(settings)),
-      ['windowEnd'],
-    ),
-  ),
+  schema: v.object({
+    characterId: createEnumSchema(CHARACTER_IDS),
+    frequency: createEnumSchema(FREQUENCIES),
+    windowStart: timeOfDaySchema,
+    windowEnd: timeOfDaySchema,
+    secondWindow: secondWindowSchema.nullable(),
+    muteEndDate: localDateSchema.nullable(),
+    sound: v.boolean(),
+    keepScreenOn: v.boolean(),
+    appearance: createEnumSchema(APPEARANCES),
+    dayStartHour: createEnumSchema(DAY_START_HOURS),
+    onboarded: v.boolean(),
+    onboardedAt: instantSchema.nullable(),
+    nudgeSeed: v.string(),
+  }),
+  listConflictingFields: (settings) => (isValidWindow(settings) ? [] : ['windowStart', 'windowEnd']),
 };
 
 export const GOALS_RECORD: RecordDefinition<GoalList> = {
@@ -133,13 +129,13 @@ export const GOALS_RECORD: RecordDefinition<GoalList> = {
       v.object({
         id: v.string(),
         title: v.string(),
-        createdAt: v.nullable(instantSchema),
-        colorIndex: v.pipe(countSchema, v.maxValue(GOAL_COLOR_COUNT - 1)),
+        createdAt: instantSchema.nullable(),
+        colorIndex: countSchema.assert((colorIndex) => colorIndex < GOAL_COLOR_COUNT),
         archived: v.boolean(),
         deleted: v.boolean(),
       }),
     ),
-    selectedGoalId: v.nullable(v.string()),
+    selectedGoalId: v.string().nullable(),
   }),
 };
 
@@ -149,24 +145,24 @@ export const FOCUS_RECORD: RecordDefinition<FocusData> = {
   defaultData: selectFocusData(INITIAL_USER_DATA),
   schema: v.object({
     timer: v.object({
-      activeSession: v.nullable(activeSessionSchema),
-      activeBreak: v.nullable(breakSchema),
-      endDate: v.nullable(localDateSchema),
-      lastSeenAt: v.nullable(instantSchema),
-      pendingCompletion: v.nullable(finishedSessionSchema),
+      activeSession: activeSessionSchema.nullable(),
+      activeBreak: breakSchema.nullable(),
+      endDate: localDateSchema.nullable(),
+      lastSeenAt: instantSchema.nullable(),
+      pendingCompletion: finishedSessionSchema.nullable(),
       lastPlannedMinutes: durationSchema,
     }),
     journal: v.array(finishedSessionSchema),
     progress: v.object({
       bestStreak: countSchema,
-      bestStreakDate: v.nullable(localDateSchema),
+      bestStreakDate: localDateSchema.nullable(),
       rankIndex: rankIndexSchema,
       celebratedRankIndex: rankIndexSchema,
-      lastCompletedAt: v.nullable(instantSchema),
-      lastAbandonedDate: v.nullable(localDateSchema),
+      lastCompletedAt: instantSchema.nullable(),
+      lastAbandonedDate: localDateSchema.nullable(),
     }),
     commitments: v.object({
-      pending: v.nullable(v.object({ ...commitmentFields, madeAt: instantSchema })),
+      pending: v.object({ ...commitmentFields, madeAt: instantSchema }).nullable(),
       outcomes: v.array(v.object({ ...commitmentFields, isKept: v.boolean() })),
     }),
     handledResponseIds: v.array(v.string()),
@@ -178,15 +174,11 @@ export interface StoredStatistics extends Statistics {
   creditedJournalIds?: readonly string[];
 }
 
-function isCount(value: unknown): boolean {
-  return Number.isSafeInteger(value) && Number(value) >= 0;
-}
-
 function isDayStat(value: unknown): boolean {
   return isObject(value) && isCount(value.minutes) && isCount(value.sessions);
 }
 
-/** Launch waits for this check of every focused date, and `v.record` takes several times as long. */
+/** Launch waits for this check of every focused date, and a schema for each takes several times as long. */
 function isDayStats(value: unknown): boolean {
   return (
     isObject(value) &&
@@ -199,10 +191,10 @@ export const STATISTICS_RECORD: RecordDefinition<StoredStatistics> = {
   key: `${KEY_PREFIX}statistics`,
   defaultData: INITIAL_USER_DATA.statistics,
   schema: v.object({
-    dayStats: v.custom<DayStats>(isDayStats),
-    minutesByGoalId: v.record(v.string(), countSchema),
-    lastDateByGoalId: v.record(v.string(), v.nullable(localDateSchema)),
-    creditedJournalIds: v.optional(v.array(v.string())),
+    dayStats: v.unknown().assert<DayStats>(isDayStats),
+    minutesByGoalId: v.record(countSchema),
+    lastDateByGoalId: v.record(localDateSchema.nullable()),
+    creditedJournalIds: v.array(v.string()).optional(),
   }),
 };
 

@@ -1,14 +1,19 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
 
 import { isObject, parseJson } from './json';
 import { FORMAT_VERSION, migrateFields } from './migrations';
 import type { RecordDefinition, RecordName } from './recordDefinitions';
-import { repairValue } from './repair';
+import { type Path, repairValue } from './repair';
 
-const versionSchema = v.object({ formatVersion: v.pipe(v.number(), v.integer(), v.minValue(1)) });
-const envelopeSchema = v.object({ data: v.custom<Record<string, unknown>>(isObject) });
+const envelopeSchema = v.object({
+  formatVersion: v.number().assert((version) => Number.isInteger(version) && version >= 1),
+  data: v.unknown().optional(),
+});
+
+/** A field that no schema names is dropped, and is no error. */
+const PARSE_OPTIONS = { mode: 'strip' } as const;
 
 export class NewerFormatError extends Error {
   constructor(key: string, formatVersion: number) {
@@ -30,16 +35,24 @@ export interface ReadResult<Data> {
   corruptRecord: CorruptRecord | null;
 }
 
-function repairData<Data>(fields: unknown, { schema, defaultData }: RecordDefinition<Data>): Data {
+type ValidationResult<Data> = { isValid: true; data: Data } | { isValid: false; invalidPaths: Path[] };
+
+function validateFields<Data>(fields: unknown, definition: RecordDefinition<Data>): ValidationResult<Data> {
+  const result = definition.schema.try(fields, PARSE_OPTIONS);
+  if (!result.ok) return { isValid: false, invalidPaths: result.issues.map((issue) => issue.path) };
+  const fieldNames = definition.listConflictingFields?.(result.value) ?? [];
+  return fieldNames.length === 0
+    ? { isValid: true, data: result.value }
+    : { isValid: false, invalidPaths: fieldNames.map((name) => [name]) };
+}
+
+function repairData<Data>(fields: unknown, definition: RecordDefinition<Data>): Data {
   function repairOnce(value: unknown): unknown {
-    const invalidPaths =
-      v
-        .safeParse(schema, value)
-        .issues?.map((issue) => issue.path?.map(({ key }) => key as PropertyKey) ?? []) ?? [];
-    return repairValue(value, defaultData, invalidPaths);
+    const result = validateFields(value, definition);
+    return result.isValid ? value : repairValue(value, definition.defaultData, result.invalidPaths);
   }
   // A rule that spans several fields is checked only once each of them is valid.
-  return v.parse(schema, repairOnce(repairOnce(fields)));
+  return definition.schema.parse(repairOnce(repairOnce(fields)), PARSE_OPTIONS);
 }
 
 /** Returns the valid part of the record, in the current format. Rejects when storage fails or the format is newer. */
@@ -47,20 +60,21 @@ export async function readRecord<Data>(
   storage: KeyValueStorage,
   definition: RecordDefinition<Data>,
 ): Promise<ReadResult<Data>> {
-  const { name, key, schema, defaultData } = definition;
+  const { name, key, defaultData } = definition;
   const rawValue = await storage.getItem(key);
   if (rawValue === null) return { data: defaultData, corruptRecord: null };
 
   const unreadableResult = { data: defaultData, corruptRecord: { name, key, rawValue, isUnreadable: true } };
   const { json, isIntact } = parseJson(rawValue);
-  if (!v.is(versionSchema, json)) return unreadableResult;
-  const { formatVersion } = json;
+  const envelope = envelopeSchema.try(json, PARSE_OPTIONS);
+  if (!envelope.ok) return unreadableResult;
+  const { formatVersion, data } = envelope.value;
   if (formatVersion > FORMAT_VERSION) throw new NewerFormatError(key, formatVersion);
-  if (!v.is(envelopeSchema, json)) return unreadableResult;
+  if (!isObject(data)) return unreadableResult;
 
-  const fields = migrateFields(name, json.data, formatVersion);
-  const result = v.safeParse(schema, fields);
-  if (result.success && isIntact) return { data: result.output, corruptRecord: null };
+  const fields = migrateFields(name, data, formatVersion);
+  const result = validateFields(fields, definition);
+  if (result.isValid && isIntact) return { data: result.data, corruptRecord: null };
   return {
     data: repairData(fields, definition),
     corruptRecord: { name, key, rawValue, isUnreadable: false },

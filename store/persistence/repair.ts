@@ -1,6 +1,6 @@
 import { isObject } from './json';
 
-type Path = readonly PropertyKey[];
+export type Path = readonly PropertyKey[];
 
 /** Replacements for the fields without which a goal or a session is still usable. */
 const ITEM_FIELD_DEFAULTS: Record<PropertyKey, unknown> = {
