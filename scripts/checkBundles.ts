@@ -2,6 +2,7 @@ import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { checkIosLayouts } from './checkIosLayouts';
+import { checkLaunch } from './launchCheck/checkLaunch';
 import { runExpoCli } from './runExpoCli';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
@@ -9,7 +10,7 @@ const BYTECODE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'output/bundles/bytecode
 const JAVASCRIPT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'output/bundles/javascript');
 const PLATFORMS = ['ios', 'android'] as const;
 const BYTES_PER_MEGABYTE = 1_000_000;
-const MAX_BYTECODE_BYTES = 5 * BYTES_PER_MEGABYTE;
+const MAX_BYTECODE_BYTES = 4 * BYTES_PER_MEGABYTE;
 
 /** A source map lists each source by its path from the project root, with a leading slash. */
 const ENTRY_SOURCE = '/index.tsx';
@@ -29,9 +30,15 @@ function formatMegabytes(byteCount: number): string {
   return `${(byteCount / BYTES_PER_MEGABYTE).toFixed(2)} MB`;
 }
 
-function exportBundles(platforms: readonly Platform[], outputDirectory: string, cliOption: string): void {
-  const platformArguments = platforms.flatMap((platform) => ['--platform', platform]);
-  runExpoCli(PROJECT_DIRECTORY, ['export', ...platformArguments, cliOption, '--output-dir', outputDirectory]);
+function exportBundles(outputDirectory: string, cliOptions: readonly string[]): void {
+  const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
+  runExpoCli(PROJECT_DIRECTORY, [
+    'export',
+    ...platformArguments,
+    ...cliOptions,
+    '--output-dir',
+    outputDirectory,
+  ]);
 }
 
 function getBundlePath(outputDirectory: string, platform: Platform): string {
@@ -60,14 +67,23 @@ function checkBundle(platform: Platform): string[] {
   return violations;
 }
 
-exportBundles(PLATFORMS, BYTECODE_DIRECTORY, '--source-maps');
-exportBundles(['ios'], JAVASCRIPT_DIRECTORY, '--no-bytecode');
+async function checkBundles(): Promise<void> {
+  exportBundles(BYTECODE_DIRECTORY, ['--source-maps']);
+  // Unminified, as the Hermes compiler receives it.
+  exportBundles(JAVASCRIPT_DIRECTORY, ['--no-bytecode', '--no-minify']);
 
-const allViolations = [
-  ...PLATFORMS.flatMap(checkBundle),
-  ...checkIosLayouts(PROJECT_DIRECTORY, getBundlePath(JAVASCRIPT_DIRECTORY, 'ios')),
-];
-for (const violation of allViolations) {
-  console.error(violation);
-  process.exitCode = 1;
+  const violations = [
+    ...PLATFORMS.flatMap(checkBundle),
+    ...checkIosLayouts(PROJECT_DIRECTORY, getBundlePath(JAVASCRIPT_DIRECTORY, 'ios')),
+  ];
+  for (const platform of PLATFORMS) {
+    console.log(`${platform}: launching on stubs of the native code`);
+    violations.push(...(await checkLaunch(getBundlePath(JAVASCRIPT_DIRECTORY, platform))));
+  }
+  for (const violation of violations) {
+    console.error(violation);
+    process.exitCode = 1;
+  }
 }
+
+void checkBundles();

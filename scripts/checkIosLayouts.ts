@@ -26,7 +26,7 @@ const IMAGE_URIS = Object.fromEntries(MOODS.map((mood) => [mood, `file:///${mood
 >;
 
 interface LayoutCase {
-  /** A word that only this layout's source contains. Minification removes the function's name. */
+  /** A word that only this layout's source contains. */
   marker: string;
   props: object;
   environment: object;
