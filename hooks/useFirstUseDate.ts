@@ -1,4 +1,4 @@
-import { getFirstUseDate } from '@/domain/progress/grid';
+import { getFirstUseDate } from '@/domain/progress/firstUseDate';
 import type { LocalDate } from '@/domain/time/localDate';
 
 import { useStoreState } from './useAppStore';

@@ -2,7 +2,7 @@ import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PointTarget } from '@/components/ui/PointTarget';
-import { type GridMonth, listWeekDates } from '@/domain/progress/grid';
+import { type GridMonth, listWeekDates } from '@/domain/progress/gridColumns';
 import { DAYS_PER_WEEK, type LocalDate } from '@/domain/time/localDate';
 import { useStoreState } from '@/hooks/useAppStore';
 import type { Point } from '@/theme/art';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { findMonthStartingInWeek } from '@/domain/progress/grid';
+import { findMonthStartingInWeek } from '@/domain/progress/gridColumns';
 import { addDays, DAYS_PER_WEEK, type LocalDate } from '@/domain/time/localDate';
 import { useFormatters, useStoreState } from '@/hooks/useAppStore';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Entrance } from '@/components/ui/Entrance';
-import { listRecentDates, RECENT_WEEK_COUNT } from '@/domain/progress/grid';
+import { listRecentDates, RECENT_WEEK_COUNT } from '@/domain/progress/gridColumns';
 import { DAYS_PER_WEEK, type LocalDate } from '@/domain/time/localDate';
 import { useStoreState } from '@/hooks/useAppStore';
 import { useFirstUseDate } from '@/hooks/useFirstUseDate';

@@ -9,7 +9,7 @@ import {
 } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { getColumnIndex, type GridMonth, listGridMonths } from '@/domain/progress/grid';
+import { getColumnIndex, type GridMonth, listGridMonths } from '@/domain/progress/gridColumns';
 import {
   addDays,
   DAYS_PER_WEEK,

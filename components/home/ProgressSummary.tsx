@@ -7,7 +7,7 @@ import { RecentGrid } from '@/components/grid/RecentGrid';
 import { RankProgress } from '@/components/rank/RankProgress';
 import { Card } from '@/components/ui/Card';
 import { PressTarget } from '@/components/ui/PressTarget';
-import { listRecentDates, RECENT_WEEK_COUNT } from '@/domain/progress/grid';
+import { listRecentDates, RECENT_WEEK_COUNT } from '@/domain/progress/gridColumns';
 import type { LocalDate } from '@/domain/time/localDate';
 import { useFormatters, useStoreState } from '@/hooks/useAppStore';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Section } from '@/components/ui/Section';
-import { type GoalTotal, listGoalTotals } from '@/domain/goals/goals';
+import { type GoalTotal, listGoalTotals } from '@/domain/goals/goalTotals';
 import { useStoreState } from '@/hooks/useAppStore';
 import { usePalette } from '@/hooks/usePalette';
 import { getGoalColor } from '@/theme/colors';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GridLegend } from '@/components/grid/GridLegend';
 import { YearGrid, type YearGridHandle } from '@/components/grid/YearGrid';
 import { Card } from '@/components/ui/Card';
-import { getGridStartDate } from '@/domain/progress/grid';
+import { getGridStartDate } from '@/domain/progress/gridColumns';
 import { findFirstFocusedDate } from '@/domain/progress/streak';
 import { getYear, type LocalDate } from '@/domain/time/localDate';
 import { useStoreState } from '@/hooks/useAppStore';

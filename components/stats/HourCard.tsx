@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
-import { listRecentDates } from '@/domain/progress/grid';
+import { listRecentDates } from '@/domain/progress/gridColumns';
 import { buildHourChart, type HourChart, MIN_BEST_HOUR_SESSION_COUNT } from '@/domain/progress/hourChart';
 import { useFormatters, useStoreState } from '@/hooks/useAppStore';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';

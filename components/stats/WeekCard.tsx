@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { listWeekDates } from '@/domain/progress/grid';
+import { listWeekDates } from '@/domain/progress/gridColumns';
 import {
   buildWeekChart,
   dropLastWeek,

@@ -112,36 +112,3 @@ export function addGoal(
   };
   return { goals: [...goalList.goals, goal], selectedGoalId: id };
 }
-
-/** Returns the goals whose title contains `query`, ignoring case, accents and extra spaces. */
-export function searchGoals(goals: readonly Goal[], query: string): Goal[] {
-  const foldText = (text: string): string =>
-    getTitleKey(text)
-      .normalize('NFD')
-      .replace(/[\u0300-\u036F]/g, '');
-  const foldedQuery = foldText(query);
-  if (foldedQuery === '') return [...goals];
-  return goals.filter((goal) => foldText(goal.title).includes(foldedQuery));
-}
-
-export interface GoalTotal {
-  /** Null for the sum of all deleted goals. */
-  goal: Goal | null;
-  minutes: number;
-}
-
-/** Returns the total of each undeleted goal, zeros included, and one for the other ids. Largest first. */
-export function listGoalTotals(
-  goals: readonly Goal[],
-  minutesByGoalId: Readonly<Record<string, number>>,
-): GoalTotal[] {
-  const goalsById = new Map(goals.filter((goal) => !goal.deleted).map((goal) => [goal.id, goal]));
-  const minutesByGoal = new Map<Goal | null, number>(Array.from(goalsById.values(), (goal) => [goal, 0]));
-  for (const [goalId, minutes] of Object.entries(minutesByGoalId)) {
-    const goal = goalsById.get(goalId) ?? null;
-    minutesByGoal.set(goal, (minutesByGoal.get(goal) ?? 0) + minutes);
-  }
-  return Array.from(minutesByGoal, ([goal, minutes]) => ({ goal, minutes })).sort(
-    (first, second) => second.minutes - first.minutes,
-  );
-}

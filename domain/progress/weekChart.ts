@@ -1,4 +1,5 @@
-import { type Goal, type GoalTotal, listGoalTotals } from '../goals/goals';
+import type { Goal } from '../goals/goals';
+import { type GoalTotal, listGoalTotals } from '../goals/goalTotals';
 import type { FinishedSession } from '../sessions/session';
 import {
   addDays,
@@ -8,7 +9,7 @@ import {
   listDates,
   type LocalDate,
 } from '../time/localDate';
-import { listWeekDates } from './grid';
+import { listWeekDates } from './gridColumns';
 import { buildStatistics, type DayStats, getMinutesOnDate, sumMinutesOnDates } from './statistics';
 
 const MAX_NAMED_SERIES_COUNT = 5;

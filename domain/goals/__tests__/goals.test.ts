@@ -7,12 +7,12 @@ import {
   findGoalTitle,
   type Goal,
   listArchivedGoals,
-  listGoalTotals,
   listUnarchivedGoals,
   renameGoal,
-  searchGoals,
   setGoalArchived,
 } from '../goals';
+import { listGoalTotals } from '../goalTotals';
+import { searchGoals } from '../searchGoals';
 import { parseTitle } from '../title';
 
 const examGoal = buildGoal({ id: 'exam', title: 'Study for exam' });
