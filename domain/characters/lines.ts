@@ -29,19 +29,28 @@ export function fillLine(text: string, values: LineValues): string {
 }
 
 /** `usedLineIds` is oldest first. Unused lines come before used ones, in an order that depends on `seed`. */
+export function sortLinesByLastUse(
+  texts: readonly string[],
+  usedLineIds: readonly string[],
+  seed: string,
+): string[] {
+  return texts
+    .map((text) => {
+      const lineId = getLineId(text);
+      return { text, useIndex: usedLineIds.lastIndexOf(lineId), hash: computeHash(seed, lineId) };
+    })
+    .sort((first, second) => first.useIndex - second.useIndex || first.hash - second.hash)
+    .map(({ text }) => text);
+}
+
 export function findLeastRecentLine(
   texts: readonly string[],
   usedLineIds: readonly string[],
   seed: string,
 ): string {
-  const [line] = texts
-    .map((text) => {
-      const lineId = getLineId(text);
-      return { text, useIndex: usedLineIds.lastIndexOf(lineId), hash: computeHash(seed, lineId) };
-    })
-    .sort((first, second) => first.useIndex - second.useIndex || first.hash - second.hash);
-  if (line === undefined) throw new RangeError('texts must contain at least one line');
-  return line.text;
+  const [text] = sortLinesByLastUse(texts, usedLineIds, seed);
+  if (text === undefined) throw new RangeError('texts must contain at least one line');
+  return text;
 }
 
 /** Returns `shownLineIds` with the id of `text` last. */

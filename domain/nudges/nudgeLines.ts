@@ -1,6 +1,7 @@
 import type { Mood } from '../characters/characters';
-import { findLeastRecentLine, getLineId } from '../characters/lines';
+import { findLeastRecentLine, getLineId, sortLinesByLastUse } from '../characters/lines';
 import type { CharacterScript, NudgeTone, Situation } from '../characters/script';
+import { computeHash } from '../hash';
 import { MS_PER_DAY } from '../time/localDate';
 import type { ScheduledNudge, UserData } from '../userData';
 import type { NudgeSlot } from './nudgeSlots';
@@ -9,6 +10,9 @@ import { findSituation, type SituationFacts } from './situations';
 /** A line is recent while it is among this many latest nudges, or younger than `MIN_REPEAT_INTERVAL_MS`. */
 const MIN_REPEAT_NUDGE_COUNT = 20;
 const MIN_REPEAT_INTERVAL_MS = 14 * MS_PER_DAY;
+
+/** A general line is one of this many least recent ones, so that a list does not replay in the same order. */
+const GENERAL_CANDIDATE_COUNT = 5;
 
 /** These situations take one of their own lines even if all of them are recent. */
 const URGENT_SITUATIONS: readonly Situation[] = ['commitmentDue', 'commitmentDueForStreak', 'streakEnding'];
@@ -59,18 +63,28 @@ export function assignLines(
   script: CharacterScript,
 ): { slot: NudgeSlot; line: NudgeLine }[] {
   const uses: LineUse[] = [...sentNudges];
+  const { nudgeSeed } = userData.settings;
+  const listUsedLineIds = (): string[] => uses.map((use) => use.lineId);
   const pickText = (texts: readonly string[]): string =>
-    findLeastRecentLine(
-      texts,
-      uses.map((use) => use.lineId),
-      userData.settings.nudgeSeed,
-    );
+    findLeastRecentLine(texts, listUsedLineIds(), nudgeSeed);
+
+  /** Returns undefined if all of `texts` are recent. */
+  function findGeneralText(texts: readonly string[], fireAt: Date): string | undefined {
+    const candidateTexts = sortLinesByLastUse(texts, listUsedLineIds(), nudgeSeed)
+      .slice(0, GENERAL_CANDIDATE_COUNT)
+      .filter((text) => !isRecentLine(text, uses, fireAt));
+    return candidateTexts[computeHash(nudgeSeed, fireAt.getTime()) % candidateTexts.length];
+  }
 
   function chooseGeneralText({ localTime, fireAt }: NudgeSlot): string {
     const tone = getTone(localTime.minuteOfDay);
+    const fittingTexts = listNudgeTexts(script, tone);
     // The hour's own lines come first, which saves the `any` lines for the afternoon.
-    const text = pickText(script.nudges[tone]);
-    return isRecentLine(text, uses, fireAt) ? pickText(listNudgeTexts(script, tone)) : text;
+    return (
+      findGeneralText(script.nudges[tone], fireAt) ??
+      findGeneralText(fittingTexts, fireAt) ??
+      pickText(fittingTexts)
+    );
   }
 
   function chooseLine(slot: NudgeSlot, slotIndex: number): NudgeLine {

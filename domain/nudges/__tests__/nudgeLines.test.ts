@@ -157,3 +157,11 @@ describe.each(CHARACTER_IDS)('at 4 a day in the default window, %s', (characterI
     },
   );
 });
+
+it('seldom sends the same two lines in a row again, in half a year', () => {
+  const lineIds = simulateDelivery({}, Array(26).fill(7)).map((nudge) => nudge.lineId);
+
+  const pairs = lineIds.slice(1).map((lineId, index) => `${lineIds[index]} ${lineId}`);
+
+  expect(new Set(pairs).size / pairs.length).toBeGreaterThan(0.75);
+});
