@@ -3,10 +3,11 @@ import { Linking } from 'react-native';
 
 import { RemoteAdBanner } from '@/components/ad/RemoteAdBanner';
 import { type AdResult, fetchAd } from '@/services/ads/fetchAd';
+import { launchOnboardedDevice } from '@/test/support/testDevice';
 import { AD_HEIGHT } from '@/theme/layout';
 
-import { configureAppTests, launchOnboardedApp, resumeApp } from './renderedApp';
-import { pressControl } from './userActions';
+import { configureAppTests, launchApp, launchOnboardedApp, resumeApp } from './renderedApp';
+import { pressButton, pressControl } from './userActions';
 
 jest.mock('@/services/ads/fetchAd');
 
@@ -19,9 +20,11 @@ const AD = {
   altText: 'Green tea',
 };
 
+const AdBanner = (props) => <RemoteAdBanner {...props} adUrl={AD_URL} />;
+
 async function launchWithAd(result: AdResult = { status: 'loaded', ad: AD }) {
   jest.mocked(fetchAd).mockResolvedValue(result);
-  return launchOnboardedApp({}, { AdBanner: (props) => <RemoteAdBanner {...props} adUrl={AD_URL} /> });
+  return launchOnboardedApp({}, { AdBanner });
 }
 
 const queryImage = () => screen.queryByTestId('ad-image', { hidden: true });
@@ -94,4 +97,28 @@ it('requests the banner again on the resume after a failure', async () => {
   await resumeApp(device, '2027-02-10 11:00');
 
   expect(queryImage()).toBeOnTheScreen();
+});
+
+describe('after a launch into a session', () => {
+  async function launchIntoSession() {
+    jest.mocked(fetchAd).mockResolvedValue({ status: 'loaded', ad: AD });
+    const device = await launchOnboardedDevice();
+    await device.startTimer(25);
+    await device.kill();
+    return launchApp(device, { AdBanner });
+  }
+
+  it('requests no banner for the hidden Home', async () => {
+    await launchIntoSession();
+
+    expect(fetchAd).not.toHaveBeenCalled();
+  });
+
+  it('requests the banner when Home appears', async () => {
+    await resumeApp(await launchIntoSession(), '2027-02-10 10:30');
+
+    await pressButton('Continue');
+
+    expect(jest.mocked(fetchAd).mock.calls).toEqual([[AD_URL]]);
+  });
 });

@@ -134,3 +134,12 @@ it('keeps a goal whose createdAt is invalid', async () => {
 
   expect(device.state.goalList.goals).toEqual([{ ...goals[0], createdAt: null }, goals[1]]);
 });
+
+it('drops an unknown field, and reports no corruption', async () => {
+  const { device } = await relaunchWithCorruptValue(
+    'ahem:goals',
+    editData((data) => (data.goals[0].note = 'unknown')),
+  );
+
+  expect([device.state.corruptRecordNames, device.state.goalList.goals]).toEqual([[], goals]);
+});
