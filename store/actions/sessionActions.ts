@@ -43,20 +43,22 @@ export function createSessionActions(context: StoreContext): SessionActions {
     setState(({ timer }) => ({ timer: { ...timer, ...changes } }));
   }
 
-  function runSession(activeSession: RunningSession): void {
+  /** Returns the timer with `activeSession` running from now on. */
+  function buildRunningTimer(activeSession: RunningSession): TimerState {
     const { timer, now, timeZone, settings } = getState();
     const runningTimer = markTimerSeen({ ...timer, activeSession }, now);
-    setState({ timer: updateEndDate(runningTimer, now, timeZone, settings.dayStartHour) });
+    return updateEndDate(runningTimer, now, timeZone, settings.dayStartHour);
   }
 
-  function startSession(goalId: string, plannedMin: number): void {
-    runSession(createSession({ id: randomUUID(), goalId, plannedMin }, getState().now));
-    updateTimer({ pendingCompletion: null, activeBreak: null });
-    setState(({ goalList }) => ({
+  function startSession(goalId: string, plannedMin: number, lastPlannedMinutes: number): void {
+    const { goalList, now } = getState();
+    const timer = buildRunningTimer(createSession({ id: randomUUID(), goalId, plannedMin }, now));
+    setState({
+      timer: { ...timer, lastPlannedMinutes, pendingCompletion: null, activeBreak: null },
       goalList: selectGoal(goalList, goalId),
       openSheet: null,
       newlyCreditedDate: null,
-    }));
+    });
     services.feedback.playHaptic('start');
   }
 
@@ -72,7 +74,7 @@ export function createSessionActions(context: StoreContext): SessionActions {
     if (goal === null) {
       openSetupSheet();
     } else {
-      startSession(goal.id, plannedMin);
+      startSession(goal.id, plannedMin, timer.lastPlannedMinutes);
     }
   }
 
@@ -89,8 +91,7 @@ export function createSessionActions(context: StoreContext): SessionActions {
     startTimer(goalId, plannedMin) {
       const { timer } = applyElapsedTime(context);
       if (timer.activeSession !== null) return;
-      startSession(goalId, plannedMin);
-      updateTimer({ lastPlannedMinutes: plannedMin });
+      startSession(goalId, plannedMin, plannedMin);
     },
     startShortestTimer: () => startOnActiveGoal(MIN_DURATION_MINUTES),
     startNextTimer: () => startOnActiveGoal(getState().timer.lastPlannedMinutes),
@@ -108,7 +109,8 @@ export function createSessionActions(context: StoreContext): SessionActions {
     },
     resumeTimer() {
       const { timer, now } = applyElapsedTime(context);
-      if (timer.activeSession?.status === 'paused') runSession(resumeSession(timer.activeSession, now));
+      if (timer.activeSession?.status !== 'paused') return;
+      setState({ timer: buildRunningTimer(resumeSession(timer.activeSession, now)) });
     },
     giveUpTimer() {
       const state = applyElapsedTime(context);
