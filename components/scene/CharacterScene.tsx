@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, use } from 'react';
+import { type ReactElement, type ReactNode, use, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
@@ -54,6 +54,8 @@ export function CharacterScene({
   const isCovered = use(CoveredContext);
   const motion = useReducedMotion() ? 'none' : requestedMotion;
   const isAnimated = motion !== 'none';
+  // No image is decoded in time for the first frame, so the screen does not wait for their views.
+  const isFirstFrameDone = useDeferredValue(true, false);
 
   const { backdrop, fixtures } = SCENES[characterId].rooms[scheme];
   const propArt = SCENES[characterId].propsByRank[rankIndex];
@@ -74,27 +76,35 @@ export function CharacterScene({
         getCrossFadeTransition('backgroundColor', isAnimated),
       ]}
     >
-      <CrossFadeLayer {...layerProps} layer={backdrop} style={isWiderThanBackdrop && { left: 0, width }} />
-      <CrossFadeLayer {...layerProps} layer={fixtures} />
-      <CrossFadeLayer {...layerProps} layer={propArt?.earlier ?? null} />
-      <CrossFadeLayer {...layerProps} layer={newestProp} style={isRevealing && sceneAnimations.reveal} />
-      <ScenePose
-        characterId={characterId}
-        mood={mood}
-        viewport={viewport}
-        motion={motion}
-        reactionCount={reactionCount}
-        onDisplay={onDisplay}
-      />
-      {propArt && propMarker ? (
-        <PropMarker
-          anchor={projectPoint(propArt.markerAnchor, viewport)}
-          sceneWidth={width}
-          isRevealing={isRevealing}
-        >
-          {propMarker}
-        </PropMarker>
-      ) : null}
+      {isFirstFrameDone && (
+        <>
+          <CrossFadeLayer
+            {...layerProps}
+            layer={backdrop}
+            style={isWiderThanBackdrop && { left: 0, width }}
+          />
+          <CrossFadeLayer {...layerProps} layer={fixtures} />
+          <CrossFadeLayer {...layerProps} layer={propArt?.earlier ?? null} />
+          <CrossFadeLayer {...layerProps} layer={newestProp} style={isRevealing && sceneAnimations.reveal} />
+          <ScenePose
+            characterId={characterId}
+            mood={mood}
+            viewport={viewport}
+            motion={motion}
+            reactionCount={reactionCount}
+            onDisplay={onDisplay}
+          />
+          {propArt && propMarker ? (
+            <PropMarker
+              anchor={projectPoint(propArt.markerAnchor, viewport)}
+              sceneWidth={width}
+              isRevealing={isRevealing}
+            >
+              {propMarker}
+            </PropMarker>
+          ) : null}
+        </>
+      )}
     </Animated.View>
   );
 }

@@ -8,25 +8,28 @@ import { usePalette } from '@/hooks/usePalette';
 
 import { OverlayContext } from './overlays';
 
-/** Draws nothing in a closed frame. The library's own backdrop can swallow the first tap after closing. */
-export function SheetScrim({ animatedIndex }: BottomSheetBackdropProps): ReactElement | null {
+/** Takes no touch in a closed frame. The library's own backdrop can swallow the first tap after closing. */
+export function SheetScrim({ animatedIndex }: BottomSheetBackdropProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const { close } = useBottomSheet();
   const fadeStyle = useAnimatedStyle(() => ({ opacity: Math.min(animatedIndex.get() + 1, 1) }));
-  if (use(OverlayContext) === undefined) return null;
+  const isOpen = use(OverlayContext) !== undefined;
   return (
-    <Pressable
-      role="button"
-      aria-label={t('common.close')}
-      onPress={() => close()}
-      style={StyleSheet.absoluteFill}
-    >
+    <>
       <Animated.View style={[styles.scrim, { backgroundColor: palette.scrim }, fadeStyle]} />
-    </Pressable>
+      {isOpen && (
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          onPress={() => close()}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, pointerEvents: 'none' },
+  scrim: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
 });
