@@ -28,7 +28,6 @@ const layerZones = LAYERS.map((layer) => ({
 
 const BARREL_IMPORTS = [
   { name: 'phosphor-react-native', allowTypeImports: true },
-
   { name: '@expo-google-fonts/fredoka' },
   { name: '@expo-google-fonts/poppins' },
 ].map((entry) => ({ ...entry, message: 'The root import adds megabytes of bytecode. Import a subpath.' }));

@@ -51,7 +51,6 @@ function SearchableGoals({ goals, renderGoal }: SearchableGoalsProps): ReactElem
         initialNumToRender={MAX_SHORT_LIST_LENGTH}
         maxToRenderPerBatch={MAX_SHORT_LIST_LENGTH}
         windowSize={3}
-
         // The sheet takes the height of this content, and must not shrink while the user types.
         contentContainerStyle={{ minHeight: windowHeight, paddingBottom: insets.bottom + SPACING.md }}
       />

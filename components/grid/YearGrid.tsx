@@ -168,7 +168,6 @@ export function YearGrid({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', justifyContent: 'space-between' },
-
   // Wider than its cells by one gap on each side, for the outline of a selected cell.
   scrollView: { flexGrow: 0, marginHorizontal: -CELL_GAP },
 });
