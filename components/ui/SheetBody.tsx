@@ -11,8 +11,16 @@ import { blockTouches } from './TouchGuard';
 
 function SheetDialog(): ReactElement | null {
   const insets = useSafeAreaInsets();
-  const { forceClose, snapToIndex } = useBottomSheet();
+  const { animatedIndex, forceClose, snapToIndex } = useBottomSheet();
   const { id, sheet } = use(OverlayContext) ?? {};
+
+  /**
+   * The library ignores a request to open that comes before its own first layout. In an open sheet, a request
+   * during a resize would aim at the previous position, which the library takes for a close.
+   */
+  function openIfClosed(): void {
+    if (animatedIndex.get() === -1) snapToIndex(0);
+  }
 
   function closeSheet(): void {
     blockTouches();
@@ -28,8 +36,7 @@ function SheetDialog(): ReactElement | null {
       key={id}
       role="dialog"
       aria-label={sheet.label}
-      // The library ignores a request to open that comes before its own first layout.
-      onLayout={() => requestAnimationFrame(() => snapToIndex(0))}
+      onLayout={() => requestAnimationFrame(openIfClosed)}
       aria-modal
       onAccessibilityEscape={closeSheet}
       style={[styles.dialog, sheet.hasList ? styles.fill : { marginBottom: insets.bottom }]}

@@ -42,8 +42,6 @@ export function SheetSurface({ ref, isInitiallyOpen, onClose }: SheetSurfaceProp
         <BottomSheet
           ref={ref}
           index={isInitiallyOpen ? 0 : -1}
-          // A slide to the closed position would end in `onClose`.
-          animateOnMount={isInitiallyOpen}
           // By default the sheet is one accessibility element, which hides its controls.
           accessible={false}
           accessibilityRole={null}
