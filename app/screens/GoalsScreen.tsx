@@ -120,7 +120,7 @@ export function GoalsScreen(): ReactElement {
         ListEmptyComponent={emptyState}
         initialNumToRender={INITIAL_CARD_COUNT}
         maxToRenderPerBatch={16}
-        windowSize={7}
+        windowSize={11}
         contentContainerStyle={[SCREEN_CONTENT_STYLE, styles.list]}
       />
       {isAdding && (
