@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -42,8 +42,6 @@ export function CompletionScreen({ session }: { session: FinishedSession }): Rea
   const canContinue = useStoreState(
     ({ progress, now }) => findUncelebratedRankIndex(progress) === null && canContinueAfter(session, now),
   );
-  // The credit shows sooner when the card fades in after the first frame.
-  const isFirstFrameDone = useDeferredValue(true, false);
   const goalTitle = useGoalTitle(session.goalId);
   const minutes = formatCount(session.creditedMin, 'minutes');
   useAndroidBack(dismissCompletion);
@@ -87,11 +85,7 @@ export function CompletionScreen({ session }: { session: FinishedSession }): Rea
           {goalTitle ?? t('goals.deleted')} · {creditText}
         </AppText>
       </View>
-      {isFirstFrameDone && (
-        <Entrance effect="fade">
-          <StreakCard creditedDate={session.localDate} isNewBestStreak={isNewBestStreak} />
-        </Entrance>
-      )}
+      <StreakCard creditedDate={session.localDate} isNewBestStreak={isNewBestStreak} />
       {isLargeText && continuationButtons}
     </Screen>
   );

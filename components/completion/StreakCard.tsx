@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -28,7 +28,7 @@ export function StreakCard({
 }: {
   creditedDate: LocalDate;
   isNewBestStreak: boolean;
-}): ReactElement {
+}): ReactElement | null {
   const { t } = useTranslation();
   const palette = usePalette();
   const { formatNumber } = useFormatters();
@@ -39,38 +39,43 @@ export function StreakCard({
   const isFirstOfDate = useStoreState((state) => state.statistics.dayStats[creditedDate]?.sessions === 1);
   const isCreditShown = useHasElapsed(CREDIT_DELAY_MS) || !isFirstOfDate;
   const isTodayDone = useTodayMinutes() > 0;
+  const isFirstFrameDone = useDeferredValue(true, false);
   const hiddenDayCount = isCreditShown ? 0 : 1;
   const shownStreak = Math.max(streak - hiddenDayCount, 0);
 
+  // The session's credit shows sooner when the card fades in after the first frame.
+  if (!isFirstFrameDone) return null;
   return (
-    <Card style={styles.card}>
-      <View style={styles.header}>
-        <Entrance
-          key={hiddenDayCount}
-          effect={isCreditShown && isFirstOfDate ? 'pulse' : 'none'}
-          style={styles.streak}
-        >
-          <Icon
-            glyph={FireIcon}
-            color={isCreditShown && isTodayDone ? 'accent' : 'mutedText'}
-            size={ICON_SIZE.lg}
-            isFilled
-          />
-          <AppText variant="heading">
-            {shownStreak === 0
-              ? t('completion.noStreak')
-              : t('completion.streak', { number: formatNumber(shownStreak) })}
-          </AppText>
-        </Entrance>
-        {isNewBestStreak && isCreditShown && (
-          <Entrance effect="pop">
-            <Tag text={t('completion.newBest')} color="warning" backgroundColor={palette.warningSurface} />
+    <Entrance effect="fade">
+      <Card style={styles.card}>
+        <View style={styles.header}>
+          <Entrance
+            key={hiddenDayCount}
+            effect={isCreditShown && isFirstOfDate ? 'pulse' : 'none'}
+            style={styles.streak}
+          >
+            <Icon
+              glyph={FireIcon}
+              color={isCreditShown && isTodayDone ? 'accent' : 'mutedText'}
+              size={ICON_SIZE.lg}
+              isFilled
+            />
+            <AppText variant="heading">
+              {shownStreak === 0
+                ? t('completion.noStreak')
+                : t('completion.streak', { number: formatNumber(shownStreak) })}
+            </AppText>
           </Entrance>
-        )}
-      </View>
-      <WeekStrip creditedDate={creditedDate} isCreditShown={isCreditShown} />
-      <RankProgress rankIndex={rankIndex} focusedDays={focusedDays - hiddenDayCount} />
-    </Card>
+          {isNewBestStreak && isCreditShown && (
+            <Entrance effect="pop">
+              <Tag text={t('completion.newBest')} color="warning" backgroundColor={palette.warningSurface} />
+            </Entrance>
+          )}
+        </View>
+        <WeekStrip creditedDate={creditedDate} isCreditShown={isCreditShown} />
+        <RankProgress rankIndex={rankIndex} focusedDays={focusedDays - hiddenDayCount} />
+      </Card>
+    </Entrance>
   );
 }
 
